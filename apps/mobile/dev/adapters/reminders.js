@@ -1,0 +1,17 @@
+import { requestPermission } from './permissions';
+import { getStorageKey } from './secureStorage';
+
+/**
+ * Records the schedule in localStorage and shows no notification.
+ *
+ * @param {string} deviceName
+ */
+export function createRemindersAdapter(deviceName) {
+  const storageKey = getStorageKey(deviceName, 'reminder');
+
+  return {
+    requestPermission: () => requestPermission('notifications'),
+    scheduleDaily: async reminder => localStorage.setItem(storageKey, JSON.stringify(reminder)),
+    cancel: async () => localStorage.removeItem(storageKey),
+  };
+}

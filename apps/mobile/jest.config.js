@@ -1,0 +1,54 @@
+const matchDirectories = directoryNames =>
+  directoryNames.map(directoryName => `<rootDir>/test/${directoryName}/**/*.test.js`);
+
+// Only the module syntax is compiled, so an import of React Native from these layers fails.
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        plugins: [
+          '@babel/plugin-transform-dynamic-import',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+};
+
+const createNativeProject = platform => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: matchDirectories(['screens', 'components', 'adapters']),
+  resolver: 'react-native-worklets/jest/resolver.js',
+  // These packages publish ES modules or uncompiled source.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js'],
+});
+
+module.exports = {
+  // The first test of a file also compiles the modules that React Native loads lazily.
+  testTimeout: 120_000,
+  coverageDirectory: '../../output/coverage',
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'logic',
+      testMatch: matchDirectories(['store', 'services', 'utils', 'styles', 'config']),
+    },
+    {
+      ...nodeProject,
+      displayName: 'integration',
+      testMatch: matchDirectories(['contract', 'simulation']),
+      globalSetup: '<rootDir>/test/setup/startApi.mjs',
+      globalTeardown: '<rootDir>/test/setup/stopApi.mjs',
+    },
+    createNativeProject('ios'),
+    createNativeProject('android'),
+  ],
+};
