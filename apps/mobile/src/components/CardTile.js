@@ -1,0 +1,63 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { entryKindColors, radii, spacing } from '../../styles';
+import { useTheme } from '../hooks/useTheme';
+import { getSignedPoints } from '../utils/points';
+import { AppText } from './common/AppText';
+import { ItemGlyph } from './ItemIcon';
+import { PointsText } from './PointsText';
+
+/** The face of a card, without press handling. `card` needs `title`, `kind`, `points` and `icon`. */
+export function CardTile({ card, isLarge = false, style }) {
+  const { colors } = useTheme();
+  const { color, tint, edge } = entryKindColors[card.kind];
+
+  return (
+    <View style={[styles.edge, { backgroundColor: colors[edge] }, style]}>
+      <LinearGradient
+        colors={[colors.surface, colors[tint]]}
+        start={[0.3, 0]}
+        end={[0.6, 1]}
+        style={[styles.face, isLarge && styles.largeFace]}
+      >
+        <View style={styles.topRow}>
+          <ItemGlyph icon={card.icon} size={isLarge ? 46 : 30} color={color} />
+          <PointsText
+            points={getSignedPoints(card)}
+            kind={card.kind}
+            variant={isLarge ? 'title' : 'titleSmall'}
+            weight="black"
+          />
+        </View>
+        <AppText variant={isLarge ? 'titleSmall' : 'detail'} weight="medium" numberOfLines={3}>
+          {card.title}
+        </AppText>
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  edge: { paddingBottom: 3, borderRadius: radii.card },
+  face: {
+    flexGrow: 1,
+    minHeight: 96,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+  },
+  largeFace: {
+    minHeight: 144,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.base,
+    paddingVertical: spacing.base,
+  },
+  topRow: {
+    minHeight: 40,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles';
+import { formatSignedPoints } from '../utils/points';
+import { ListRow } from './common/ListRow';
+import { EvidenceThumbnail } from './EvidenceThumbnail';
+import { ItemIcon } from './ItemIcon';
+import { PointsText } from './PointsText';
+
+export function EntryRow({ entry, title = entry.titleSnapshot, subtitle, ...props }) {
+  const labelParts = [
+    title,
+    formatSignedPoints(entry.points),
+    subtitle,
+    entry.mediaId && 'with evidence',
+  ];
+
+  return (
+    <ListRow
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      title={title}
+      subtitle={subtitle}
+      leading={<ItemIcon icon={entry.iconSnapshot} kind={entry.kind} />}
+      trailing={
+        <View style={styles.trailing}>
+          {entry.mediaId && <EvidenceThumbnail entry={entry} />}
+          <PointsText points={entry.points} kind={entry.kind} />
+        </View>
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

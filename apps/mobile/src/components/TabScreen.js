@@ -1,0 +1,43 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../styles';
+import { useColumnStyle } from '../hooks/useColumnStyle';
+import { useLayout } from '../hooks/useLayout';
+import { AppText } from './common/AppText';
+import { ScreenBackground } from './common/ScreenBackground';
+import { OfflineBanner } from './sync/OfflineBanner';
+
+/**
+ * The frame of a tab: a large title, `headerActions`, the offline banner and a scrolling column.
+ * With `isScrollable={false}` the children fill the screen and bring their own list and gutters.
+ */
+export function TabScreen({ title, headerActions, isScrollable = true, children }) {
+  const { gutter } = useLayout();
+  const columnStyle = useColumnStyle();
+
+  return (
+    <ScreenBackground>
+      <View style={{ paddingHorizontal: gutter }}>
+        <View style={styles.header}>
+          <AppText role="heading" variant="titleLarge" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          {headerActions}
+        </View>
+        <OfflineBanner />
+      </View>
+      {isScrollable ? (
+        <ScrollView contentContainerStyle={[styles.content, columnStyle]}>{children}</ScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+    </ScreenBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.base, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+});

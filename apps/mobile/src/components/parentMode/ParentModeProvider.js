@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ParentModeContext } from '../../context/ParentModeContext';
+import { useServices } from '../../hooks/useServices';
+import { Button } from '../common/Button';
+import { PinSheet } from './PinSheet';
+
+/** Owns the PIN prompt that starts parent mode; see `useRequireParentMode`. */
+export function ParentModeProvider({ children }) {
+  const navigation = useNavigation();
+  const { store, parentMode } = useServices();
+  const [isVisible, setIsVisible] = useState(false);
+  const [reason, setReason] = useState(null);
+  const pendingResolvers = useRef([]);
+
+  const requireParentMode = useCallback(
+    async promptReason => {
+      if (store.getState().isParentMode) return true;
+
+      Keyboard.dismiss();
+      setReason(promptReason);
+      setIsVisible(true);
+      return new Promise(resolve => pendingResolvers.current.push(resolve));
+    },
+    [store]
+  );
+
+  function closePrompt(isUnlocked) {
+    setIsVisible(false);
+    pendingResolvers.current.splice(0).forEach(resolve => resolve(isUnlocked));
+  }
+
+  async function submitPin(pin) {
+    await parentMode.unlock(pin);
+    closePrompt(true);
+  }
+
+  function openForgotPin() {
+    closePrompt(false);
+    navigation.navigate('ForgotPin');
+  }
+
+  return (
+    <ParentModeContext value={requireParentMode}>
+      {children}
+      <PinSheet
+        isVisible={isVisible}
+        reason={reason}
+        onSubmit={submitPin}
+        onClose={() => closePrompt(false)}
+      >
+        <Button label="Forgot PIN?" variant="text" isCompact onPress={openForgotPin} />
+      </PinSheet>
+    </ParentModeContext>
+  );
+}

@@ -1,0 +1,25 @@
+import { useWindowDimensions } from 'react-native';
+
+import { sizes } from '../../styles';
+
+const LARGE_FONT_SCALE = 1.3;
+const SHORT_WINDOW_HEIGHT = 720;
+
+/**
+ * @returns {{width: number, height: number, fontScale: number, isTablet: boolean,
+ *   isShort: boolean, hasLargeText: boolean, gutter: number}}
+ */
+export function useLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isTablet = width >= sizes.tabletMinWidth;
+
+  return {
+    width,
+    height,
+    fontScale,
+    isTablet,
+    isShort: height < SHORT_WINDOW_HEIGHT,
+    hasLargeText: fontScale >= LARGE_FONT_SCALE,
+    gutter: isTablet ? sizes.tabletGutter : sizes.phoneGutter,
+  };
+}

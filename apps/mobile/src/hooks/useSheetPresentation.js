@@ -1,0 +1,59 @@
+import { useCallback, useEffect, useId, useRef } from 'react';
+import { createStore, useStore } from 'zustand';
+
+// iOS presents one modal at a time in a window, so every sheet shares this stack.
+const sheetStack = createStore(() => ({ requestedIds: [], presentedId: null }));
+
+function pushSheet(id) {
+  sheetStack.setState(({ requestedIds, presentedId }) => ({
+    requestedIds: [...requestedIds, id],
+    presentedId: presentedId ?? id,
+  }));
+}
+
+function removeSheet(id) {
+  sheetStack.setState(({ requestedIds }) => ({
+    requestedIds: requestedIds.filter(requestedId => requestedId !== id),
+  }));
+}
+
+function releasePresentation(id) {
+  const { requestedIds, presentedId } = sheetStack.getState();
+  if (presentedId === id) sheetStack.setState({ presentedId: requestedIds.at(-1) ?? null });
+}
+
+/**
+ * Shows only the most recently requested sheet, and only after the previous modal has closed.
+ * A covered sheet returns when the one above it closes.
+ *
+ * @param {boolean} isRequested
+ * @returns {{isPresented: boolean, handleModalHide: () => void}}
+ */
+export function useSheetPresentation(isRequested) {
+  const id = useId();
+  const isModalOpen = useRef(false);
+  const ownsPresentation = useStore(sheetStack, state => state.presentedId === id);
+  const isOnTop = useStore(sheetStack, state => state.requestedIds.at(-1) === id);
+  const isPresented = ownsPresentation && isOnTop;
+
+  useEffect(() => {
+    if (!isRequested) return undefined;
+    pushSheet(id);
+    return () => removeSheet(id);
+  }, [id, isRequested]);
+
+  useEffect(() => {
+    if (isPresented) isModalOpen.current = true;
+    // A modal that was covered before it opened never reports that it closed.
+    if (ownsPresentation && !isModalOpen.current) releasePresentation(id);
+  }, [id, isPresented, ownsPresentation]);
+
+  useEffect(() => () => releasePresentation(id), [id]);
+
+  const handleModalHide = useCallback(() => {
+    isModalOpen.current = false;
+    releasePresentation(id);
+  }, [id]);
+
+  return { isPresented, handleModalHide };
+}

@@ -1,0 +1,44 @@
+import { formatNumber } from './points';
+import { getTextLength } from './text';
+
+// Plain digits, or groups of three after one separator: "1,500", "1.500", "1 500" or "1'500".
+const WHOLE_NUMBER_PATTERN = /^\+?\s*(\d+|[1-9]\d{0,2}([,.\s'’]\d{3})+)$/;
+
+/**
+ * @param {string} text Typed or pasted input.
+ * @returns {number | null} null when `text` is not an unsigned whole number.
+ */
+export function parseWholeNumber(text) {
+  const normalizedText = text.normalize('NFKC').trim();
+  if (!WHOLE_NUMBER_PATTERN.test(normalizedText)) return null;
+  return Number(normalizedText.replace(/\D/g, ''));
+}
+
+/**
+ * @param {number} maximum
+ * @returns {object} react-hook-form rules for a whole number from 1 to `maximum`.
+ */
+export function createNumberRules(maximum) {
+  return {
+    validate(text) {
+      const value = parseWholeNumber(text);
+      const isValid = value !== null && value >= 1 && value <= maximum;
+      return isValid || `Enter a whole number from 1 to ${formatNumber(maximum)}.`;
+    },
+  };
+}
+
+/**
+ * @param {{maxLength: number, requiredMessage?: string}} options Without `requiredMessage` the
+ *   text is optional.
+ * @returns {object} react-hook-form rules for a line of text.
+ */
+export function createTextRules({ maxLength, requiredMessage }) {
+  return {
+    validate(text) {
+      const length = getTextLength(text);
+      if (length === 0) return requiredMessage ?? true;
+      return length <= maxLength || `Use at most ${maxLength} characters.`;
+    },
+  };
+}
