@@ -5,6 +5,7 @@ import { findChromiumPath } from './chromium.js';
 import { runMaintenanceQuery } from './database.js';
 import { probePort } from './network.js';
 import { API_DIRECTORY } from './paths.js';
+import { END_TO_END_PORTS } from './ports.js';
 
 // Each check ends the process with one line that gives the cause and the fix.
 function exitWithMessage(message) {
@@ -31,8 +32,7 @@ export async function requirePostgres() {
   }
 }
 
-/** Exits unless Chromium is installed. */
-export function requireChromium() {
+function requireChromium() {
   if (!findChromiumPath()) {
     exitWithMessage(
       'Chromium was not found: put it on PATH, or set CHROMIUM_PATH to its executable.'
@@ -47,4 +47,12 @@ export async function requireFreePorts(portsByName) {
       exitWithMessage(`Port ${port} (${name}) is in use: stop the process that listens on it.`)
     );
   }
+}
+
+/** Exits unless everything that `npm test` needs is present. */
+export async function requireTestPrerequisites() {
+  requireServerPackages();
+  requireChromium();
+  await requirePostgres();
+  await requireFreePorts(END_TO_END_PORTS);
 }

@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+
+import { usesRunningServers } from './e2e/support/environment.js';
+import { VIEWPORTS } from './e2e/support/viewports.js';
+import { getChromiumLaunchOptions } from './scripts/lib/chromium.js';
+
+export default defineConfig({
+  globalSetup: usesRunningServers ? undefined : './e2e/support/startServers.js',
+  outputDir: `output/playwright/${process.env.E2E_RUN_NAME || 'default'}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: getChromiumLaunchOptions(),
+    viewport: VIEWPORTS.phone,
+    locale: 'en-US',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.js',
+      timeout: 600_000,
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE || 1) },
+    },
+  ],
+});
