@@ -1,0 +1,93 @@
+import { createInitialState } from '../../store/createAppStore';
+import { createSerialRunner } from '../../utils/createSerialRunner';
+import { ignoreAppError } from '../AppError';
+import { createSecureValue } from '../storage/createSecureValue';
+
+/**
+ * Loads, stops and wipes everything that this device holds for its family. The steps run one at a
+ * time. The credentials are written last and removed first, and files without credentials are
+ * cleared at start-up, so a kill never leaves a device half in a family.
+ *
+ * @param {object} dependencies The `store`, `api`, `jsonFiles`, `platformAdapters`, and the `sync`,
+ *   `parentMode` and `preferences` services.
+ */
+export function createSessionLifecycle(dependencies) {
+  const { store, api, jsonFiles, platformAdapters, sync, parentMode, preferences } = dependencies;
+  const savedCredentials = createSecureValue(platformAdapters.secureStorage, 'credentials');
+  const runSerially = createSerialRunner();
+  const wipeListeners = new Set([
+    () => platformAdapters.reminders.cancel(),
+    () => platformAdapters.sharing.removeSharedFiles(),
+  ]);
+
+  async function startSync(credentials) {
+    api.setCredentials(credentials);
+    await sync.start(credentials.deviceId);
+  }
+
+  async function stop() {
+    await sync.stop();
+    parentMode.stop();
+  }
+
+  /** Whatever fails here is tried again at the next start-up. */
+  async function clearFamilyData() {
+    await Promise.allSettled([...wipeListeners].map(async listener => listener()));
+    await Promise.allSettled([parentMode.clear(), jsonFiles.removeAll()]);
+  }
+
+  async function start() {
+    await sync.stop();
+    try {
+      const credentials = await savedCredentials.read();
+      if (credentials) {
+        await Promise.all([parentMode.load(), preferences.load()]);
+        await startSync(credentials);
+      } else {
+        await clearFamilyData();
+        store.setState({ status: 'no_family' });
+      }
+    } catch (error) {
+      store.setState({ status: 'load_failed' });
+      ignoreAppError(error);
+    }
+  }
+
+  async function enterFamily(credentials, hashedPin) {
+    await jsonFiles.removeAll();
+    await savedCredentials.write(credentials);
+    store.setState({ exitReason: null });
+    if (hashedPin) {
+      await parentMode.activate(hashedPin);
+    }
+    await startSync(credentials);
+  }
+
+  async function wipe(exitReason) {
+    if (store.getState().status === 'no_family') {
+      return;
+    }
+    await savedCredentials.remove();
+    await sync.stop();
+    api.setCredentials(null);
+    await clearFamilyData();
+    // One update, so that no screen sees a family without its data or its parent mode.
+    store.setState({ ...createInitialState(), status: 'no_family', exitReason });
+    parentMode.stop();
+  }
+
+  return {
+    /** Call it again to retry after the status `load_failed`. */
+    start: () => runSerially(start),
+    stop: () => runSerially(stop),
+    /** With `hashedPin`, the device starts in parent mode. */
+    enterFamily: (credentials, hashedPin) => runSerially(() => enterFamily(credentials, hashedPin)),
+    wipe: (exitReason = null) => runSerially(() => wipe(exitReason)),
+
+    /** `listener` removes family data kept outside the JSON files. Returns an unsubscribe. */
+    addWipeListener(listener) {
+      wipeListeners.add(listener);
+      return () => wipeListeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { ignoreAppError } from '../AppError';
+import { createSessionLifecycle } from './createSessionLifecycle';
+
+const NOT_A_MEMBER_CODES = ['device_removed', 'invalid_credentials'];
+
+/**
+ * This device's membership of a family: creating or joining one, leaving it, and being removed.
+ *
+ * @param {object} dependencies Those of `createSessionLifecycle`, and the `pinCache`.
+ */
+export function createSessionService(dependencies) {
+  const { store, api, platformAdapters, pinCache, sync, parentMode } = dependencies;
+  const { start, stop, enterFamily, wipe, addWipeListener } = createSessionLifecycle(dependencies);
+  // Stays true after a lost reply, so that the next refusal is understood as the answer.
+  let isLeaveRequested = false;
+
+  sync.addErrorListener(({ code }) => {
+    if (isLeaveRequested && NOT_A_MEMBER_CODES.includes(code)) {
+      wipe().catch(ignoreAppError);
+    } else if (code === 'device_removed') {
+      wipe('device_removed').catch(ignoreAppError);
+    } else if (code === 'invalid_credentials') {
+      store.setState({ hasInvalidCredentials: true });
+    }
+  });
+
+  sync.addChangesListener(() => {
+    if (store.getState().hasInvalidCredentials) {
+      store.setState({ hasInvalidCredentials: false });
+    }
+  });
+
+  addWipeListener(() => {
+    isLeaveRequested = false;
+  });
+
+  async function leave(sendRequest) {
+    try {
+      await sync.flush();
+      isLeaveRequested = true;
+      await parentMode.runAsParent(sendRequest);
+    } catch (error) {
+      if (!NOT_A_MEMBER_CODES.includes(error.code)) {
+        isLeaveRequested = isLeaveRequested && error.code === 'offline';
+        throw error;
+      }
+    }
+    await wipe();
+  }
+
+  return {
+    start,
+    stop,
+    enterFamily,
+    addWipeListener,
+
+    /** Resolves once the credentials are saved; `status` then tracks the download. */
+    async createFamily({ name, pin }) {
+      const hashedPin = await pinCache.hashNewPin(pin);
+      const deviceLabel = platformAdapters.device.getDefaultLabel();
+      await enterFamily(await api.createFamily({ name, deviceLabel, ...hashedPin }), hashedPin);
+    },
+
+    /** Resolves once the credentials are saved; `status` then tracks the download. */
+    async joinFamily({ code }) {
+      const deviceLabel = platformAdapters.device.getDefaultLabel();
+      await enterFamily(await api.joinFamily(code, { deviceLabel }));
+    },
+
+    /** Sends the waiting changes first. Rejects with `last_device` on the only device. */
+    leaveFamily: () => leave(() => api.removeDevice(store.getState().deviceId)),
+    deleteFamily: ({ familyName }) => leave(() => api.deleteFamily({ familyName })),
+
+    /** Wipes this device without telling the server. */
+    startOver: () => wipe(),
+    clearExitReason: () => store.setState({ exitReason: null }),
+  };
+}

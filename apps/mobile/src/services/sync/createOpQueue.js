@@ -1,0 +1,118 @@
+import { createSerialRunner } from '../../utils/createSerialRunner';
+
+const FILE_NAME = 'queue.json';
+
+/**
+ * @typedef {import('../api/schema').components['schemas']} Schemas
+ * @typedef {Schemas['Op'] & {needsParentMode: boolean}} QueuedOp
+ */
+
+const createEmptyFile = deviceId => ({ deviceId, ops: [], rejectedOps: [] });
+
+/**
+ * The persisted queue of this device's ops, oldest first. An op is added, saved, sent, and removed
+ * once it has a result and a saved pull covers it. Results are kept in memory only: after a restart
+ * the ops are sent again, and the server repeats its answers.
+ *
+ * @param {object} dependencies
+ * @param {ReturnType<import('../storage/createJsonFiles').createJsonFiles>} dependencies.jsonFiles
+ */
+export function createOpQueue({ jsonFiles }) {
+  const runSerially = createSerialRunner();
+  const resultsByOpId = new Map();
+  let file = createEmptyFile(null);
+  let unsavedOps = [];
+  let nextSave = null;
+
+  const findOpIndex = opId => file.ops.findIndex(op => op.opId === opId);
+
+  function countAnsweredOps() {
+    const index = file.ops.findIndex(op => !resultsByOpId.has(op.opId));
+    return index === -1 ? file.ops.length : index;
+  }
+
+  async function updateFile(fields) {
+    const updatedFile = { ...file, ...fields };
+    await jsonFiles.write(FILE_NAME, updatedFile);
+    file = updatedFile;
+  }
+
+  async function saveNewOps() {
+    nextSave = null;
+    const newOpCount = unsavedOps.length;
+    const updatedFile = { ...file, ops: file.ops.concat(unsavedOps) };
+    try {
+      await jsonFiles.write(FILE_NAME, updatedFile);
+      file = updatedFile;
+    } finally {
+      // The ops are now either in `file` or withdrawn.
+      unsavedOps = unsavedOps.slice(newOpCount);
+    }
+  }
+
+  function getRejections(ops) {
+    return ops.flatMap(op => {
+      const { opId, status, code, ...details } = resultsByOpId.get(op.opId);
+      return status === 'rejected' ? [{ op, code, details }] : [];
+    });
+  }
+
+  async function removeFinishedOps(lastCoveredOpId) {
+    const finishedCount = Math.min(countAnsweredOps(), findOpIndex(lastCoveredOpId) + 1);
+    if (finishedCount === 0) {
+      return;
+    }
+    const finishedOps = file.ops.slice(0, finishedCount);
+    await updateFile({
+      ops: file.ops.slice(finishedCount),
+      rejectedOps: file.rejectedOps.concat(getRejections(finishedOps)),
+    });
+    finishedOps.forEach(op => resultsByOpId.delete(op.opId));
+  }
+
+  return {
+    /** Ignores a file that another device wrote, which a restored phone backup can leave. */
+    async load(deviceId) {
+      const savedFile = await jsonFiles.read(FILE_NAME);
+      file = savedFile?.deviceId === deviceId ? savedFile : createEmptyFile(deviceId);
+      resultsByOpId.clear();
+    },
+
+    /**
+     * Ops that are added during a write share the next one.
+     *
+     * @param {QueuedOp} op
+     * @returns {Promise<void>} Resolves once `op` is on disk; on rejection `op` is withdrawn.
+     */
+    addOp(op) {
+      unsavedOps.push(op);
+      nextSave ??= runSerially(saveNewOps);
+      return nextSave;
+    },
+
+    /** Every op after `opId`, saved or not; all of them when `opId` has left the queue. */
+    getOpsAfter: opId => file.ops.slice(findOpIndex(opId) + 1).concat(unsavedOps),
+
+    /** The one of `opIds` that is latest in the queue, or undefined when none is queued. */
+    findLatestOpId: opIds => file.ops[Math.max(...opIds.map(findOpIndex))]?.opId,
+
+    /** The saved ops that have no result yet. */
+    getUnansweredOps: () => file.ops.slice(countAnsweredOps()),
+    getLastAnsweredOpId: () => file.ops[countAnsweredOps() - 1]?.opId,
+
+    /** @param {Schemas['OpResult'][]} results */
+    recordResults: results => results.forEach(result => resultsByOpId.set(result.opId, result)),
+    clearResults: () => resultsByOpId.clear(),
+
+    /** Removes the answered ops up to `lastCoveredOpId`, keeping the rejected ones for the user. */
+    removeFinishedOps: lastCoveredOpId => runSerially(() => removeFinishedOps(lastCoveredOpId)),
+
+    getRejectedOps: () => file.rejectedOps,
+    removeRejectedOps: rejections =>
+      runSerially(() =>
+        updateFile({ rejectedOps: file.rejectedOps.filter(item => !rejections.includes(item)) })
+      ),
+
+    waitUntilIdle: () => runSerially(() => {}),
+  };
+}

@@ -1,0 +1,2 @@
+/** The number of this device's changes that the server has not confirmed. */
+export const selectWaitingChangeCount = state => state.pendingOps.length;

@@ -1,0 +1,59 @@
+/** @typedef {import('../services/api/schema').components['schemas']} Schemas */
+
+/**
+ * The family's current state. Every member but `family` is a table: an object of rows by id.
+ *
+ * @typedef {object} FamilyData
+ * @property {Schemas['Family'] | null} family Null until the first download has finished.
+ * @property {Record<string, Schemas['Child']>} children
+ * @property {Record<string, Schemas['Device']>} devices
+ * @property {Record<string, Schemas['Card']>} cards
+ * @property {Record<string, Schemas['Reward']>} rewards
+ * @property {Record<string, Schemas['Entry']>} entries Unsettled and recently settled entries.
+ * @property {Record<string, Schemas['Media']>} media The media of `entries`.
+ * @property {Record<string, Schemas['RewardRequest']>} rewardRequests Pending and recent ones.
+ * @property {Record<string, Schemas['Entry']>} corrections All of them, by `correctedEntryId`.
+ */
+
+/** @returns {FamilyData} */
+export function createEmptyData() {
+  return {
+    family: null,
+    children: {},
+    devices: {},
+    cards: {},
+    rewards: {},
+    entries: {},
+    media: {},
+    rewardRequests: {},
+    corrections: {},
+  };
+}
+
+/**
+ * @param {Record<string, object>} table
+ * @param {object[]} rows
+ * @param {string} [keyField] The field of a row that holds its key in `table`.
+ * @returns {Record<string, object>} A copy with `rows` added or replaced; `table` if there are none.
+ */
+export function upsertRows(table, rows, keyField = 'id') {
+  if (rows.length === 0) {
+    return table;
+  }
+  const updatedTable = { ...table };
+  for (const row of rows) {
+    updatedTable[row[keyField]] = row;
+  }
+  return updatedTable;
+}
+
+/**
+ * @param {Record<string, object>} table
+ * @param {(row: object) => boolean} predicate
+ * @returns {Record<string, object>} The rows that match `predicate`; `table` if all of them do.
+ */
+export function filterRows(table, predicate) {
+  const rows = Object.values(table);
+  const matchingRows = rows.filter(predicate);
+  return matchingRows.length === rows.length ? table : upsertRows({}, matchingRows);
+}
