@@ -1,0 +1,18 @@
+import { useController } from 'react-hook-form';
+
+import { entryKindColors } from '../../styles';
+import { SegmentedControl } from './common/SegmentedControl';
+
+const KIND_OPTIONS = [
+  { value: 'deposit', label: 'Deposit', ...entryKindColors.deposit },
+  { value: 'fee', label: 'Fee', ...entryKindColors.fee },
+];
+
+/** A react-hook-form field whose value is 'deposit' or 'fee'. */
+export function KindField({ control, name = 'kind' }) {
+  const {
+    field: { value, onChange },
+  } = useController({ control, name });
+
+  return <SegmentedControl label="Type" options={KIND_OPTIONS} value={value} onChange={onChange} />;
+}
