@@ -1,0 +1,45 @@
+import { createSelector } from 'reselect';
+
+import {
+  countDailyEntries,
+  findOverLimitEntryIds,
+  getDailyCountKey,
+  hasReachedDailyLimit,
+} from '../../utils/cardLimits';
+import { isItemForChild } from '../../utils/childItems';
+import { selectSelectableChildren } from './children';
+
+function getExistingEntries(table) {
+  return Object.values(table).filter(entry => entry.status !== 'deleted');
+}
+
+const selectDailyCounts = createSelector([state => state.data.entries], entries =>
+  countDailyEntries(getExistingEntries(entries))
+);
+
+/**
+ * @param {import('../createAppStore').AppState} state
+ * @param {{cardId: string, childId: string, day: string}} scope `day` must be today.
+ * @returns {number} The entries from every device, settled or not.
+ */
+export function selectDailyCount(state, scope) {
+  return selectDailyCounts(state)[getDailyCountKey(scope)] ?? 0;
+}
+
+/** The children for whom this device can still log `card` on `day`. Not memoized. */
+export function selectEligibleChildren(state, card, day) {
+  return selectSelectableChildren(state).filter(child => {
+    const dailyCount = selectDailyCount(state, { cardId: card.id, childId: child.id, day });
+    return isItemForChild(card, child.id) && !hasReachedDailyLimit(card, dailyCount);
+  });
+}
+
+/** The ids of entries beyond a daily limit. Older settled entries count once their month loads. */
+export const selectOverLimitEntryIds = createSelector(
+  [state => state.data.entries, state => state.loadedMonths, state => state.data.cards],
+  (recentEntries, loadedMonths, cards) => {
+    const monthTables = Object.values(loadedMonths).map(month => month.entries);
+    const entries = getExistingEntries(Object.assign({}, ...monthTables, recentEntries));
+    return findOverLimitEntryIds(entries, cards);
+  }
+);
