@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createAxios } from 'axios';
 
 import { AppError } from '../AppError';
 
@@ -32,7 +32,7 @@ export function createResponseError({ status, data }) {
  *   `expectedField` the status must be 204. Rejects with an `AppError`.
  */
 export function createHttpClient({ baseUrl, httpAdapter }) {
-  const client = axios.create({
+  const client = createAxios({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     adapter: httpAdapter,

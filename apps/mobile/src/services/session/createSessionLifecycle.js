@@ -15,6 +15,7 @@ export function createSessionLifecycle(dependencies) {
   const { store, api, jsonFiles, platformAdapters, sync, parentMode, preferences } = dependencies;
   const savedCredentials = createSecureValue(platformAdapters.secureStorage, 'credentials');
   const runSerially = createSerialRunner();
+  const stopListeners = [];
   const wipeListeners = new Set([
     () => platformAdapters.reminders.cancel(),
     () => platformAdapters.sharing.removeSharedFiles(),
@@ -26,7 +27,7 @@ export function createSessionLifecycle(dependencies) {
   }
 
   async function stop() {
-    await sync.stop();
+    await Promise.all([sync.stop(), ...stopListeners.map(listener => listener())]);
     parentMode.stop();
   }
 
@@ -83,6 +84,9 @@ export function createSessionLifecycle(dependencies) {
     /** With `hashedPin`, the device starts in parent mode. */
     enterFamily: (credentials, hashedPin) => runSerially(() => enterFamily(credentials, hashedPin)),
     wipe: (exitReason = null) => runSerially(() => wipe(exitReason)),
+
+    /** `listener` stops background work that runs outside sync. */
+    addStopListener: listener => stopListeners.push(listener),
 
     /** `listener` removes family data kept outside the JSON files. Returns an unsubscribe. */
     addWipeListener(listener) {

@@ -10,7 +10,7 @@ const NOT_A_MEMBER_CODES = ['device_removed', 'invalid_credentials'];
  */
 export function createSessionService(dependencies) {
   const { store, api, platformAdapters, pinCache, sync, parentMode } = dependencies;
-  const { start, stop, enterFamily, wipe, addWipeListener } = createSessionLifecycle(dependencies);
+  const { enterFamily, wipe, ...lifecycle } = createSessionLifecycle(dependencies);
   // Stays true after a lost reply, so that the next refusal is understood as the answer.
   let isLeaveRequested = false;
 
@@ -30,7 +30,7 @@ export function createSessionService(dependencies) {
     }
   });
 
-  addWipeListener(() => {
+  lifecycle.addWipeListener(() => {
     isLeaveRequested = false;
   });
 
@@ -49,10 +49,8 @@ export function createSessionService(dependencies) {
   }
 
   return {
-    start,
-    stop,
+    ...lifecycle,
     enterFamily,
-    addWipeListener,
 
     /** Resolves once the credentials are saved; `status` then tracks the download. */
     async createFamily({ name, pin }) {

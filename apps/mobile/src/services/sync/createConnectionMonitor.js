@@ -32,6 +32,7 @@ export function createConnectionMonitor({ store, onReconnect }) {
 
   function recordFailure(direction, error) {
     if (!(error instanceof AppError)) {
+      // eslint-disable-next-line no-console -- The loop retries, which would hide a defect.
       console.error(`Unexpected ${direction} failure`, error);
     } else if (error.code !== 'aborted') {
       errorListeners.forEach(listener => listener(error));

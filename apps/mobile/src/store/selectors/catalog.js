@@ -1,5 +1,6 @@
 import { createSelector } from 'reselect';
 
+import { isItemForChild } from '../../utils/childItems';
 import { getSortedRows } from '../../utils/sorting';
 import { selectSelectedChild } from './children';
 
@@ -7,8 +8,7 @@ const selectSelectedChildId = state => selectSelectedChild(state)?.id;
 
 const getExistingItems = table => getSortedRows(table).filter(item => !item.deleted);
 const getActiveItems = items => items.filter(item => !item.archived);
-const getChildItems = (items, childId) =>
-  items.filter(({ childIds }) => childIds.length === 0 || childIds.includes(childId));
+const getChildItems = (items, childId) => items.filter(item => isItemForChild(item, childId));
 
 /** Every card in display order, archived ones included. */
 export const selectAllCards = createSelector([state => state.data.cards], getExistingItems);
