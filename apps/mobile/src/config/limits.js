@@ -12,3 +12,7 @@ export const MAX_CARD_COUNT = 500;
 export const MAX_REWARD_COUNT = 500;
 export const MAX_CHILD_COUNT = 12;
 export const UNDO_WINDOW_MS = 5000;
+export const INVITE_CODE_LENGTH = 32;
+export const INVITE_LIFETIME_MS = 24 * 60 * 60_000;
+export const RECOVERY_CODE_LENGTH = 24;
+export const MAX_INVITE_TEXT_LENGTH = 2000;

@@ -13,7 +13,9 @@ import { DeviceEditorScreen } from '../screens/devices/DeviceEditorScreen';
 import { DeviceListScreen } from '../screens/devices/DeviceListScreen';
 import { InviteScreen } from '../screens/devices/InviteScreen';
 import { LeaveFamilyScreen } from '../screens/devices/LeaveFamilyScreen';
+import { LostDeviceSheet } from '../screens/devices/LostDeviceSheet';
 import { EntryDetailScreen } from '../screens/entry/EntryDetailScreen';
+import { PhotoViewerScreen } from '../screens/entry/PhotoViewerScreen';
 import { EvidenceCaptureScreen } from '../screens/evidence/EvidenceCaptureScreen';
 import { AddPointsScreen } from '../screens/home/AddPointsScreen';
 import { JoinScreen } from '../screens/onboarding/JoinScreen';
@@ -41,6 +43,11 @@ export function FamilyNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="EvidenceCapture" component={EvidenceCaptureScreen} />
           <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+          <Stack.Screen
+            name="PhotoViewer"
+            component={PhotoViewerScreen}
+            options={{ animation: 'fade', gestureEnabled: false }}
+          />
           <Stack.Screen name="Insights" component={InsightsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="ForgotPin" component={ForgotPinScreen} />
@@ -63,6 +70,7 @@ export function FamilyNavigator() {
             <Stack.Screen name="Reminder" component={ReminderScreen} />
           </Stack.Group>
         </Stack.Navigator>
+        <LostDeviceSheet />
       </ParentModeProvider>
     </ToastProvider>
   );

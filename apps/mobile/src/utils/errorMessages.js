@@ -1,4 +1,4 @@
-import { formatCount, formatMissingPoints } from './points';
+import { formatCount, formatMissingPoints, formatNumber } from './points';
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 
@@ -28,9 +28,23 @@ const MESSAGES = {
   invite_expired: 'This invite has expired. Ask for a new one.',
   invite_revoked: 'This invite no longer works. Ask for the newest one.',
   invite_exhausted: 'This invite has been used too many times. Ask for a new one.',
+  invite_text_empty: 'Copy the invite link first, then paste it here.',
+  invite_text_too_long: "That's a lot of text. Paste just the invite link.",
+  invite_incomplete: 'Part of that link is missing or changed. Copy the whole link and try again.',
+  invite_other_server: "That invite is for another server, so this app can't use it.",
+  invite_is_wifi_code: "That's a Wi-Fi code, not a Kudojar invite.",
+  invite_is_recovery_code: 'That looks like a recovery code. Tap “Use a recovery code”.',
+  invite_unrecognized: "That isn't a Kudojar invite.",
   last_device: 'This is the last device in the family.',
   not_last_device: 'Another device is still in the family.',
   family_name_mismatch: "That isn't the family's name.",
+
+  camera_failed: "The camera didn't work. Try again, or skip it this time.",
+  video_too_long: 'That video is too long. Keep it to 30 seconds.',
+  media_too_large: 'That file is too big. A video can be up to 50 MB.',
+  media_quota_exceeded: 'Your family has no room left for photos and videos.',
+  unsupported_media_type: "The server doesn't accept this kind of file.",
+  upload_failed: "It didn't reach the server after several tries.",
 
   invalid_op: "The server couldn't read this change.",
   unknown_op: 'The server needs an update before it can take this change.',
@@ -52,7 +66,16 @@ const MESSAGES = {
   request_resolved: 'That request was already answered or cancelled.',
 };
 
+const LIMIT_FORMATTERS = {
+  cards: maximum => `A family can have up to ${maximum} cards.`,
+  rewards: maximum => `A family can have up to ${maximum} rewards.`,
+  children: maximum => `A family can have up to ${maximum} children.`,
+  devices: maximum => `A family can have up to ${maximum} devices. Remove one first.`,
+  unsettledEntries: maximum => `Today's Log holds up to ${maximum} entries. Settle it first.`,
+};
+
 const MESSAGE_FORMATTERS = {
+  limit_exceeded: ({ limit, maximum } = {}) => LIMIT_FORMATTERS[limit]?.(formatNumber(maximum)),
   insufficient_balance: ({ missingPoints }) => formatMissingPoints(missingPoints),
   pin_incorrect: ({ attemptsLeft }) =>
     `Wrong PIN. ${formatCount(attemptsLeft, 'try', 'tries')} left.`,

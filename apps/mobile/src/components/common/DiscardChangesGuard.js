@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before the back button, the back gesture or hardware back discards a draft. */
-export function DiscardChangesGuard({ hasChanges }) {
+export function DiscardChangesGuard({ hasChanges, ...sheetProps }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -26,6 +26,7 @@ export function DiscardChangesGuard({ hasChanges }) {
       cancelLabel="Keep editing"
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
+      {...sheetProps}
     />
   );
 }

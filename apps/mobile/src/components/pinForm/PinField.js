@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+
+import { radii, sizes, spacing } from '../../../styles';
+import { PIN_LENGTH } from '../../config/limits';
+import { createStylesHook } from '../../hooks/useTheme';
+import { FieldError } from '../common/FieldError';
+import { SectionLabel } from '../common/SectionLabel';
+
+// The plain iOS number pad types the locale's digits, which the PIN keypad cannot enter.
+const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable-number-pad', default: 'number-pad' });
+
+/**
+ * One box per digit, bound to the react-hook-form field `name`. `validate` runs on a complete PIN,
+ * and `onComplete` after its last digit is typed.
+ */
+export function PinField({ control, name, label, validate, onComplete }) {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name, rules: { validate: validatePin } });
+  const focusedIndex = isFocused ? Math.min(value.length, PIN_LENGTH - 1) : null;
+
+  function validatePin(pin, values) {
+    return pin.length === PIN_LENGTH ? validate?.(pin, values) : `Enter ${PIN_LENGTH} digits.`;
+  }
+
+  function handleChangeText(text) {
+    const pin = text.replace(/\D/g, '').slice(0, PIN_LENGTH);
+    onChange(pin);
+    if (pin.length === PIN_LENGTH) {
+      onComplete?.();
+    }
+  }
+
+  return (
+    <View>
+      <SectionLabel aria-hidden>{label}</SectionLabel>
+      <View style={styles.row}>
+        {Array.from({ length: PIN_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            style={[styles.box, error && styles.invalid, index === focusedIndex && styles.focused]}
+          >
+            {index < value.length && <View style={styles.dot} />}
+          </View>
+        ))}
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={handleChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          keyboardType={KEYBOARD_TYPE}
+          secureTextEntry
+          caretHidden
+          autoComplete="off"
+          // Keeps iOS from offering a generated password for a pair of secure fields.
+          textContentType="oneTimeCode"
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
+      <FieldError message={error?.message} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  box: {
+    flex: 1,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.divider,
+    borderRadius: radii.field,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.link },
+  invalid: { borderColor: colors.fee },
+  dot: { width: 14, height: 14, borderRadius: radii.pill, backgroundColor: colors.text },
+  // iOS sends no touches to a view with an opacity of 0.01 or less.
+  input: { opacity: 0.02, color: colors.surface },
+}));

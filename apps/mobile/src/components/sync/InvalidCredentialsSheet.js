@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useServices } from '../../hooks/useServices';
+import { Button } from '../common/Button';
+import { ErrorMessage } from '../common/ErrorMessage';
+import { IconBadge } from '../common/IconBadge';
+import { Sheet } from '../common/Sheet';
+import { SheetHeading } from '../common/SheetHeading';
+import { StartOverSheet } from './StartOverSheet';
+
+const TITLE = "This device can't sync";
+
+/** It can be closed, so that the statement can be exported before starting over. */
+export function InvalidCredentialsSheet({ isVisible, onClose }) {
+  const { sync } = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const retry = useMutation({
+    mutationFn: () => sync.refresh(),
+    onSuccess: () => sync.retryNow(),
+  });
+
+  const footer = (
+    <>
+      <ErrorMessage error={retry.error} />
+      <Button label="Retry" isLoading={retry.isPending} onPress={retry.mutate} />
+      <Button label="Start over" variant="secondary" onPress={() => setIsConfirming(true)} />
+      <Button label="Not now" variant="text" onPress={onClose} />
+    </>
+  );
+
+  return (
+    <>
+      <Sheet label={TITLE} isVisible={isVisible} onClose={onClose} footer={footer}>
+        <SheetHeading
+          illustration={<IconBadge name="sync" size={56} />}
+          title={TITLE}
+          message="The server has no record of it, which can happen during maintenance. Everything saved here is still safe."
+        />
+      </Sheet>
+      <StartOverSheet
+        isVisible={isVisible && isConfirming}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { ListRow } from '../../components/common/ListRow';
+import { useAppStore } from '../../hooks/useAppStore';
+import { selectActiveChildren } from '../../store/selectors/children';
+import { getChildName } from '../../utils/text';
+import { DeviceIcon } from './DeviceIcon';
+import { useDeviceStatus } from './useDeviceStatus';
+
+export function DeviceRow({ device, ...props }) {
+  const status = useDeviceStatus(device);
+  const child = useAppStore(selectActiveChildren).find(({ id }) => id === device.childId);
+  const settings = [
+    child && `For ${getChildName(child)}`,
+    device.feesNeedPin && 'Fees need the PIN',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <ListRow
+      title={device.label}
+      subtitle={settings ? `${status}\n${settings}` : status}
+      leading={<DeviceIcon device={device} />}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { radii } from '../../../styles';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { IconBadge } from '../../components/common/IconBadge';
+import { Panel } from '../../components/common/Panel';
+import { ScreenIntro } from '../../components/common/ScreenIntro';
+import { useLayout } from '../../hooks/useLayout';
+import { useServices } from '../../hooks/useServices';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { useScannerPermission } from './useScannerPermission';
+
+const VIEWFINDER_HEIGHT_RATIO = 0.34;
+const CORNERS_SIZE_RATIO = 0.72;
+const CORNERS_PATH =
+  'M2 22V12A10 10 0 0 1 12 2h10M78 2h10a10 10 0 0 1 10 10v10M98 78v10a10 10 0 0 1-10 10H78M22 98H12A10 10 0 0 1 2 88V78';
+
+export function InviteScanner({ onScan }) {
+  const permission = useScannerPermission();
+  const isFocused = useIsFocused();
+
+  if (!permission.isPending && !permission.isGranted) {
+    return <CameraDeniedPanel permission={permission} />;
+  }
+
+  return (
+    <>
+      <ScreenIntro
+        title="Scan the invite"
+        message="On a device that's already in the family, open Settings and tap Invite."
+      />
+      <Viewfinder isActive={permission.isGranted && isFocused} onScan={onScan} />
+    </>
+  );
+}
+
+function Viewfinder({ isActive, onScan }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { ScannerView } = useServices().platformAdapters.qrScanner;
+  const height = useLayout().height * VIEWFINDER_HEIGHT_RATIO;
+  const cornersSize = height * CORNERS_SIZE_RATIO;
+
+  return (
+    <View style={[styles.viewfinder, { height }]}>
+      {isActive && <ScannerView onScan={onScan} style={StyleSheet.absoluteFill} />}
+      <View accessible role="img" aria-label="Camera viewfinder" style={styles.corners}>
+        <Svg width={cornersSize} height={cornersSize} viewBox="0 0 100 100">
+          <Path
+            d={CORNERS_PATH}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+function CameraDeniedPanel({ permission }) {
+  const { isShort } = useLayout();
+  const { canAskAgain, requestAgain, openSettings } = permission;
+
+  return (
+    <Panel>
+      <EmptyState
+        illustration={!isShort && <IconBadge name="camera" size={72} />}
+        title="Camera access is off"
+        message="Kudojar needs the camera to scan an invite. You can paste the invite link below instead."
+      >
+        <Button
+          label={canAskAgain ? 'Allow camera' : 'Open device settings'}
+          variant="secondary"
+          onPress={canAskAgain ? requestAgain : openSettings}
+        />
+      </EmptyState>
+    </Panel>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  viewfinder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.panel,
+    backgroundColor: colors.mediaBackground,
+  },
+  corners: { pointerEvents: 'none' },
+}));

@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { RecoveryForm } from '../../components/pinForm/RecoveryForm';
+import { useServices } from '../../hooks/useServices';
+
+export function RecoverFamilyScreen() {
+  const { recovery, preferences } = useServices();
+  const mutation = useMutation({
+    mutationFn: values => recovery.recoverFamily(values),
+    // Persisted, so that `LostDeviceSheet` still opens after an interrupted download.
+    onSuccess: () => preferences.update({ isLostDevicePromptPending: true }),
+  });
+
+  return (
+    <RecoveryForm
+      title="Recover family"
+      heading="Bring your family back"
+      message="Enter the recovery code you wrote down, and choose a new parent PIN."
+      submitLabel="Recover family"
+      mutation={mutation}
+    />
+  );
+}

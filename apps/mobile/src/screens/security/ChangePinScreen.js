@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '../../components/common/Button';
+import { ErrorMessage } from '../../components/common/ErrorMessage';
+import { Screen } from '../../components/common/Screen';
+import { ScreenIntro } from '../../components/common/ScreenIntro';
+import { LockoutCountdown } from '../../components/parentMode/PinStatus';
+import { NEW_PIN_DEFAULTS, NewPinFields } from '../../components/pinForm/NewPinFields';
+import { PinField } from '../../components/pinForm/PinField';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { createIconKey } from '../../utils/icons';
+
+// These appear beside the field and as the lockout countdown.
+const WRONG_PIN_CODES = ['pin_incorrect', 'pin_locked'];
+
+export function ChangePinScreen({ navigation }) {
+  const { parentMode } = useServices();
+  const { showToast } = useToast();
+  const isPinLocked = useAppStore(state => state.isPinLocked);
+  const form = useForm({ defaultValues: { currentPin: '', ...NEW_PIN_DEFAULTS } });
+
+  const change = useMutation({
+    mutationFn: ({ currentPin, pin }) => parentMode.changePin({ currentPin, pin }),
+    onSuccess: () => showToast({ icon: createIconKey('checkmark-circle'), message: 'PIN changed' }),
+    onError(error) {
+      if (error.code === 'pin_incorrect') {
+        form.setValue('currentPin', '');
+        form.setError('currentPin', { message: getErrorMessage(error) }, { shouldFocus: true });
+      }
+    },
+  });
+  const submitForm = form.handleSubmit(values =>
+    change.mutate(values, { onSuccess: () => navigation.goBack() })
+  );
+
+  const footer = (
+    <>
+      {isPinLocked && <LockoutCountdown />}
+      {!WRONG_PIN_CODES.includes(change.error?.code) && <ErrorMessage error={change.error} />}
+      <Button
+        label="Save new PIN"
+        disabled={isPinLocked}
+        isLoading={change.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Change PIN" footer={footer}>
+      <ScreenIntro
+        icon="keypad"
+        title="Choose a new PIN"
+        message="It replaces the old one on every device in your family."
+      />
+      <PinField
+        control={form.control}
+        name="currentPin"
+        label="Current PIN"
+        onComplete={() => form.setFocus('pin')}
+      />
+      <NewPinFields form={form} />
+      <Button label="Forgot PIN?" variant="text" onPress={() => navigation.replace('ForgotPin')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { normalizeText } from './text';
+
+// iOS keyboards type curly quotes where Android keyboards type straight ones.
+function getComparisonKey(text) {
+  return normalizeText(text).toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+}
+
+/**
+ * @param {string} text Typed or pasted input.
+ * @param {string} familyName
+ * @returns {boolean} Whether they are equal apart from case, spacing and the style of quotes.
+ */
+export function matchesFamilyName(text, familyName) {
+  return getComparisonKey(text) === getComparisonKey(familyName);
+}
