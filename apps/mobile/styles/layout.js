@@ -7,6 +7,7 @@ export const sizes = {
   control: 52,
   header: 60,
   tabBar: 68,
+  toastClearance: 76,
   phoneGutter: 16,
   tabletGutter: 28,
   tabletMinWidth: 700,

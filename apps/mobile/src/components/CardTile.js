@@ -8,15 +8,18 @@ import { AppText } from './common/AppText';
 import { ItemGlyph } from './ItemIcon';
 import { PointsText } from './PointsText';
 
-/** The face of a card, without press handling. `card` needs `title`, `kind`, `points` and `icon`. */
-export function CardTile({ card, isLarge = false, style }) {
+/**
+ * The face of a card, without press handling. `card` needs `title`, `kind`, `points` and `icon`.
+ * `isInactive` flattens it, as if it had stayed pressed.
+ */
+export function CardTile({ card, isLarge = false, isInactive = false, style }) {
   const { colors } = useTheme();
   const { color, tint, edge } = entryKindColors[card.kind];
 
   return (
-    <View style={[styles.edge, { backgroundColor: colors[edge] }, style]}>
+    <View style={[styles.edge, { backgroundColor: colors[isInactive ? tint : edge] }, style]}>
       <LinearGradient
-        colors={[colors.surface, colors[tint]]}
+        colors={[colors[isInactive ? tint : 'surface'], colors[tint]]}
         start={[0.3, 0]}
         end={[0.6, 1]}
         style={[styles.face, isLarge && styles.largeFace]}
@@ -30,7 +33,12 @@ export function CardTile({ card, isLarge = false, style }) {
             weight="black"
           />
         </View>
-        <AppText variant={isLarge ? 'titleSmall' : 'detail'} weight="medium" numberOfLines={3}>
+        <AppText
+          variant={isLarge ? 'titleSmall' : 'detail'}
+          weight="medium"
+          color={isInactive ? color : 'text'}
+          numberOfLines={3}
+        >
           {card.title}
         </AppText>
       </LinearGradient>

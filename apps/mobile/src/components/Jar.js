@@ -40,15 +40,28 @@ function getCoinCount(fillRatio) {
   return Math.max(1, Math.floor(Math.min(1, fillRatio) * COIN_SLOTS.length));
 }
 
+/** Even a small gain shows a translucent coin, unless the balance would still not be positive. */
+function getPendingCoinCount(fillRatio, pendingFillRatio) {
+  const hasGain = pendingFillRatio > Math.max(0, fillRatio);
+  return hasGain ? Math.max(getCoinCount(fillRatio) + 1, getCoinCount(pendingFillRatio)) : 0;
+}
+
 /**
  * `fillRatio` (0–1) is drawn as solid coins, which drop in when it grows. `pendingFillRatio` is
- * the fill after settlement; the difference is drawn as translucent coins.
+ * the fill after settlement; the difference is drawn as translucent coins. Coins above
+ * `initialFillRatio` drop in when the jar mounts.
  */
-export function Jar({ width, fillRatio, pendingFillRatio = fillRatio }) {
+export function Jar({
+  width,
+  fillRatio,
+  pendingFillRatio = fillRatio,
+  initialFillRatio = fillRatio,
+}) {
   const scale = width / VIEW_BOX.width;
   const height = VIEW_BOX.height * scale;
   const settledCount = getCoinCount(fillRatio);
-  const pendingCount = getCoinCount(pendingFillRatio);
+  const pendingCount = getPendingCoinCount(fillRatio, pendingFillRatio);
+  const initialCount = getCoinCount(initialFillRatio);
 
   return (
     <View aria-hidden style={{ width, height }}>
@@ -71,15 +84,16 @@ export function Jar({ width, fillRatio, pendingFillRatio = fillRatio }) {
           scale={scale}
           isSettled={index < settledCount}
           isPending={index < pendingCount}
+          isInitiallySettled={index < initialCount}
         />
       ))}
     </View>
   );
 }
 
-const JarCoin = memo(function JarCoin({ index, scale, isSettled, isPending }) {
+const JarCoin = memo(function JarCoin({ index, scale, isSettled, isPending, isInitiallySettled }) {
   const { x, y, rotation } = COIN_SLOTS[index];
-  const dropProgress = useSharedValue(isSettled ? 1 : 0);
+  const dropProgress = useSharedValue(isInitiallySettled ? 1 : 0);
   const dropDistance = (y - DROP_START_Y) * scale;
   const unsettledOpacity = isPending ? PENDING_OPACITY : 0;
 

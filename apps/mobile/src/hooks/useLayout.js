@@ -3,11 +3,12 @@ import { useWindowDimensions } from 'react-native';
 import { sizes } from '../../styles';
 
 const LARGE_FONT_SCALE = 1.3;
+const NARROW_WINDOW_WIDTH = 360;
 const SHORT_WINDOW_HEIGHT = 720;
 
 /**
  * @returns {{width: number, height: number, fontScale: number, isTablet: boolean,
- *   isShort: boolean, hasLargeText: boolean, gutter: number}}
+ *   isNarrow: boolean, isShort: boolean, hasLargeText: boolean, gutter: number}}
  */
 export function useLayout() {
   const { width, height, fontScale } = useWindowDimensions();
@@ -18,6 +19,7 @@ export function useLayout() {
     height,
     fontScale,
     isTablet,
+    isNarrow: width < NARROW_WINDOW_WIDTH,
     isShort: height < SHORT_WINDOW_HEIGHT,
     hasLargeText: fontScale >= LARGE_FONT_SCALE,
     gutter: isTablet ? sizes.tabletGutter : sizes.phoneGutter,

@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 /**
  * With `onPress` the row is a button, and shows a chevron unless `trailing` is given.
  * `accessory` holds controls of their own, which a screen reader cannot reach inside a button.
+ * `children` go below the subtitle.
  */
 export function ListRow({
   title,
@@ -17,6 +18,7 @@ export function ListRow({
   trailing,
   accessory,
   onPress,
+  children,
   ...props
 }) {
   const styles = useStyles();
@@ -32,6 +34,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {children}
       </View>
       {value !== undefined && (
         <AppText variant="detail" color="textMuted" align="right" style={styles.value}>

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import Animated from 'react-native-reanimated';
+
+import { ListCell } from '../../../components/common/ListCell';
+import { EntryRow } from '../../../components/EntryRow';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useServices } from '../../../hooks/useServices';
+import { useToast } from '../../../hooks/useToast';
+import { selectHasSiblings } from '../../../store/selectors/children';
+import { formatEntryTime, getEntryMonth } from '../../../utils/dates';
+import { createIconKey, parseIconKey } from '../../../utils/icons';
+import { getChildName } from '../../../utils/text';
+import { EntryNote } from '../EntryNote';
+import { SwipeToDelete } from './SwipeToDelete';
+import { useSlideInStyle } from './useSlideInStyle';
+
+const PARENT_ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+/** The corners depend on the row's position, so they are drawn outside the memoized content. */
+export function LogRow({ entry, timeFormat, isFirst, isLast }) {
+  return (
+    <ListCell isFirst={isFirst} isLast={isLast}>
+      <LogRowContent entry={entry} timeFormat={timeFormat} />
+    </ListCell>
+  );
+}
+
+/** Null when the entry can only be the one active child's. */
+function selectChildLabel(state, childId) {
+  const child = state.data.children[childId];
+  if (!child || !(child.archived || selectHasSiblings(state))) {
+    return null;
+  }
+  return parseIconKey(child.icon) ? getChildName(child) : `${child.icon} ${getChildName(child)}`;
+}
+
+const LogRowContent = memo(function LogRowContent({ entry, timeFormat }) {
+  const navigation = useNavigation();
+  const { entries } = useServices();
+  const { showToast, showErrorToast } = useToast();
+  const isParentMode = useAppStore(state => state.isParentMode);
+  const childLabel = useAppStore(state => selectChildLabel(state, entry.childId));
+  const slideInStyle = useSlideInStyle(entry);
+  const time = formatEntryTime(entry, timeFormat);
+
+  function openEntryDetail() {
+    navigation.navigate('EntryDetail', { entryId: entry.id, month: getEntryMonth(entry) });
+  }
+
+  async function deleteEntry() {
+    try {
+      await entries.deleteEntry(entry.id);
+      showToast({ icon: createIconKey('trash'), message: `Deleted ${entry.titleSnapshot}` });
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  const row = (
+    <EntryRow
+      entry={entry}
+      subtitle={childLabel ? `${childLabel} · ${time}` : time}
+      accessibilityActions={isParentMode ? PARENT_ACCESSIBILITY_ACTIONS : undefined}
+      onAccessibilityAction={deleteEntry}
+      onPress={openEntryDetail}
+    >
+      <EntryNote entry={entry} />
+    </EntryRow>
+  );
+
+  // The key stops a recycled row from finishing a swipe that began on another entry.
+  return (
+    <Animated.View style={slideInStyle}>
+      {isParentMode ? (
+        <SwipeToDelete key={entry.id} onDelete={deleteEntry}>
+          {row}
+        </SwipeToDelete>
+      ) : (
+        row
+      )}
+    </Animated.View>
+  );
+});

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../../styles';
+import { ChildAvatar } from '../../../components/ChildAvatar';
+import { AppText } from '../../../components/common/AppText';
+import { PointsText } from '../../../components/PointsText';
+import { formatSignedPoints } from '../../../utils/points';
+import { formatBalanceChange } from '../../../utils/settlementReview';
+import { getChildName } from '../../../utils/text';
+
+export function ChildHeading({ child, net, isFirst }) {
+  const name = getChildName(child);
+  const balanceChange = formatBalanceChange({ child, net });
+
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-label={`${name}, ${formatSignedPoints(net)}, ${balanceChange}`}
+      style={[styles.row, !isFirst && styles.belowRows]}
+    >
+      <ChildAvatar child={child} />
+      <View style={styles.labels}>
+        <AppText weight="bold">{name}</AppText>
+        <AppText variant="detail" color="textMuted">
+          {balanceChange}
+        </AppText>
+      </View>
+      <PointsText points={net} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
+  belowRows: { paddingTop: spacing.lg },
+  labels: { flex: 1 },
+});

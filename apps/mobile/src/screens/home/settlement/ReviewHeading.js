@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../../styles';
+import { AppText } from '../../../components/common/AppText';
+import { PointsText } from '../../../components/PointsText';
+import { useLayout } from '../../../hooks/useLayout';
+import { formatCount } from '../../../utils/points';
+import { formatBalanceChange } from '../../../utils/settlementReview';
+import { SavingsJar } from '../balance/SavingsJar';
+
+export function ReviewHeading({ summary, hasChildHeadings }) {
+  const { isNarrow, hasLargeText } = useLayout();
+  const { net, entryCount, childSummaries } = summary;
+  const hasJar = !hasChildHeadings && !isNarrow && !hasLargeText;
+
+  return (
+    <View style={styles.row}>
+      {hasJar && <SavingsJar child={childSummaries[0].child} unsettledNet={net} width={54} />}
+      <View style={styles.labels}>
+        <AppText role="heading" variant="title">
+          {"Settle today's log?"}
+        </AppText>
+        <AppText color="textMuted">
+          {hasChildHeadings
+            ? formatCount(entryCount, 'entry', 'entries')
+            : formatBalanceChange(childSummaries[0])}
+        </AppText>
+      </View>
+      <PointsText points={net} variant="titleLarge" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.base,
+    paddingBottom: spacing.base,
+  },
+  labels: { flex: 1 },
+});

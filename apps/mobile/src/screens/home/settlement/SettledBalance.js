@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../../styles';
+import { AppText } from '../../../components/common/AppText';
+import { useAnimatedNumber } from '../../../hooks/useAnimatedNumber';
+import { formatCount, formatNumber, formatSignedPoints } from '../../../utils/points';
+import { getChildName } from '../../../utils/text';
+import { SavingsJar } from '../balance/SavingsJar';
+
+/** `child` is the row from before the settlement; the balance counts on from there by `net`. */
+export function SettledBalance({ child, net, hasName, isLarge }) {
+  const balance = child.balance + net;
+  const displayedBalance = useAnimatedNumber(balance, child.balance);
+  const title = hasName ? getChildName(child) : 'New balance';
+
+  return (
+    <View
+      accessible
+      aria-label={`${title}: ${formatCount(balance, 'point')}`}
+      style={styles.column}
+    >
+      <SavingsJar child={child} balance={balance} width={isLarge ? 96 : 60} />
+      <AppText
+        variant={isLarge ? 'display' : 'title'}
+        weight="black"
+        color="onPrimary"
+        style={styles.balance}
+      >
+        {formatNumber(displayedBalance)}
+      </AppText>
+      <AppText variant="detail" weight="medium" color="onPrimary" align="center">
+        {title} · {formatSignedPoints(net)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { minWidth: 72, maxWidth: '100%', alignItems: 'center' },
+  balance: { paddingTop: spacing.sm },
+});

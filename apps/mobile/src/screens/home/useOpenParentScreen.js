@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useRequireParentMode } from '../../hooks/useRequireParentMode';
+
+/**
+ * @returns {(routeName: string, reason: string) => void} Asks for the PIN before it navigates, so
+ *   that a child who cancels is still on Home.
+ */
+export function useOpenParentScreen() {
+  const navigation = useNavigation();
+  const requireParentMode = useRequireParentMode();
+
+  return function openParentScreen(routeName, reason) {
+    requireParentMode(reason).then(isUnlocked => isUnlocked && navigation.navigate(routeName));
+  };
+}
