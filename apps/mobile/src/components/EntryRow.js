@@ -7,7 +7,13 @@ import { EvidenceThumbnail } from './EvidenceThumbnail';
 import { ItemIcon } from './ItemIcon';
 import { PointsText } from './PointsText';
 
-export function EntryRow({ entry, title = entry.titleSnapshot, subtitle, ...props }) {
+export function EntryRow({
+  entry,
+  title = entry.titleSnapshot,
+  subtitle,
+  isCorrected = false,
+  ...props
+}) {
   const labelParts = [
     title,
     formatSignedPoints(entry.points),
@@ -24,7 +30,11 @@ export function EntryRow({ entry, title = entry.titleSnapshot, subtitle, ...prop
       trailing={
         <View style={styles.trailing}>
           {entry.mediaId && <EvidenceThumbnail entry={entry} />}
-          <PointsText points={entry.points} kind={entry.kind} />
+          <PointsText
+            points={entry.points}
+            kind={entry.kind}
+            style={isCorrected && styles.corrected}
+          />
         </View>
       }
       {...props}
@@ -34,4 +44,5 @@ export function EntryRow({ entry, title = entry.titleSnapshot, subtitle, ...prop
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  corrected: { textDecorationLine: 'line-through' },
 });

@@ -9,7 +9,9 @@ import { createInviteService } from './createInviteService';
 import { createPreferencesService } from './createPreferencesService';
 import { createRecoveryService } from './createRecoveryService';
 import { createRewardRequestService } from './createRewardRequestService';
+import { createStatementExport } from './export/createStatementExport';
 import { createLedgerService } from './ledger/createLedgerService';
+import { createMediaService } from './media/createMediaService';
 import { createParentModeService } from './parentMode/createParentModeService';
 import { createPinCache } from './parentMode/createPinCache';
 import { createSessionService } from './session/createSessionService';
@@ -49,6 +51,8 @@ export function createAppServices({ platformAdapters, apiUrl, httpAdapter, clock
     devices: createDeviceService(core),
     rewardRequests: createRewardRequestService(core),
     ledger: createLedgerService(core),
+    media: createMediaService(core),
+    statementExport: createStatementExport(core),
     invites: createInviteService(core),
     recovery: createRecoveryService({ ...core, pinCache }),
   };

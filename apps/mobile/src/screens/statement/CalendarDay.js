@@ -1,0 +1,99 @@
+import { Pressable, View } from 'react-native';
+
+import { radii } from '../../../styles';
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { useLayout } from '../../hooks/useLayout';
+import { createStylesHook } from '../../hooks/useTheme';
+import { formatSignedPoints } from '../../utils/points';
+import { KindDot } from './KindDot';
+
+export const UNSETTLED_ICON = 'time';
+
+// Seven columns leave no room for larger text; the list below repeats the day at full size.
+const MAX_FONT_SCALE = 1.3;
+const LONG_NET_MINIMUM = 1000;
+
+/** The `dayComponent` of react-native-calendars; `marking` comes from `createMarkedDates`. */
+export function CalendarDay({ date, marking, onPress }) {
+  const styles = useStyles();
+  const { isTablet } = useLayout();
+  const { label, kinds, net, isUnsettled, isSelected, isToday, isFuture } = marking;
+  const dayColor = isFuture ? 'textMuted' : 'text';
+
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress(date)}
+      style={({ pressed }) => [
+        styles.day,
+        isTablet && styles.tabletDay,
+        (pressed || isToday) && styles.highlighted,
+        isSelected && styles.selected,
+      ]}
+    >
+      <AppText
+        variant={isTablet ? 'body' : 'detail'}
+        weight={isToday || isSelected ? 'bold' : 'medium'}
+        color={isToday ? 'link' : dayColor}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {date.day}
+      </AppText>
+      <View style={styles.dots}>
+        {kinds.map(kind => (
+          <KindDot key={kind} kind={kind} />
+        ))}
+      </View>
+      {kinds.length > 0 && (
+        <AppText
+          variant="caption"
+          weight="bold"
+          color="textMuted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={Math.abs(net) >= LONG_NET_MINIMUM && styles.longNet}
+        >
+          {formatSignedPoints(net)}
+        </AppText>
+      )}
+      {isUnsettled && (
+        <View style={styles.unsettledMark}>
+          <Icon name={UNSETTLED_ICON} size={14} color="link" />
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  day: {
+    alignSelf: 'stretch',
+    minHeight: 50,
+    alignItems: 'center',
+    paddingTop: 1,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radii.field,
+    backgroundColor: colors.surface,
+  },
+  tabletDay: { minHeight: 66, gap: 3, paddingTop: 4 },
+  highlighted: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  dots: { height: 8, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  longNet: { fontSize: 9, letterSpacing: -0.2 },
+  unsettledMark: {
+    position: 'absolute',
+    top: -5,
+    right: -2,
+    width: 14,
+    height: 14,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));

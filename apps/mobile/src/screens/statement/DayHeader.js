@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../styles';
+import { AppText } from '../../components/common/AppText';
+import { InlineMessage } from '../../components/common/InlineMessage';
+import { PointsText } from '../../components/PointsText';
+import { formatDay } from '../../utils/dates';
+import { formatCount, formatSignedPoints } from '../../utils/points';
+import { UNSETTLED_ICON } from './CalendarDay';
+
+function describeUnsettled({ entries, net }) {
+  const entryCount = formatCount(entries.length, 'entry', 'entries');
+  return `${entryCount} (${formatSignedPoints(net)}) still to settle on Home`;
+}
+
+/** `settled` and `unsettled` are the summaries of `day`; either can be missing. */
+export function DayHeader({ day, today, settled, unsettled }) {
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <AppText role="heading" variant="titleSmall" style={styles.title}>
+          {formatDay(day, today)}
+        </AppText>
+        {settled && <PointsText points={settled.net} />}
+      </View>
+      {unsettled && <InlineMessage icon={UNSETTLED_ICON} message={describeUnsettled(unsettled)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm, paddingBottom: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import { AppText } from '../../components/common/AppText';
+import { IconBadge } from '../../components/common/IconBadge';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
+import { ItemIcon } from '../../components/ItemIcon';
+import { addMonths, formatMonth } from '../../utils/months';
+import { formatCount, formatNumber } from '../../utils/points';
+
+function describeChange({ count, previousCount }, previousMonthName) {
+  if (count === previousCount) {
+    return `Same as in ${previousMonthName}`;
+  }
+  const difference = formatNumber(Math.abs(count - previousCount));
+  return `${difference} ${count > previousCount ? 'more' : 'fewer'} than in ${previousMonthName}`;
+}
+
+/** `sources` is the result of `getMostFrequent` for the deposits or fees of `month`. */
+export function FrequencyList({ kind, sources, month, isCurrentMonth }) {
+  const title = `Most frequent ${kind}s`;
+  const previousMonthName = formatMonth(addMonths(month, -1), 'MMMM');
+
+  if (sources.length === 0) {
+    return (
+      <ListGroup title={title}>
+        <ListRow
+          leading={<IconBadge name={kind === 'fee' ? 'sunny' : 'leaf'} size={42} />}
+          title={`No ${kind}s in ${formatMonth(month, 'MMMM')}`}
+        />
+      </ListGroup>
+    );
+  }
+
+  return (
+    <ListGroup
+      title={title}
+      footnote={isCurrentMonth && `Compared with the same days of ${previousMonthName}.`}
+    >
+      {sources.map(source => {
+        const change = describeChange(source, previousMonthName);
+        return (
+          <ListRow
+            key={source.key}
+            role="group"
+            aria-label={`${source.title}, ${formatCount(source.count, 'time')}, ${change}`}
+            leading={<ItemIcon icon={source.icon} kind={kind} />}
+            title={source.title}
+            subtitle={change}
+            trailing={<AppText variant="titleSmall">×{formatNumber(source.count)}</AppText>}
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,87 @@
+import * as Haptics from 'expo-haptics';
+import moment from 'moment';
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-calendars';
+
+import { spacing } from '../../../styles';
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { Panel } from '../../components/common/Panel';
+import { useLocaleSettings } from '../../hooks/useLocaleSettings';
+import { CalendarDay, UNSETTLED_ICON } from './CalendarDay';
+import { MonthStepper } from './MonthStepper';
+
+// The library reads its theme only on mount, so the theme holds no light or dark colour.
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+
+export function MonthCalendar({ month, markedDates, onChangeMonth, onSelectDay }) {
+  const { firstWeekdayIndex } = useLocaleSettings();
+  const hasUnsettledDay = Object.values(markedDates).some(marking => marking.isUnsettled);
+
+  function selectDay({ dateString }) {
+    Haptics.selectionAsync();
+    onSelectDay(dateString);
+  }
+
+  return (
+    <Panel style={styles.panel}>
+      <MonthStepper month={month} onChange={onChangeMonth} />
+      <Calendar
+        // `current` is read only on mount.
+        key={month}
+        current={`${month}-01`}
+        firstDay={firstWeekdayIndex}
+        markedDates={markedDates}
+        hideExtraDays
+        disableMonthChange
+        customHeader={WeekdayRow}
+        dayComponent={CalendarDay}
+        onDayPress={selectDay}
+        theme={CALENDAR_THEME}
+        style={styles.calendar}
+      />
+      {hasUnsettledDay && (
+        <View style={styles.legend}>
+          <Icon name={UNSETTLED_ICON} size={14} color="link" />
+          <AppText variant="caption" color="textMuted">
+            Waiting to be settled
+          </AppText>
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+function WeekdayRow({ firstDay }) {
+  const names = moment.weekdays();
+
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {[...names.slice(firstDay), ...names.slice(0, firstDay)].map(name => (
+        <AppText
+          key={name}
+          variant="caption"
+          color="textMuted"
+          align="center"
+          style={styles.weekday}
+        >
+          {name[0]}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingTop: spacing.xs, paddingBottom: spacing.sm, paddingHorizontal: 6 },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  weekdays: { flexDirection: 'row', paddingBottom: 6 },
+  weekday: { flex: 1 },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+});

@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+
+import { spacing } from '../../../styles';
+import { AppText } from '../../components/common/AppText';
+import { Panel } from '../../components/common/Panel';
+import { PointsText } from '../../components/PointsText';
+import { useLayout } from '../../hooks/useLayout';
+import { createStylesHook } from '../../hooks/useTheme';
+import { formatSignedPoints } from '../../utils/points';
+import { KindDot } from './KindDot';
+
+/** The month's totals, which are also the legend of the calendar's dots. */
+export function MonthTotals({ totals }) {
+  const styles = useStyles();
+  const style = useLayout().hasLargeText && styles.halfWidth;
+
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.totals}>
+        <Total label="Deposits" kind="deposit" points={totals.deposit} style={style} />
+        <Total label="Fees" kind="fee" points={totals.fee} style={style} />
+        <Total label="Redeemed" kind="redemption" points={totals.redemption} style={style} />
+        <Total label="Net" color="text" points={totals.net} style={style} />
+      </View>
+      {totals.correction !== 0 && (
+        <Total
+          label="Corrections, included in the net"
+          kind="correction"
+          points={totals.correction}
+          variant="detail"
+          style={styles.corrections}
+        />
+      )}
+    </Panel>
+  );
+}
+
+function Total({ label, kind, points, style, ...textProps }) {
+  const styles = useStyles();
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}, ${formatSignedPoints(points)}`}
+      style={style}
+    >
+      <View style={styles.legend}>
+        {kind && <KindDot kind={kind} />}
+        <AppText variant="caption" color="textMuted" style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+      <PointsText points={points} kind={kind} variant="title" {...textProps} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  panel: { gap: spacing.sm, paddingVertical: spacing.md },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  halfWidth: { minWidth: '45%' },
+  legend: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
+  corrections: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

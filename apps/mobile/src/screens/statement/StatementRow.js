@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+
+import { ListCell } from '../../components/common/ListCell';
+import { EntryRow } from '../../components/EntryRow';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useLocaleSettings } from '../../hooks/useLocaleSettings';
+import { formatEntryTime, getEntryMonth } from '../../utils/dates';
+
+const KIND_NOTES = { redemption: 'Redeemed', correction: 'Correction' };
+
+export const StatementRow = memo(function StatementRow({ entry, isFirst, isLast }) {
+  const navigation = useNavigation();
+  const { timeFormat } = useLocaleSettings();
+  const isCorrected = useAppStore(state => entry.id in state.data.corrections);
+  const correctedNote = entry.kind === 'redemption' ? 'Refunded' : 'Reversed';
+  const subtitleParts = [
+    formatEntryTime(entry, timeFormat),
+    isCorrected ? correctedNote : KIND_NOTES[entry.kind],
+    entry.note,
+  ];
+
+  function openDetail() {
+    navigation.navigate('EntryDetail', { entryId: entry.id, month: getEntryMonth(entry) });
+  }
+
+  return (
+    <ListCell isFirst={isFirst} isLast={isLast}>
+      <EntryRow
+        entry={entry}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        isCorrected={isCorrected}
+        onPress={openDetail}
+      />
+    </ListCell>
+  );
+});

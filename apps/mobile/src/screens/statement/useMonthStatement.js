@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { selectMonthStatement } from '../../store/selectors/statement';
+
+/**
+ * Loads `month` into the store, where sync keeps it current.
+ *
+ * @param {string} month
+ * @returns {{totals: object, days: object, isLoaded: boolean, isError: boolean,
+ *   retry: () => Promise<unknown>}} `totals` and `days` are the selected child's.
+ */
+export function useMonthStatement(month) {
+  const { history } = useServices();
+  const isLoaded = useAppStore(state => month in state.loadedMonths);
+  const statement = useAppStore(state => selectMonthStatement(state, month));
+  const { isError, refetch } = useQuery({
+    queryKey: ['statement-month', month],
+    queryFn: () => history.loadMonth(month),
+    enabled: !isLoaded,
+  });
+
+  return { ...statement, isLoaded, isError, retry: refetch };
+}
