@@ -1,32 +1,38 @@
 import { createSelector } from 'reselect';
 
-import { selectActiveRewards } from './catalog';
+import { compareStrings } from '../../utils/sorting';
 import { selectSelectableChildren } from './children';
-import { compareStrings } from './sorting';
 
 const ANSWERED_STATUSES = ['approved', 'declined'];
 
-const selectSortedRequests = createSelector([state => state.data.rewardRequests], requests =>
-  Object.values(requests).sort((first, second) =>
-    compareStrings(first.requestedAt, second.requestedAt)
-  )
+/** Every request, oldest first, with its `child` and `reward` rows. */
+const selectRequests = createSelector(
+  [state => state.data.rewardRequests, state => state.data.children, state => state.data.rewards],
+  (requests, children, rewards) =>
+    Object.values(requests)
+      .map(request => ({
+        ...request,
+        child: children[request.childId],
+        reward: rewards[request.rewardId],
+      }))
+      // A queued request can outlive a queued child or reward that the server has refused.
+      .filter(({ child, reward }) => child && reward)
+      .sort((first, second) => compareStrings(first.requestedAt, second.requestedAt))
 );
 
-/** The unanswered requests for active rewards, of the children this device shows; oldest first. */
+/** The unanswered requests of the children that this device shows, for rewards still on offer. */
 export const selectPendingRequests = createSelector(
-  [selectSortedRequests, selectSelectableChildren, selectActiveRewards],
-  (requests, children, rewards) =>
+  [selectRequests, selectSelectableChildren],
+  (requests, children) =>
     requests.filter(
-      request =>
-        request.status === 'pending' &&
-        children.some(child => child.id === request.childId) &&
-        rewards.some(reward => reward.id === request.rewardId)
+      ({ status, child, reward }) =>
+        status === 'pending' && children.includes(child) && !reward.archived && !reward.deleted
     )
 );
 
-/** This device's own requests whose answer has not been dismissed; oldest first. */
+/** This device's own requests whose answer has not been dismissed. */
 export const selectAnsweredRequests = createSelector(
-  [selectSortedRequests, state => state.deviceId, state => state.preferences.dismissedRequestIds],
+  [selectRequests, state => state.deviceId, state => state.preferences.dismissedRequestIds],
   (requests, deviceId, dismissedRequestIds = []) =>
     requests.filter(
       request =>

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { radii, sizes, spacing } from '../../../styles';
+import { Coin } from '../../components/Coin';
+import { AppText } from '../../components/common/AppText';
+import { createStylesHook } from '../../hooks/useTheme';
+import { formatCount } from '../../utils/points';
+
+export function BalanceChip({ balance }) {
+  const styles = useStyles();
+  const label = formatCount(balance, 'point');
+
+  return (
+    <View accessible role="group" aria-label={`${label} saved`} style={styles.chip}>
+      <Coin size={22} />
+      <AppText variant="detail" weight="bold" maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  chip: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.base,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { IconBadge } from '../../components/common/IconBadge';
+import { useRequireParentMode } from '../../hooks/useRequireParentMode';
+
+export function NoRewards() {
+  const navigation = useNavigation();
+  const requireParentMode = useRequireParentMode();
+
+  async function openParentScreen(routeName) {
+    if (await requireParentMode('to add rewards')) {
+      navigation.navigate(routeName);
+    }
+  }
+
+  return (
+    <EmptyState
+      illustration={<IconBadge name="gift" size={96} color="redemption" tint="redemptionTint" />}
+      title="No rewards yet."
+      message="Add something worth saving for, like a film night or a trip to the zoo."
+    >
+      <Button
+        label="Choose starter rewards"
+        icon="sparkles"
+        onPress={() => openParentScreen('StarterPack')}
+      />
+      <Button
+        label="Add a reward"
+        variant="secondary"
+        onPress={() => openParentScreen('RewardEditor')}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../styles';
+import { Button } from '../../components/common/Button';
+import { InlineMessage } from '../../components/common/InlineMessage';
+import { useAppStore } from '../../hooks/useAppStore';
+import { selectCurrentDevice } from '../../store/selectors/family';
+import { formatCount, formatMissingPoints, getMissingPoints } from '../../utils/points';
+import { RequestPanel } from './RequestPanel';
+import { useRequestActions } from './useRequestActions';
+
+export function PendingRequest({ request, onApprove }) {
+  const { child, reward } = request;
+  const { cancelRequest, declineRequest } = useRequestActions();
+  const device = useAppStore(selectCurrentDevice);
+  // Cancelling needs no PIN, so a sibling's device does not offer it.
+  const canCancel = device?.id === request.deviceId || device?.childId === child.id;
+  const missingPoints = getMissingPoints(reward, child.balance);
+  const requester = child.name ? `${child.name} asked` : 'Asked for';
+
+  const cancelButton = (
+    <Button
+      label="Cancel"
+      aria-label={`Cancel request for ${reward.title}`}
+      variant="text"
+      isCompact
+      onPress={() => cancelRequest(request.id)}
+    />
+  );
+
+  return (
+    <RequestPanel
+      reward={reward}
+      message={`${requester} · ${formatCount(reward.cost, 'point')}`}
+      accessory={canCancel && cancelButton}
+    >
+      {missingPoints > 0 && <InlineMessage message={formatMissingPoints(missingPoints)} />}
+      <View style={styles.actions}>
+        <Button
+          label="Decline"
+          aria-label={`Decline ${reward.title}`}
+          variant="secondary"
+          isCompact
+          onPress={() => declineRequest(request.id)}
+          style={styles.action}
+        />
+        <Button
+          label="Approve"
+          aria-label={`Approve ${reward.title}`}
+          isCompact
+          disabled={missingPoints > 0}
+          onPress={onApprove}
+          style={styles.action}
+        />
+      </View>
+    </RequestPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/common/Button';
+import { PinSheet } from '../../components/parentMode/PinSheet';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { selectPendingRequest } from '../../store/selectors/rewardRequests';
+import { RedemptionSummary } from './RedemptionSummary';
+import { useRequestActions } from './useRequestActions';
+
+/**
+ * The PIN prompt of one redemption. It opens on mount, and calls `onFinish(isRedeemed)` once it has
+ * closed. `requestId` names the request that the redemption approves.
+ */
+export function RedeemSheet({ child: initialChild, reward: initialReward, requestId, onFinish }) {
+  const { store, ledger } = useServices();
+  const { createRequest, dismissAnswer } = useRequestActions();
+  const [status, setStatus] = useState('open');
+  // A parent approves only the cost on screen, so the reward is refreshed only after a refusal.
+  const [reward, setReward] = useState(initialReward);
+  // The new balance arrives before the sheet closes, and must not be reduced a second time.
+  const [submittedChild, setSubmittedChild] = useState(null);
+  const child = useAppStore(state => state.data.children[initialChild.id]) ?? initialChild;
+  const pendingRequest = useAppStore(state => selectPendingRequest(state, child.id, reward.id));
+  const [canAskParent] = useState(!pendingRequest);
+
+  async function submitPin(pin) {
+    setSubmittedChild(child);
+    try {
+      await ledger.redeem({ childId: child.id, reward, pin, requestId });
+    } catch (error) {
+      setSubmittedChild(null);
+      setReward(store.getState().data.rewards[reward.id] ?? reward);
+      throw error;
+    }
+    if (pendingRequest) {
+      // The celebration is the answer on this device.
+      dismissAnswer(pendingRequest.id);
+    }
+    setStatus('redeemed');
+  }
+
+  // Once the PIN is sent the redemption cannot be cancelled, so the sheet waits for its outcome.
+  const isSubmitted = submittedChild !== null;
+
+  function closeSheet() {
+    if (!isSubmitted) {
+      setStatus('closed');
+    }
+  }
+
+  function askParent() {
+    createRequest(child.id, reward);
+    closeSheet();
+  }
+
+  const askButton = (
+    <Button
+      label="Ask a parent"
+      icon="hand-right"
+      variant="secondary"
+      disabled={isSubmitted}
+      onPress={askParent}
+    />
+  );
+
+  return (
+    <PinSheet
+      isVisible={status === 'open'}
+      heading={<RedemptionSummary child={submittedChild ?? child} reward={reward} />}
+      footer={canAskParent && askButton}
+      onSubmit={submitPin}
+      onClose={closeSheet}
+      onHidden={() => onFinish(status === 'redeemed')}
+    />
+  );
+}

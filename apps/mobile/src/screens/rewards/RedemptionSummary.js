@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../styles';
+import { AppText } from '../../components/common/AppText';
+import { InlineMessage } from '../../components/common/InlineMessage';
+import { ItemIcon } from '../../components/ItemIcon';
+import { PointsText } from '../../components/PointsText';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
+import { selectHasSiblings } from '../../store/selectors/children';
+import { selectUnsettledFees } from '../../store/selectors/statement';
+import { formatCount, formatNumber, formatSignedPoints } from '../../utils/points';
+import { getChildName } from '../../utils/text';
+
+/** What a parent approves: the cost, the balance afterwards and any unsettled fees. */
+export function RedemptionSummary({ child, reward }) {
+  const { isShort, hasLargeText } = useLayout();
+  const hasSiblings = useAppStore(selectHasSiblings);
+  const unsettledFees = useAppStore(state => selectUnsettledFees(state, child.id));
+  const balanceName = hasSiblings ? `${getChildName(child)}'s balance` : 'Balance';
+  const balanceAfter = formatNumber(child.balance - reward.cost);
+  const cost = formatCount(reward.cost, 'point');
+  const variant = isShort ? 'titleSmall' : 'title';
+
+  return (
+    <View style={styles.container}>
+      <View
+        accessible
+        role="group"
+        aria-label={`Redeem ${reward.title} for ${cost}. ${balanceName} afterwards: ${balanceAfter}`}
+        style={styles.row}
+      >
+        {!hasLargeText && (
+          <ItemIcon icon={reward.icon} kind="redemption" size={isShort ? 44 : 56} />
+        )}
+        <View style={styles.details}>
+          <AppText variant={variant}>{reward.title}</AppText>
+          <AppText variant={isShort ? 'detail' : 'body'} color="textMuted">
+            {balanceName} {formatNumber(child.balance)} → {balanceAfter}
+          </AppText>
+        </View>
+        <PointsText points={-reward.cost} kind="redemption" variant={variant} />
+      </View>
+      {unsettledFees < 0 && (
+        <InlineMessage
+          icon="time"
+          message={`${formatSignedPoints(unsettledFees)} in fees is not settled yet`}
+        />
+      )}
+      <AppText role="heading" weight="medium" align="center">
+        Enter parent PIN to redeem
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  details: { flex: 1 },
+});

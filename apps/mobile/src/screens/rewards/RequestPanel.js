@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { spacing } from '../../../styles';
+import { AppText } from '../../components/common/AppText';
+import { Panel } from '../../components/common/Panel';
+import { ItemIcon } from '../../components/ItemIcon';
+import { createStylesHook } from '../../hooks/useTheme';
+
+/** The frame of a request or its answer. `accessory` sits beside the text, `children` below it. */
+export function RequestPanel({ reward, message, accessory, children }) {
+  const styles = useStyles();
+
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.row}>
+        <ItemIcon icon={reward.icon} kind="redemption" size={56} />
+        <View accessible style={styles.details}>
+          <AppText variant="titleSmall">{reward.title}</AppText>
+          <AppText variant="detail" color="textMuted">
+            {message}
+          </AppText>
+        </View>
+        {accessory}
+      </View>
+      {children}
+    </Panel>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  panel: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    padding: 14,
+    borderWidth: 2,
+    borderColor: colors.redemptionTint,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  details: { flex: 1 },
+}));

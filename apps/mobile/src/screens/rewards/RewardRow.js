@@ -1,0 +1,111 @@
+import { View } from 'react-native';
+
+import { radii, spacing } from '../../../styles';
+import { AppText } from '../../components/common/AppText';
+import { IconBadge } from '../../components/common/IconBadge';
+import { PressableScale } from '../../components/common/PressableScale';
+import { ItemGlyph, ItemIcon } from '../../components/ItemIcon';
+import { useLayout } from '../../hooks/useLayout';
+import { createStylesHook } from '../../hooks/useTheme';
+import { formatCount } from '../../utils/points';
+import { getRewardStatus } from '../../utils/rewards';
+import { describeReward } from './describeReward';
+import { RedeemTag } from './RedeemTag';
+import { SavingsProgress } from './SavingsProgress';
+
+const ICON_SIZE = 56;
+
+export function RewardRow({ reward, savings, onPress }) {
+  const styles = useStyles();
+  const status = getRewardStatus(reward, savings);
+
+  return (
+    <PressableScale
+      aria-label={describeReward(reward, status)}
+      accessibilityHint={status.isAffordable ? undefined : 'Offers to make this your goal'}
+      pressedScale={0.98}
+      onPress={onPress}
+      style={[styles.row, status.isAffordable && styles.highlighted]}
+    >
+      {status.isAffordable ? (
+        <AffordableContent reward={reward} />
+      ) : (
+        <UnaffordableContent reward={reward} savings={savings} />
+      )}
+    </PressableScale>
+  );
+}
+
+function AffordableContent({ reward }) {
+  const styles = useStyles();
+  const { hasLargeText } = useLayout();
+
+  return (
+    <>
+      <ItemIcon icon={reward.icon} kind="redemption" size={ICON_SIZE} />
+      <View style={styles.details}>
+        <AppText variant="titleSmall">{reward.title}</AppText>
+        <AppText variant="detail" color="textMuted">
+          {formatCount(reward.cost, 'point')}
+        </AppText>
+        {hasLargeText && <RedeemTag style={styles.stackedTag} />}
+      </View>
+      {!hasLargeText && <RedeemTag />}
+    </>
+  );
+}
+
+function UnaffordableContent({ reward, savings }) {
+  const styles = useStyles();
+
+  return (
+    <>
+      <View style={styles.dimmedIcon}>
+        <IconBadge size={ICON_SIZE} tint="divider">
+          <ItemGlyph icon={reward.icon} size={31} color="textMuted" />
+        </IconBadge>
+      </View>
+      <View style={styles.details}>
+        <View style={styles.titleRow}>
+          <AppText variant="titleSmall" color="textMuted" style={styles.title}>
+            {reward.title}
+          </AppText>
+          <AppText variant="detail" color="textMuted">
+            {formatCount(reward.cost, 'point')}
+          </AppText>
+        </View>
+        <SavingsProgress reward={reward} savings={savings} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 14,
+    borderWidth: 2,
+    borderColor: colors.surfaceDimmed,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceDimmed,
+  },
+  highlighted: {
+    borderColor: colors.primary,
+    backgroundColor: colors.surface,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
+  },
+  details: { flex: 1 },
+  stackedTag: { marginTop: spacing.sm },
+  dimmedIcon: { opacity: 0.7 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { maxWidth: '100%' },
+}));

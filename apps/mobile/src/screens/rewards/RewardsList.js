@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../styles';
+import { ChildSwitcher } from '../../components/ChildSwitcher';
+import { AppText } from '../../components/common/AppText';
+import { SectionLabel } from '../../components/common/SectionLabel';
+import { useLayout } from '../../hooks/useLayout';
+import { GoalPanel } from './GoalPanel';
+import { PendingRequest } from './PendingRequest';
+import { RequestAnswer } from './RequestAnswer';
+import { RewardRow } from './RewardRow';
+
+const CELL_MARGIN = spacing.md / 2;
+const FULL_WIDTH_TYPES = ['heading', 'goal'];
+
+/** `items` comes from `createListItems`. A tablet shows them in two columns. */
+export function RewardsList({ items, savings, onPressReward, onApprove, onCelebrate }) {
+  const { isTablet, hasLargeText, gutter } = useLayout();
+  const columnCount = isTablet && !hasLargeText ? 2 : 1;
+
+  // The keys stop a recycled cell from carrying a button's pending state to another request.
+  function renderContent({ type, row, title, hint }) {
+    switch (type) {
+      case 'heading':
+        return <Heading title={title} hint={hint} />;
+      case 'answer':
+        return <RequestAnswer key={row.id} request={row} onCelebrate={() => onCelebrate(row)} />;
+      case 'request':
+        return <PendingRequest key={row.id} request={row} onApprove={() => onApprove(row)} />;
+      case 'goal':
+        return <GoalPanel reward={row} savings={savings} onPress={() => onPressReward(row)} />;
+      default:
+        return <RewardRow reward={row} savings={savings} onPress={() => onPressReward(row)} />;
+    }
+  }
+
+  function setItemSpan(layout, item) {
+    layout.span = FULL_WIDTH_TYPES.includes(item.type) ? columnCount : 1;
+  }
+
+  return (
+    <FlashList
+      key={columnCount}
+      data={items}
+      numColumns={columnCount}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      overrideItemLayout={setItemSpan}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, item.type !== 'heading' && styles.spacedCell]}>
+          {renderContent(item)}
+        </View>
+      )}
+      ListHeaderComponent={<ChildSwitcher style={styles.switcher} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={[styles.content, { paddingHorizontal: gutter - CELL_MARGIN }]}
+    />
+  );
+}
+
+function Heading({ title, hint }) {
+  return (
+    <View style={styles.heading}>
+      <SectionLabel>{title}</SectionLabel>
+      {hint && (
+        <AppText variant="caption" color="textMuted" style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  switcher: { marginHorizontal: CELL_MARGIN, marginBottom: spacing.md },
+  cell: { flexGrow: 1, paddingHorizontal: CELL_MARGIN },
+  spacedCell: { paddingBottom: spacing.md },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    paddingTop: spacing.xs,
+  },
+  hint: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+});
