@@ -8,6 +8,7 @@ const sharedColors = {
   mediaBackground: '#120D09',
   mediaOverlay: '#120D0999',
   onMedia: '#FFFFFF',
+  recording: '#F0483E',
   // Scanners need dark modules on a light ground in both themes.
   qrForeground: '#33261C',
   qrBackground: '#FFFFFF',

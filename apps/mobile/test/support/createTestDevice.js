@@ -1,5 +1,6 @@
 import { createAppServices } from '../../src/services/createAppServices';
 import { createMemoryAdapters } from './createMemoryAdapters';
+import { createMemoryMediaAdapters } from './createMemoryMediaAdapters';
 import { createMemoryStorage } from './createMemoryStorage';
 import { createTestNetwork } from './createTestNetwork';
 import { createFakeApi } from './fakeApi/createFakeApi';
@@ -38,11 +39,16 @@ function waitForState(store, predicate) {
 export function createTestDevice(options = {}) {
   const { clock, server = createFakeApi({ clock }), adapters, label } = options;
   const storage = createMemoryStorage();
+  const storedMediaFiles = new Map();
   const network = createTestNetwork(server.httpAdapter);
 
   function createProcess() {
     const { assertRunning, ...storageAdapters } = storage.startProcess();
-    const platformAdapters = { ...createMemoryAdapters(storageAdapters), ...adapters };
+    const platformAdapters = {
+      ...createMemoryAdapters(storageAdapters),
+      ...createMemoryMediaAdapters({ storedFiles: storedMediaFiles, httpAdapter, assertRunning }),
+      ...adapters,
+    };
     if (label) {
       platformAdapters.device.getDefaultLabel.mockReturnValue(label);
     }
@@ -59,6 +65,7 @@ export function createTestDevice(options = {}) {
     ...createProcess(),
     server,
     storage,
+    storedMediaFiles,
     network,
     getState: () => device.services.store.getState(),
     /** Resolves with the state once `predicate(state)` holds. */

@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+
+import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { FormTextField } from '../../components/common/FormTextField';
+import { MAX_NOTE_LENGTH } from '../../config/limits';
+import { useRequireParentMode } from '../../hooks/useRequireParentMode';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { formatCount } from '../../utils/points';
+import { normalizeText } from '../../utils/text';
+import { createTextRules } from '../../utils/validation';
+import { getCorrectionWording } from './correctionWording';
+
+const REASON_RULES = createTextRules({
+  maxLength: MAX_NOTE_LENGTH,
+  requiredMessage: 'Give a short reason.',
+});
+
+function describeConsequence({ points }) {
+  const amount = formatCount(Math.abs(points), 'point');
+  const change = points > 0 ? `takes ${amount} off the balance` : `puts ${amount} back`;
+  return `This ${change} and can't be undone. The statement shows both entries.`;
+}
+
+export function CorrectionSheet({ entry, isVisible, onClose }) {
+  const { ledger } = useServices();
+  const { showToast } = useToast();
+  const requireParentMode = useRequireParentMode();
+  const { verb, outcome, exampleReason } = getCorrectionWording(entry);
+  const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
+  const correction = useMutation({
+    mutationFn: reason => ledger.correctEntry({ entryId: entry.id, reason: normalizeText(reason) }),
+    onSuccess() {
+      onClose();
+      showToast({ icon: entry.iconSnapshot, message: `${outcome} ${entry.titleSnapshot}` });
+    },
+  });
+
+  const correctEntry = handleSubmit(async ({ reason }) => {
+    if (await requireParentMode('to correct this entry')) correction.mutate(reason);
+  });
+
+  return (
+    <ConfirmSheet
+      isVisible={isVisible}
+      icon="arrow-undo"
+      title={`${verb} “${entry.titleSnapshot}”?`}
+      message={describeConsequence(entry)}
+      confirmLabel={verb}
+      isLoading={correction.isPending}
+      error={correction.error}
+      onConfirm={correctEntry}
+      onClose={onClose}
+      onHidden={correction.reset}
+    >
+      <FormTextField
+        control={control}
+        name="reason"
+        rules={REASON_RULES}
+        label="Reason"
+        placeholder={`e.g. ${exampleReason}`}
+        characterLimit={MAX_NOTE_LENGTH}
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+    </ConfirmSheet>
+  );
+}

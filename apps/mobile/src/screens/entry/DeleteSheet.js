@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { useRequireParentMode } from '../../hooks/useRequireParentMode';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { formatSignedPoints } from '../../utils/points';
+
+export function DeleteSheet({ entry, isVisible, onClose }) {
+  const navigation = useNavigation();
+  const { entries } = useServices();
+  const { showToast, showErrorToast } = useToast();
+  const requireParentMode = useRequireParentMode();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const consequence = `Its ${formatSignedPoints(entry.points)} won't count`;
+
+  function confirmDeletion() {
+    setIsConfirmed(true);
+    onClose();
+  }
+
+  // iOS cannot remove a screen while that screen presents a modal, so the sheet closes first.
+  async function deleteIfConfirmed() {
+    setIsConfirmed(false);
+    if (!isConfirmed || !(await requireParentMode('to delete this entry'))) return;
+
+    navigation.goBack();
+    showToast({ icon: entry.iconSnapshot, message: `${entry.titleSnapshot} deleted` });
+    await entries.deleteEntry(entry.id).catch(showErrorToast);
+  }
+
+  return (
+    <ConfirmSheet
+      isVisible={isVisible}
+      isDestructive
+      icon="trash"
+      title={`Delete “${entry.titleSnapshot}”?`}
+      message={`${consequence}${entry.mediaId ? ', and its evidence is deleted too' : ''}.`}
+      confirmLabel="Delete"
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+      onHidden={deleteIfConfirmed}
+    />
+  );
+}

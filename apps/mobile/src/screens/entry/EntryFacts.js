@@ -1,0 +1,50 @@
+import { ChildAvatar } from '../../components/ChildAvatar';
+import { IconBadge } from '../../components/common/IconBadge';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useToday } from '../../hooks/useClock';
+import { useLocaleSettings } from '../../hooks/useLocaleSettings';
+import { selectHasSiblings } from '../../store/selectors/children';
+import { formatDay, formatEntryTime, getEntryDay } from '../../utils/dates';
+import { getChildName } from '../../utils/text';
+
+export function EntryFacts({ entry, month }) {
+  const today = useToday();
+  const { timeFormat } = useLocaleSettings();
+  const hasSiblings = useAppStore(selectHasSiblings);
+  const child = useAppStore(state => state.data.children[entry.childId]);
+  const device = useAppStore(state => state.data.devices[entry.deviceId]);
+  const isOwnEntry = useAppStore(state => state.deviceId === entry.deviceId);
+  const sequence = useAppStore(
+    state => state.loadedMonths[month]?.settlements[entry.settlementId]?.sequence
+  );
+
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconBadge name="calendar" />}
+        title={formatDay(getEntryDay(entry), today)}
+        subtitle={formatEntryTime(entry, timeFormat)}
+      />
+      {(hasSiblings || Boolean(child.name)) && (
+        <ListRow
+          leading={<ChildAvatar child={child} size={36} />}
+          title={`For ${getChildName(child)}`}
+        />
+      )}
+      <ListRow
+        leading={<IconBadge name="phone-portrait" />}
+        title={`Logged on ${device.label}`}
+        subtitle={isOwnEntry && 'This device'}
+      />
+      {entry.settlementId && (
+        <ListRow
+          leading={<IconBadge name="receipt" />}
+          title={sequence ? `Settlement ${sequence}` : 'Settlement'}
+          subtitle={entry.settlementId}
+        />
+      )}
+    </ListGroup>
+  );
+}

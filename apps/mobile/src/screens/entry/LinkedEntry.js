@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+
+import { ErrorMessage } from '../../components/common/ErrorMessage';
+import { ListGroup } from '../../components/common/ListGroup';
+import { EntryRow } from '../../components/EntryRow';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useToday } from '../../hooks/useClock';
+import { useServices } from '../../hooks/useServices';
+import { findSettledEntry } from '../../services/findSettledEntry';
+import { formatRelativeDay, getEntryDay, getEntryMonth } from '../../utils/dates';
+import { getCorrectionWording } from './correctionWording';
+
+/** Links a correction to its original, and a corrected entry to its correction. */
+export function LinkedEntry({ entry }) {
+  const correction = useAppStore(state => state.data.corrections[entry.id]);
+
+  if (entry.correctedEntryId) return <OriginalLink entryId={entry.correctedEntryId} />;
+  if (!correction) return null;
+  const heading = getCorrectionWording(entry).outcome;
+  return <EntryLink heading={heading} title={correction.note} entry={correction} />;
+}
+
+function OriginalLink({ entryId }) {
+  const services = useServices();
+  const { data: original, error } = useQuery({
+    queryKey: ['settledEntry', entryId],
+    queryFn: () => findSettledEntry(services, entryId),
+  });
+
+  return original ? (
+    <EntryLink heading="Original entry" entry={original} />
+  ) : (
+    <ErrorMessage error={error} />
+  );
+}
+
+function EntryLink({ heading, title, entry }) {
+  const navigation = useNavigation();
+  const today = useToday();
+
+  // `replace` keeps the two entries from stacking up as the user goes back and forth.
+  function openEntry() {
+    navigation.replace('EntryDetail', { entryId: entry.id, month: getEntryMonth(entry) });
+  }
+
+  return (
+    <ListGroup title={heading}>
+      <EntryRow
+        entry={entry}
+        title={title}
+        subtitle={formatRelativeDay(getEntryDay(entry), today)}
+        onPress={openEntry}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+
+import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { FormTextField } from '../../components/common/FormTextField';
+import { MAX_NOTE_LENGTH } from '../../config/limits';
+import { useRequireParentMode } from '../../hooks/useRequireParentMode';
+import { useServices } from '../../hooks/useServices';
+import { normalizeText } from '../../utils/text';
+import { createTextRules } from '../../utils/validation';
+
+const NOTE_RULES = createTextRules({ maxLength: MAX_NOTE_LENGTH });
+
+export function NoteSheet({ entry, isVisible, onClose }) {
+  const { entries } = useServices();
+  const requireParentMode = useRequireParentMode();
+  const { control, handleSubmit } = useForm({ values: { note: entry.note ?? '' } });
+  const annotation = useMutation({
+    mutationFn: note => entries.annotateEntry(entry.id, normalizeText(note)),
+    onSuccess: onClose,
+  });
+
+  const saveNote = handleSubmit(async ({ note }) => {
+    if (await requireParentMode('to save the note')) annotation.mutate(note);
+  });
+
+  return (
+    <ConfirmSheet
+      isVisible={isVisible}
+      title={`Note on “${entry.titleSnapshot}”`}
+      message="Everyone in the family can read it."
+      confirmLabel="Save note"
+      isLoading={annotation.isPending}
+      error={annotation.error}
+      onConfirm={saveNote}
+      onClose={onClose}
+      onHidden={annotation.reset}
+    >
+      <FormTextField
+        control={control}
+        name="note"
+        rules={NOTE_RULES}
+        label="Note"
+        placeholder="What happened?"
+        characterLimit={MAX_NOTE_LENGTH}
+        autoFocus
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,23 @@
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
+import { ItemIcon } from '../../components/ItemIcon';
+import { PointsText } from '../../components/PointsText';
+import { useAppStore } from '../../hooks/useAppStore';
+import { selectHasSiblings } from '../../store/selectors/children';
+import { getSignedPoints } from '../../utils/points';
+import { getChildName } from '../../utils/text';
+
+export function CardSummary({ card, childId }) {
+  const child = useAppStore(state => selectHasSiblings(state) && state.data.children[childId]);
+
+  return (
+    <ListGroup>
+      <ListRow
+        title={card.title}
+        subtitle={child && `For ${getChildName(child)}`}
+        leading={<ItemIcon icon={card.icon} kind={card.kind} />}
+        trailing={<PointsText points={getSignedPoints(card)} kind={card.kind} />}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Screen } from '../../components/common/Screen';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { selectEntry } from '../../store/selectors/entries';
+import { SnapshotIllustration } from './SnapshotIllustration';
+
+export function DeniedStep({ card, entryId }) {
+  const navigation = useNavigation();
+  const { device } = useServices().platformAdapters;
+  // False after Undo, and when the PIN prompt for a fee is cancelled.
+  const isLogged = useAppStore(state => selectEntry(state, entryId) !== null);
+  const outcome = isLogged ? 'was logged without evidence' : "isn't logged";
+
+  return (
+    <Screen title="Add evidence" footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <EmptyState
+        illustration={<SnapshotIllustration card={card} badgeIcon="videocam-off" />}
+        title="Camera access is off"
+        message={`“${card.title}” ${outcome}. Allow the camera to add a photo or video next time.`}
+      >
+        <Button
+          label="Open device settings"
+          icon="settings-outline"
+          variant="secondary"
+          onPress={device.openSystemSettings}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
