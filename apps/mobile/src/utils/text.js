@@ -29,3 +29,12 @@ export function getTextLength(text) {
 export function getChildName(child) {
   return child.name || 'My child';
 }
+
+/**
+ * @param {string} first
+ * @param {string} second
+ * @returns {boolean} Whether the two are equal apart from case and spacing.
+ */
+export function isSameText(first, second) {
+  return normalizeText(first).toLowerCase() === normalizeText(second).toLowerCase();
+}

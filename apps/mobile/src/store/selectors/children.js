@@ -1,5 +1,6 @@
 import { createSelector } from 'reselect';
 
+import { MAX_CHILD_COUNT } from '../../config/limits';
 import { getSortedRows } from '../../utils/sorting';
 import { selectCurrentDevice } from './family';
 
@@ -29,3 +30,6 @@ export function selectSelectedChild(state) {
   const chosenChild = children.find(child => child.id === state.preferences.selectedChildId);
   return chosenChild ?? children[0] ?? null;
 }
+
+/** Whether the family is below its limit of children, which counts archived ones. */
+export const selectCanAddChild = state => selectAllChildren(state).length < MAX_CHILD_COUNT;

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { EditorScreen } from '../../components/EditorScreen';
+import { InlineMessage } from '../../components/common/InlineMessage';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useEditorWrite } from '../../hooks/useEditorWrite';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { ItemActions } from './ItemActions';
+
+/** The editor screen of a catalog `type`. Without `itemId` it creates an item. */
+export function CatalogEditor({ type, itemId, renderFields }) {
+  const { saveItem, deleteItem } = type.getActions(useServices());
+  const { showToast } = useToast();
+  const item = useAppStore(state => type.selectItems(state).find(({ id }) => id === itemId));
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: type.createFormValues(item),
+  });
+  const { writeAndClose, isSaved, error } = useEditorWrite();
+  const [hasRequestedDelete, setHasRequestedDelete] = useState(false);
+  const isDeletedElsewhere = itemId !== undefined && !item && !hasRequestedDelete;
+
+  const saveDraft = (values, fields) =>
+    saveItem({ id: item?.id, ...type.parseFormValues(values), ...fields });
+
+  async function toggleArchived(values) {
+    await saveDraft(values, { archived: !item.archived });
+    showToast({
+      icon: values.icon,
+      message: `${values.title.trim()} ${item.archived ? 'restored' : 'archived'}`,
+    });
+  }
+
+  async function deleteUnusedItem() {
+    setHasRequestedDelete(true);
+    await deleteItem(item.id);
+    showToast({ icon: item.icon, message: `${item.title} deleted` });
+  }
+
+  return (
+    <EditorScreen
+      title={`${itemId ? 'Edit' : 'New'} ${type.noun}`}
+      saveLabel={`Save ${type.noun}`}
+      onSave={handleSubmit(values => writeAndClose(() => saveDraft(values)))}
+      isDirty={formState.isDirty}
+      isSaved={isSaved}
+      error={error}
+    >
+      {isDeletedElsewhere && !isSaved && (
+        <InlineMessage
+          message={`This ${type.noun} was deleted on another device. Saving adds it again.`}
+        />
+      )}
+      {renderFields(control)}
+      {item && (
+        <ItemActions
+          type={type}
+          item={item}
+          onToggleArchived={handleSubmit(values => writeAndClose(() => toggleArchived(values)))}
+          onDelete={() => writeAndClose(deleteUnusedItem)}
+        />
+      )}
+    </EditorScreen>
+  );
+}

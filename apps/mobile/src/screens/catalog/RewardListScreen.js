@@ -1,0 +1,6 @@
+import { CatalogList } from './CatalogList';
+import { REWARD_TYPE } from './catalogTypes';
+
+export function RewardListScreen() {
+  return <CatalogList type={REWARD_TYPE} />;
+}

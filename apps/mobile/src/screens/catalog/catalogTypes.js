@@ -1,0 +1,46 @@
+import { MAX_CARD_COUNT, MAX_REWARD_COUNT } from '../../config/limits';
+import { selectAllCards, selectAllRewards } from '../../store/selectors/catalog';
+import {
+  createCardFormValues,
+  createRewardFormValues,
+  parseCardFormValues,
+  parseRewardFormValues,
+} from '../../utils/catalogForms';
+
+// Cards and rewards share their list and editor. A catalog type holds what differs between them.
+
+export const CARD_TYPE = {
+  noun: 'card',
+  listTitle: 'Cards',
+  tabName: 'Home',
+  emptyIcon: 'albums',
+  emptyMessage: 'A deposit card adds points for a good habit. A fee card takes a few away.',
+  maxCount: MAX_CARD_COUNT,
+  selectItems: selectAllCards,
+  createFormValues: createCardFormValues,
+  parseFormValues: parseCardFormValues,
+  openEditor: (navigation, cardId) => navigation.navigate('CardEditor', { cardId }),
+  getActions: ({ catalog }) => ({
+    saveItem: catalog.saveCard,
+    deleteItem: catalog.deleteCard,
+    reorderItems: catalog.reorderCards,
+  }),
+};
+
+export const REWARD_TYPE = {
+  noun: 'reward',
+  listTitle: 'Rewards',
+  tabName: 'Rewards',
+  emptyIcon: 'gift',
+  emptyMessage: 'Add something worth saving for, from a small treat to a big day out.',
+  maxCount: MAX_REWARD_COUNT,
+  selectItems: selectAllRewards,
+  createFormValues: createRewardFormValues,
+  parseFormValues: parseRewardFormValues,
+  openEditor: (navigation, rewardId) => navigation.navigate('RewardEditor', { rewardId }),
+  getActions: ({ catalog }) => ({
+    saveItem: catalog.saveReward,
+    deleteItem: catalog.deleteReward,
+    reorderItems: catalog.reorderRewards,
+  }),
+};

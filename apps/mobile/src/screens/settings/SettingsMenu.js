@@ -1,0 +1,78 @@
+import { entryKindColors } from '../../../styles';
+import { ListGroup } from '../../components/common/ListGroup';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useLocaleSettings } from '../../hooks/useLocaleSettings';
+import { selectActiveCards, selectActiveRewards } from '../../store/selectors/catalog';
+import { selectActiveChildren } from '../../store/selectors/children';
+import { selectActiveDevices, selectFamily } from '../../store/selectors/family';
+import { selectReminder } from '../../store/selectors/reminder';
+import { formatTimeOfDay } from '../../utils/reminderTime';
+import { AboutRow, SettingsRow } from './SettingsRow';
+
+export function SettingsMenu() {
+  const { timeFormat } = useLocaleSettings();
+  const cardCount = useAppStore(state => selectActiveCards(state).length);
+  const rewardCount = useAppStore(state => selectActiveRewards(state).length);
+  const childCount = useAppStore(state => selectActiveChildren(state).length);
+  const deviceCount = useAppStore(state => selectActiveDevices(state).length);
+  const hasRecoveryCode = useAppStore(state => selectFamily(state)?.hasRecoveryCode);
+  const reminder = useAppStore(selectReminder);
+
+  return (
+    <>
+      <ListGroup title="Points">
+        <SettingsRow
+          icon="albums"
+          colors={entryKindColors.deposit}
+          title="Cards"
+          value={cardCount}
+          routeName="CardList"
+        />
+        <SettingsRow
+          icon="gift"
+          colors={entryKindColors.redemption}
+          title="Rewards"
+          value={rewardCount}
+          routeName="RewardList"
+        />
+        <SettingsRow icon="sparkles" title="Starter cards" routeName="StarterPack" />
+      </ListGroup>
+      <ListGroup title="Family">
+        <SettingsRow icon="happy" title="Children" value={childCount} routeName="ChildList" />
+        <SettingsRow
+          icon="phone-portrait"
+          title="Devices"
+          value={deviceCount}
+          routeName="DeviceList"
+        />
+        <SettingsRow icon="qr-code" title="Invite" routeName="Invite" />
+      </ListGroup>
+      <ListGroup title="Security">
+        <SettingsRow icon="keypad" title="Change PIN" routeName="ChangePin" />
+        <SettingsRow
+          icon="key"
+          title="Recovery code"
+          value={hasRecoveryCode ? 'Saved' : 'Not saved yet'}
+          routeName="RecoveryCode"
+        />
+      </ListGroup>
+      <ListGroup title="This device">
+        <SettingsRow
+          icon="notifications"
+          title="Reminder"
+          value={reminder.isEnabled ? formatTimeOfDay(reminder.time, timeFormat) : 'Off'}
+          routeName="Reminder"
+        />
+        <AboutRow />
+      </ListGroup>
+      <ListGroup>
+        <SettingsRow
+          icon="log-out"
+          colors={entryKindColors.fee}
+          title="Leave family"
+          routeName="LeaveFamily"
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { selectReminder } from '../../store/selectors/reminder';
+
+// It shows on the lock screen, so it holds nothing that the family has entered.
+export const REMINDER_CONTENT = {
+  title: 'Time to fill the jar',
+  body: "Look over today's log together and settle the points.",
+};
+
+/**
+ * @returns {object} The `reminder` with any pending change applied, `setEnabled`, `setTime`,
+ *   `canSetTime`, `isPermissionDenied` and `error`. Only `setEnabled(true)` requests permission.
+ */
+export function useReminder() {
+  const { preferences, platformAdapters } = useServices();
+  const { reminders } = platformAdapters;
+  const savedReminder = useAppStore(selectReminder);
+
+  async function applyChange({ reminder, needsPermission }) {
+    if (needsPermission && !(await reminders.requestPermission()).granted) {
+      return { isPermissionDenied: true };
+    }
+    if (reminder.isEnabled) {
+      await reminders.scheduleDaily({ ...reminder.time, ...REMINDER_CONTENT });
+    } else {
+      await reminders.cancel();
+    }
+    await preferences.update({ reminder });
+    return { isPermissionDenied: false };
+  }
+
+  // Mutations of one scope run in order, so the last of several quick changes is the one scheduled.
+  const change = useMutation({ mutationFn: applyChange, scope: { id: 'reminder' } });
+  const reminder = change.isPending ? change.variables.reminder : savedReminder;
+
+  return {
+    reminder,
+    canSetTime: reminder.isEnabled && savedReminder.isEnabled,
+    isPermissionDenied: change.data?.isPermissionDenied ?? false,
+    error: change.error,
+    setEnabled: isEnabled =>
+      change.mutate({ reminder: { ...reminder, isEnabled }, needsPermission: isEnabled }),
+    setTime: time => change.mutate({ reminder: { ...reminder, time }, needsPermission: false }),
+  };
+}
