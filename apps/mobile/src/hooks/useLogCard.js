@@ -1,24 +1,14 @@
 import * as Haptics from 'expo-haptics';
 
 import { SiblingShortcuts } from '../components/SiblingShortcuts';
-import { UNDO_WINDOW_MS } from '../config/limits';
-import { selectHasSiblings } from '../store/selectors/children';
 import { selectCurrentDevice } from '../store/selectors/family';
-import { formatSignedPoints, getSignedPoints } from '../utils/points';
-import { getChildName } from '../utils/text';
 import { useRequireParentMode } from './useRequireParentMode';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
+import { useUndoToast } from './useUndoToast';
 
 function needsPin(state, card) {
   return card.kind === 'fee' && selectCurrentDevice(state)?.feesNeedPin && !state.isParentMode;
-}
-
-function getToastMessage(state, { card, childId }) {
-  const message = `${card.title} ${formatSignedPoints(getSignedPoints(card))}`;
-  return selectHasSiblings(state)
-    ? `${message} for ${getChildName(state.data.children[childId])}`
-    : message;
 }
 
 /**
@@ -30,32 +20,26 @@ function getToastMessage(state, { card, childId }) {
  */
 export function useLogCard() {
   const { store, entries, parentMode, platformAdapters } = useServices();
-  const { showToast, showErrorToast } = useToast();
+  const { showErrorToast } = useToast();
+  const showUndoToast = useUndoToast();
   const requireParentMode = useRequireParentMode();
 
-  function showUndoToast({ card, childId, entryId }, previousChildIds) {
-    const loggedChildIds = [...previousChildIds, childId];
-
-    showToast({
-      icon: card.icon,
-      message: getToastMessage(store.getState(), { card, childId }),
-      durationMs: UNDO_WINDOW_MS,
-      action: { label: 'Undo', onPress: () => entries.undoEntry(entryId).catch(showErrorToast) },
-      footer: (
-        <SiblingShortcuts
-          card={card}
-          loggedChildIds={loggedChildIds}
-          onSelect={siblingId => logCard({ card, childId: siblingId }, loggedChildIds)}
-        />
-      ),
-    });
+  function renderSiblingShortcuts(card, loggedChildIds) {
+    return (
+      <SiblingShortcuts
+        card={card}
+        loggedChildIds={loggedChildIds}
+        onSelect={childId => logCard({ card, childId }, loggedChildIds)}
+      />
+    );
   }
 
   async function saveEntry(request, previousChildIds) {
     const entryId = request.entryId ?? platformAdapters.crypto.createUuid();
+    const footer = renderSiblingShortcuts(request.card, [...previousChildIds, request.childId]);
     Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
     // The undo window starts at the tap, so the toast does not wait for the file write.
-    showUndoToast({ ...request, entryId }, previousChildIds);
+    showUndoToast({ ...request, entryId, footer });
     try {
       await entries.logCard({ ...request, entryId });
       return true;

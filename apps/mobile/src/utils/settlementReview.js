@@ -7,11 +7,11 @@ import { formatNumber, sumPoints } from './points';
 const LATE_ARRIVAL_DELAY_MS = 10 * 60_000;
 
 /**
- * @param {{loggedAt: string, receivedAt?: string}} entry
+ * @param {{loggedAt: string, receivedAt: string | null}} entry `receivedAt` is null until sent.
  * @returns {boolean} Whether the server received `entry` long after it was logged.
  */
-export function isLateArrival({ loggedAt, receivedAt = loggedAt }) {
-  return Date.parse(receivedAt) - Date.parse(loggedAt) > LATE_ARRIVAL_DELAY_MS;
+export function isLateArrival({ loggedAt, receivedAt }) {
+  return Date.parse(receivedAt ?? loggedAt) - Date.parse(loggedAt) > LATE_ARRIVAL_DELAY_MS;
 }
 
 /**

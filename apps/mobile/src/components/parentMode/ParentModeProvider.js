@@ -10,21 +10,22 @@ import { PinSheet } from './PinSheet';
 /** Owns the PIN prompt that starts parent mode; see `useRequireParentMode`. */
 export function ParentModeProvider({ children }) {
   const navigation = useNavigation();
-  const { store, parentMode } = useServices();
+  const { parentMode } = useServices();
   const [isVisible, setIsVisible] = useState(false);
   const [reason, setReason] = useState(null);
   const pendingResolvers = useRef([]);
 
   const requireParentMode = useCallback(
     async promptReason => {
-      if (store.getState().isParentMode) return true;
+      // After a resume, `isParentMode` can be stale until the countdown's next check.
+      if (parentMode.getRemainingMs() > 0) return true;
 
       Keyboard.dismiss();
       setReason(promptReason);
       setIsVisible(true);
       return new Promise(resolve => pendingResolvers.current.push(resolve));
     },
-    [store]
+    [parentMode]
   );
 
   function closePrompt(isUnlocked) {

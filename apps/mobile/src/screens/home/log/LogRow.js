@@ -9,7 +9,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { selectHasSiblings } from '../../../store/selectors/children';
 import { formatEntryTime, getEntryMonth } from '../../../utils/dates';
-import { createIconKey, parseIconKey } from '../../../utils/icons';
+import { parseIconKey } from '../../../utils/icons';
 import { getChildName } from '../../../utils/text';
 import { EntryNote } from '../EntryNote';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -51,7 +51,7 @@ const LogRowContent = memo(function LogRowContent({ entry, timeFormat }) {
   async function deleteEntry() {
     try {
       await entries.deleteEntry(entry.id);
-      showToast({ icon: createIconKey('trash'), message: `Deleted ${entry.titleSnapshot}` });
+      showToast({ icon: entry.iconSnapshot, message: `${entry.titleSnapshot} deleted` });
     } catch (error) {
       showErrorToast(error);
     }
