@@ -27,16 +27,18 @@ export function Chip({
       {...props}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText
-        variant="detail"
-        weight="medium"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {label !== undefined && (
+        <AppText
+          variant="detail"
+          weight="medium"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
     </PressableScale>
   );
 }

@@ -14,7 +14,7 @@ export function ParentModeChip({ isCompact = false }) {
   return (
     <Chip
       icon="lock-closed"
-      label="Parent"
+      label={isCompact ? undefined : 'Parent'}
       aria-label="Unlock parent mode"
       onPress={() => requireParentMode('to unlock parent mode')}
     />

@@ -5,17 +5,13 @@ import Animated from 'react-native-reanimated';
 import { ListCell } from '../../../components/common/ListCell';
 import { EntryRow } from '../../../components/EntryRow';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useServices } from '../../../hooks/useServices';
-import { useToast } from '../../../hooks/useToast';
 import { selectHasSiblings } from '../../../store/selectors/children';
 import { formatEntryTime, getEntryMonth } from '../../../utils/dates';
 import { parseIconKey } from '../../../utils/icons';
 import { getChildName } from '../../../utils/text';
 import { EntryNote } from '../EntryNote';
-import { SwipeToDelete } from './SwipeToDelete';
+import { DeletableEntryRow } from './DeletableEntryRow';
 import { useSlideInStyle } from './useSlideInStyle';
-
-const PARENT_ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 /** The corners depend on the row's position, so they are drawn outside the memoized content. */
 export function LogRow({ entry, timeFormat, isFirst, isLast }) {
@@ -37,48 +33,27 @@ function selectChildLabel(state, childId) {
 
 const LogRowContent = memo(function LogRowContent({ entry, timeFormat }) {
   const navigation = useNavigation();
-  const { entries } = useServices();
-  const { showToast, showErrorToast } = useToast();
   const isParentMode = useAppStore(state => state.isParentMode);
   const childLabel = useAppStore(state => selectChildLabel(state, entry.childId));
   const slideInStyle = useSlideInStyle(entry);
+  const Row = isParentMode ? DeletableEntryRow : EntryRow;
   const time = formatEntryTime(entry, timeFormat);
 
   function openEntryDetail() {
     navigation.navigate('EntryDetail', { entryId: entry.id, month: getEntryMonth(entry) });
   }
 
-  async function deleteEntry() {
-    try {
-      await entries.deleteEntry(entry.id);
-      showToast({ icon: entry.iconSnapshot, message: `${entry.titleSnapshot} deleted` });
-    } catch (error) {
-      showErrorToast(error);
-    }
-  }
-
-  const row = (
-    <EntryRow
-      entry={entry}
-      subtitle={childLabel ? `${childLabel} · ${time}` : time}
-      accessibilityActions={isParentMode ? PARENT_ACCESSIBILITY_ACTIONS : undefined}
-      onAccessibilityAction={deleteEntry}
-      onPress={openEntryDetail}
-    >
-      <EntryNote entry={entry} />
-    </EntryRow>
-  );
-
   // The key stops a recycled row from finishing a swipe that began on another entry.
   return (
     <Animated.View style={slideInStyle}>
-      {isParentMode ? (
-        <SwipeToDelete key={entry.id} onDelete={deleteEntry}>
-          {row}
-        </SwipeToDelete>
-      ) : (
-        row
-      )}
+      <Row
+        key={entry.id}
+        entry={entry}
+        subtitle={childLabel ? `${childLabel} · ${time}` : time}
+        onPress={openEntryDetail}
+      >
+        <EntryNote entry={entry} />
+      </Row>
     </Animated.View>
   );
 });

@@ -14,10 +14,10 @@ export function SwipeToDelete({ onDelete, children }) {
   const styles = useStyles();
   const swipeableRef = useRef(null);
 
-  async function handleOpen() {
-    await onDelete();
-    // The row is still mounted when the deletion could not be saved.
+  function handleOpen() {
+    // The row stays when the parent cancels a confirmation.
     swipeableRef.current?.close();
+    onDelete();
   }
 
   function renderDeleteAction() {

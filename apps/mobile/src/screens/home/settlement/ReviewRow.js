@@ -63,7 +63,7 @@ export function ReviewRow({
               label={`${isGroup ? 'Remove one' : 'Remove'} ${entry.titleSnapshot}`}
               size={20}
               color="textMuted"
-              onPress={() => onRemove(entry.id)}
+              onPress={() => onRemove(entry)}
             />
           }
           {...groupProps}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
-import { useAppStore } from '../../../hooks/useAppStore';
+import { DeleteEvidenceSheet } from '../DeleteEvidenceSheet';
 import { EmptySettlement } from './EmptySettlement';
 import { ReviewActions, SettlementReview } from './SettlementReview';
 import { SettlementSuccess, SuccessActions } from './SettlementSuccess';
@@ -13,8 +13,7 @@ import { useSettlement } from './useSettlement';
 /** Opens when it mounts. The owner unmounts it in `onHidden`, so each review starts afresh. */
 export function SettlementSheet({ onSuccess, onHidden }) {
   const [isVisible, setIsVisible] = useState(true);
-  const lastSettledAt = useAppStore(state => state.data.family?.lastSettledAt);
-  const [initialLastSettledAt] = useState(lastSettledAt);
+  const [evidenceEntryId, setEvidenceEntryId] = useState(null);
   const recoverySuggestion = useRecoverySuggestion();
 
   const settlement = useSettlement({
@@ -24,6 +23,7 @@ export function SettlementSheet({ onSuccess, onHidden }) {
       onSuccess();
     },
   });
+  const { step, summary } = settlement;
 
   function closeSheet() {
     // The parent must see the outcome of a request that has been sent.
@@ -32,36 +32,45 @@ export function SettlementSheet({ onSuccess, onHidden }) {
     }
   }
 
-  const sheetProps = { label: 'Balance Settlement', isVisible, onClose: closeSheet, onHidden };
-
-  if (settlement.isSuccess) {
-    return (
-      <Sheet {...sheetProps} footer={<SuccessActions onClose={closeSheet} />}>
-        <SettlementSuccess
-          summary={settlement.summary}
-          hasRecoverySuggestion={recoverySuggestion.isSuggested}
-          onClose={closeSheet}
-        />
-      </Sheet>
-    );
+  function requestRemoval(entry) {
+    if (entry.mediaId) {
+      setEvidenceEntryId(entry.id);
+    } else {
+      settlement.removeEntry(entry.id);
+    }
   }
 
-  if (settlement.summary.entryCount === 0) {
-    const code = lastSettledAt === initialLastSettledAt ? 'nothing_to_settle' : 'already_settled';
-    return (
-      <Sheet {...sheetProps} footer={<Button label="Done" onPress={closeSheet} />}>
-        <EmptySettlement code={code} />
-      </Sheet>
-    );
-  }
+  const footers = {
+    review: <ReviewActions settlement={settlement} onClose={closeSheet} />,
+    empty: <Button label="Done" onPress={closeSheet} />,
+    success: <SuccessActions onClose={closeSheet} />,
+  };
 
   return (
-    <Sheet
-      {...sheetProps}
-      isScrollable={false}
-      footer={<ReviewActions settlement={settlement} onClose={closeSheet} />}
-    >
-      <SettlementReview summary={settlement.summary} onRemove={settlement.removeEntry} />
-    </Sheet>
+    <>
+      <Sheet
+        label="Balance Settlement"
+        isVisible={isVisible}
+        isScrollable={step !== 'review'}
+        footer={footers[step]}
+        onClose={closeSheet}
+        onHidden={onHidden}
+      >
+        {step === 'review' && <SettlementReview summary={summary} onRemove={requestRemoval} />}
+        {step === 'empty' && <EmptySettlement code={settlement.emptyLogCode} />}
+        {step === 'success' && (
+          <SettlementSuccess
+            summary={summary}
+            hasRecoverySuggestion={recoverySuggestion.isSuggested}
+            onClose={closeSheet}
+          />
+        )}
+      </Sheet>
+      <DeleteEvidenceSheet
+        isVisible={evidenceEntryId !== null}
+        onConfirm={() => settlement.removeEntry(evidenceEntryId)}
+        onClose={() => setEvidenceEntryId(null)}
+      />
+    </>
   );
 }

@@ -6,6 +6,7 @@ import { useRequireParentMode } from '../../../hooks/useRequireParentMode';
 import { useServices } from '../../../hooks/useServices';
 import { selectAllChildren } from '../../../store/selectors/children';
 import { selectUnsettledEntries } from '../../../store/selectors/entries';
+import { selectFamily } from '../../../store/selectors/family';
 import { summarizeSettlement } from '../../../utils/settlementReview';
 
 export const SETTLEMENT_PIN_REASON = "to settle today's points";
@@ -34,6 +35,20 @@ function useReviewedLog() {
   };
 }
 
+/** The reason to show if the reviewed entries all leave the log. */
+function useEmptyLogCode() {
+  const lastSettledAt = useAppStore(state => selectFamily(state)?.lastSettledAt);
+  const [initialLastSettledAt] = useState(lastSettledAt);
+  return lastSettledAt === initialLastSettledAt ? 'nothing_to_settle' : 'already_settled';
+}
+
+function getStep(request, summary) {
+  if (request.isSuccess) {
+    return 'success';
+  }
+  return request.isPending || summary.entryCount > 0 ? 'review' : 'empty';
+}
+
 /**
  * The state of one settlement, from the review to its outcome.
  *
@@ -43,6 +58,7 @@ export function useSettlement({ onSuccess }) {
   const { ledger, entries } = useServices();
   const requireParentMode = useRequireParentMode();
   const { summary, newEntryCount, showNewEntries } = useReviewedLog();
+  const emptyLogCode = useEmptyLogCode();
 
   const removal = useMutation({ mutationFn: entryId => entries.deleteEntry(entryId) });
   const request = useMutation({
@@ -69,10 +85,11 @@ export function useSettlement({ onSuccess }) {
   // The store empties the log before the request resolves, so the confirmed summary is kept.
   const isConfirmed = request.isPending || request.isSuccess;
   return {
+    step: getStep(request, summary),
     summary: isConfirmed ? request.variables : summary,
     newEntryCount: isConfirmed ? 0 : newEntryCount,
     isPending: request.isPending,
-    isSuccess: request.isSuccess,
+    emptyLogCode,
     error: request.error ?? removal.error,
     confirm,
     removeEntry,
