@@ -1,3 +1,6 @@
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+
 import { getEntryDay, getMonthOfDay } from './dates';
 import { sumPoints } from './points';
 import { compareStrings } from './sorting';
@@ -24,15 +27,7 @@ export function compareByLoggedTime(first, second) {
  * @returns {Record<string, DaySummary>} Keyed by the day where each entry was logged.
  */
 export function summarizeDays(entries) {
-  const entriesByDay = {};
-  for (const entry of entries) {
-    const day = getEntryDay(entry);
-    entriesByDay[day] ??= [];
-    entriesByDay[day].push(entry);
-  }
-  return Object.fromEntries(
-    Object.entries(entriesByDay).map(([day, dayEntries]) => [day, summarizeDay(dayEntries)])
-  );
+  return mapValues(groupBy(entries, getEntryDay), summarizeDay);
 }
 
 function summarizeDay(entries) {

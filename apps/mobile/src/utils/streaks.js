@@ -1,9 +1,7 @@
-import { addDays, getIsoWeekday, getMonthOfDay } from './dates';
+import { isCardScheduled } from './cardLimits';
+import { addDays, getMonthOfDay } from './dates';
 
 const MIN_STREAK_DAYS = 2;
-
-const isScheduled = (card, weekday) =>
-  card.weekdays.length === 0 || card.weekdays.includes(weekday);
 
 /**
  * Counts each card's consecutive scheduled days, back from `lastDay`. A day outside the card's
@@ -28,8 +26,8 @@ export async function findStreaks({ cards, lastDay, today, readEntries }) {
     const loggedKeys = new Set(entries.map(entry => `${entry.day}/${entry.sourceId}`));
 
     for (; getMonthOfDay(day) === month; day = addDays(day, -1)) {
-      const weekday = getIsoWeekday(day);
-      for (const streak of [...openStreaks].filter(({ card }) => isScheduled(card, weekday))) {
+      const dueStreaks = [...openStreaks].filter(({ card }) => isCardScheduled(card, day));
+      for (const streak of dueStreaks) {
         if (loggedKeys.has(`${day}/${streak.card.id}`)) {
           streak.dayCount += 1;
         } else if (day !== today) {

@@ -1,15 +1,9 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 
 import { childColors, durations } from '../../../styles';
 import { Coin } from '../../components/Coin';
+import { useMountProgress } from '../../hooks/useMountProgress';
 
 const PARTICLE_COUNT = 30;
 const PARTICLE_DELAY_MS = 12;
@@ -17,6 +11,7 @@ const MIN_DISTANCE = 104;
 const DISTANCE_RANGE = 50;
 // Steps of the golden angle spread any number of particles evenly around a circle.
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+const BURST_EASING = Easing.out(Easing.back(2));
 const PAPER_COLORS = Object.values(childColors);
 
 /** Coins and paper that burst from the centre of the parent. Under Reduce Motion they stand still. */
@@ -31,23 +26,21 @@ export function Confetti() {
 }
 
 function Particle({ index }) {
-  const progress = useSharedValue(0);
+  const progress = useMountProgress(durations.medium + index * PARTICLE_DELAY_MS);
   const angle = index * GOLDEN_ANGLE;
   const distance = MIN_DISTANCE + (DISTANCE_RANGE * index) / PARTICLE_COUNT;
   const isCoin = index % 4 === 0;
 
-  useEffect(() => {
-    const burst = withTiming(1, { duration: durations.slow, easing: Easing.out(Easing.back(2)) });
-    progress.set(withDelay(durations.medium + index * PARTICLE_DELAY_MS, burst));
-  }, [index, progress]);
-
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: Math.cos(angle) * distance * progress.get() },
-      { translateY: Math.sin(angle) * distance * progress.get() },
-      { rotate: `${index * progress.get()}rad` },
-    ],
-  }));
+  const animatedStyle = useAnimatedStyle(() => {
+    const spread = BURST_EASING(progress.get());
+    return {
+      transform: [
+        { translateX: Math.cos(angle) * distance * spread },
+        { translateY: Math.sin(angle) * distance * spread },
+        { rotate: `${index * progress.get()}rad` },
+      ],
+    };
+  });
 
   const paperStyle = { backgroundColor: PAPER_COLORS[index % PAPER_COLORS.length] };
   return (

@@ -37,7 +37,7 @@ export function useRequestActions() {
     const state = store.getState();
     const { dismissedRequestIds = [] } = state.preferences;
     const knownIds = dismissedRequestIds.filter(id => id in state.data.rewardRequests);
-    preferences.update({ dismissedRequestIds: [...knownIds, requestId] }).catch(showErrorToast);
+    preferences.update({ dismissedRequestIds: [...knownIds, requestId] });
   }
 
   return { createRequest, cancelRequest, declineRequest, dismissAnswer };

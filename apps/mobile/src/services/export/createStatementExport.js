@@ -19,12 +19,9 @@ function createProgressReporter(onProgress, [start, end]) {
 /**
  * Exports every settled entry from the device's own history files, so it works offline.
  *
- * @param {object} dependencies The `store`, `history`, `session`, `platformAdapters` and `clock`.
+ * @param {object} dependencies The `store`, `history`, `platformAdapters` and `clock`.
  */
-export function createStatementExport({ store, history, session, platformAdapters, clock }) {
-  const { sharing } = platformAdapters;
-  session.addWipeListener(() => sharing.removeSharedFiles());
-
+export function createStatementExport({ store, history, platformAdapters, clock }) {
   // A settlement that syncs during the read can change a month that was already read. Every
   // change to history replaces `historyMonths`.
   async function readConsistentSettlements(reportProgress) {
@@ -53,7 +50,7 @@ export function createStatementExport({ store, history, session, platformAdapter
     // A device that was removed in the meantime must not write the family's data again.
     if (store.getState().status === 'ready') {
       const fileName = `statement-${getLocalDay(clock.now())}.xlsx`;
-      await sharing.shareFile({ fileName, bytes, mimeType: XLSX_MIME_TYPE });
+      await platformAdapters.sharing.shareFile({ fileName, bytes, mimeType: XLSX_MIME_TYPE });
     }
   }
 

@@ -1,5 +1,3 @@
-import { createSelector } from 'reselect';
-
 import { selectChildRewards } from './catalog';
 import { selectSelectedChild } from './children';
 
@@ -7,17 +5,4 @@ import { selectSelectedChild } from './children';
 export function selectGoalReward(state) {
   const goalRewardId = selectSelectedChild(state)?.goalRewardId;
   return selectChildRewards(state).find(reward => reward.id === goalRewardId) ?? null;
-}
-
-const selectCheapestUnaffordableReward = createSelector(
-  [selectChildRewards, state => selectSelectedChild(state)?.balance],
-  (rewards, balance) =>
-    rewards
-      .filter(reward => reward.cost > balance)
-      .sort((first, second) => first.cost - second.cost)[0] ?? null
-);
-
-/** The reward that the jar fills toward: the goal, else the cheapest unaffordable one, or null. */
-export function selectSavingsTarget(state) {
-  return selectGoalReward(state) ?? selectCheapestUnaffordableReward(state);
 }
