@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import { getLocalDay, getUtcOffsetMinutes } from '../utils/dates';
 import { getSignedPoints } from '../utils/points';
 
 /**
@@ -10,21 +11,21 @@ import { getSignedPoints } from '../utils/points';
 export function createEntryService({ store, platformAdapters, clock, sync }) {
   const { crypto } = platformAdapters;
 
-  function createEntryFields({ kind, title, icon, points }, loggedAt) {
+  function createEntryFields({ kind, title, icon, points }, timestamp) {
     return {
       kind,
       titleSnapshot: title,
       iconSnapshot: icon,
       points: getSignedPoints({ kind, points }),
-      loggedAt: loggedAt.toISOString(),
-      utcOffsetMinutes: loggedAt.utcOffset(),
+      loggedAt: new Date(timestamp).toISOString(),
+      utcOffsetMinutes: getUtcOffsetMinutes(timestamp),
     };
   }
 
   /** An earlier day has no known time; noon exists on every day, also when the clocks change. */
-  function getLoggedAt(day) {
-    const now = moment(clock.now());
-    return !day || now.isSame(day, 'day') ? now : moment(day).hour(12);
+  function getTimestampOnDay(day) {
+    const now = clock.now();
+    return !day || day === getLocalDay(now) ? now : moment(day).hour(12).valueOf();
   }
 
   return {
@@ -35,7 +36,7 @@ export function createEntryService({ store, platformAdapters, clock, sync }) {
           id: entryId,
           childId,
           sourceId: card.id,
-          ...createEntryFields(card, moment(clock.now())),
+          ...createEntryFields(card, clock.now()),
           ...(mediaId && { mediaId }),
         });
       }
@@ -52,7 +53,7 @@ export function createEntryService({ store, platformAdapters, clock, sync }) {
         id,
         childId,
         sourceId,
-        ...createEntryFields({ kind, title, icon, points }, getLoggedAt(day)),
+        ...createEntryFields({ kind, title, icon, points }, getTimestampOnDay(day)),
         ...(note && { note }),
       });
       return id;

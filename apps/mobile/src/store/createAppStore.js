@@ -9,6 +9,7 @@ import { createEmptyData } from './tables';
  * @property {string | null} deviceId
  * @property {number} downloadProgress From 0 to 1.
  * @property {boolean} isOffline
+ * @property {string | null} pullErrorCode Why the latest pull failed; null when it succeeded.
  * @property {boolean} hasInvalidCredentials
  * @property {object[]} pendingOps The queued ops that no pull has covered yet.
  * @property {{op: object, code: string, details: object}[]} rejectedOps Kept until dismissed.
@@ -29,6 +30,7 @@ export function createInitialState() {
     deviceId: null,
     downloadProgress: 0,
     isOffline: false,
+    pullErrorCode: null,
     hasInvalidCredentials: false,
     pendingOps: [],
     rejectedOps: [],

@@ -47,6 +47,15 @@ export function getLocalDay(timestamp) {
 }
 
 /**
+ * @param {number} timestamp Epoch milliseconds.
+ * @returns {number} This device's offset from UTC at `timestamp`: -240 for New York in summer.
+ */
+export function getUtcOffsetMinutes(timestamp) {
+  // Negation would give -0 in UTC.
+  return 0 - new Date(timestamp).getTimezoneOffset();
+}
+
+/**
  * @param {string} day
  * @param {number} dayCount Negative for an earlier day.
  * @returns {string}

@@ -23,6 +23,11 @@ export async function runInParentMode(device, action, pin = TEST_PIN) {
   }
 }
 
+/** The ids in the Today's Log of `device`, newest first. */
+export function getLogIds(device) {
+  return selectUnsettledEntries(device.getState()).map(entry => entry.id);
+}
+
 /** Confirms a settlement of the log that `device` shows. */
 export function settleLog(device) {
   const entries = selectUnsettledEntries(device.getState());
@@ -67,7 +72,8 @@ async function addChildren(device, children, firstChildBalance) {
  * @param {object[]} [options.cards]
  * @param {object[]} [options.rewards]
  * @param {number} [options.balance] The first child's, settled as entries titled "Opening balance".
- * @returns {Promise<object>} `{server, device, child, children, cards, rewards, joinDevice}`.
+ * @returns {Promise<object>} `{server, device, child, children, cards, rewards, joinDevice,
+ *   logCard}`.
  */
 export async function createTestFamily(options = {}) {
   const { name = 'Home', pin = TEST_PIN, children = [], cards = [], rewards = [] } = options;
@@ -100,13 +106,26 @@ export async function createTestFamily(options = {}) {
   }
 
   const state = device.getState();
+  const [firstChild] = selectAllChildren(state);
+  const [firstCard] = selectAllCards(state);
+
+  /** Taps a card, by default the first one for the first child. Resolves with the entry's id. */
+  function logCard(tappingDevice = device, fields = {}) {
+    return tappingDevice.services.entries.logCard({
+      card: firstCard,
+      childId: firstChild.id,
+      ...fields,
+    });
+  }
+
   return {
     server: device.server,
     device,
-    child: selectAllChildren(state)[0],
+    child: firstChild,
     children: selectAllChildren(state),
     cards: selectAllCards(state),
     rewards: selectAllRewards(state),
     joinDevice,
+    logCard,
   };
 }

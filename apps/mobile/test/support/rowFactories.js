@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { createEmptyData, upsertRows } from '../../src/store/tables';
+
 // Each factory returns a complete row of GET /changes, with `fields` in place of the defaults.
 
 const TIMESTAMP = '2027-01-13T08:00:00.000Z';
@@ -106,6 +108,15 @@ export const buildRewardRequest = createFactory(() => ({
   resolvedAt: null,
   deviceId: randomUUID(),
 }));
+
+/** The store's `data`, from a `family` and arrays of rows by table name. */
+export function buildData({ family = null, ...rowsByTable } = {}) {
+  const data = { ...createEmptyData(), family };
+  for (const [tableName, rows] of Object.entries(rowsByTable)) {
+    data[tableName] = upsertRows({}, rows);
+  }
+  return data;
+}
 
 export const buildOp = (type, payload) => ({
   opId: randomUUID(),

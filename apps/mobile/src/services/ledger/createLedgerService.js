@@ -1,6 +1,4 @@
-import moment from 'moment';
-
-import { getLocalDay } from '../../utils/dates';
+import { getLocalDay, getUtcOffsetMinutes } from '../../utils/dates';
 import { createIdempotentSender } from './createIdempotentSender';
 
 // A parent who read "Needs connection" and tries again on reconnecting means the same redemption,
@@ -16,8 +14,6 @@ const REDEMPTION_RETRY_WINDOW_MS = 2 * 60_000;
 export function createLedgerService(dependencies) {
   const { api, clock, parentMode } = dependencies;
   const sendOnce = createIdempotentSender(dependencies);
-
-  const getUtcOffsetMinutes = () => moment(clock.now()).utcOffset();
 
   return {
     /** Resolves with `{settlement}`. The arguments describe the log that the parent confirmed. */
@@ -35,7 +31,7 @@ export function createLedgerService(dependencies) {
         childId,
         rewardId: reward.id,
         expectedCost: reward.cost,
-        utcOffsetMinutes: getUtcOffsetMinutes(),
+        utcOffsetMinutes: getUtcOffsetMinutes(clock.now()),
         requestId: requestId ?? undefined,
       };
       return sendOnce({
@@ -50,7 +46,7 @@ export function createLedgerService(dependencies) {
 
     /** Reverses a settled entry. Resolves with the correction's `{entry, settlement}`. */
     correctEntry({ entryId, reason }) {
-      const body = { entryId, reason, utcOffsetMinutes: getUtcOffsetMinutes() };
+      const body = { entryId, reason, utcOffsetMinutes: getUtcOffsetMinutes(clock.now()) };
       return sendOnce({
         key: `correction:${entryId}`,
         sendRequest: id => parentMode.runAsParent(() => api.createCorrection({ id, ...body })),

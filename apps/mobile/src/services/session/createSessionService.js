@@ -11,11 +11,11 @@ const NOT_A_MEMBER_CODES = ['device_removed', 'invalid_credentials'];
 export function createSessionService(dependencies) {
   const { store, api, platformAdapters, pinCache, sync, parentMode } = dependencies;
   const { enterFamily, wipe, ...lifecycle } = createSessionLifecycle(dependencies);
-  // Stays true after a lost reply, so that the next refusal is understood as the answer.
-  let isLeaveRequested = false;
+  // Null, 'sending', or 'unanswered' from a lost reply until a pull shows whether it was applied.
+  let leaveStatus = null;
 
   sync.addErrorListener(({ code }) => {
-    if (isLeaveRequested && NOT_A_MEMBER_CODES.includes(code)) {
+    if (leaveStatus && NOT_A_MEMBER_CODES.includes(code)) {
       wipe().catch(ignoreAppError);
     } else if (code === 'device_removed') {
       wipe('device_removed').catch(ignoreAppError);
@@ -24,28 +24,29 @@ export function createSessionService(dependencies) {
     }
   });
 
+  // A successful pull proves that the device is a member.
   sync.addChangesListener(() => {
+    if (leaveStatus === 'unanswered') {
+      leaveStatus = null;
+    }
     if (store.getState().hasInvalidCredentials) {
       store.setState({ hasInvalidCredentials: false });
     }
   });
 
-  lifecycle.addWipeListener(() => {
-    isLeaveRequested = false;
-  });
-
   async function leave(sendRequest) {
+    leaveStatus = 'sending';
     try {
       await sync.flush();
-      isLeaveRequested = true;
       await parentMode.runAsParent(sendRequest);
     } catch (error) {
       if (!NOT_A_MEMBER_CODES.includes(error.code)) {
-        isLeaveRequested = isLeaveRequested && error.code === 'offline';
+        leaveStatus = error.code === 'offline' ? 'unanswered' : null;
         throw error;
       }
     }
     await wipe();
+    leaveStatus = null;
   }
 
   return {

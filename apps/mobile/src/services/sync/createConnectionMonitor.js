@@ -11,7 +11,7 @@ const ONLINE_ERROR_CODES = [
 const isOfflineCode = code => code !== null && !ONLINE_ERROR_CODES.includes(code);
 
 /**
- * Derives `isOffline` from the latest push and the latest pull.
+ * Derives `isOffline` and `pullErrorCode` from the latest push and the latest pull.
  *
  * @param {object} dependencies
  * @param {import('zustand').StoreApi<object>} dependencies.store
@@ -22,12 +22,18 @@ export function createConnectionMonitor({ store, onReconnect }) {
   const errorListeners = new Set();
   let errorCodes = { push: null, pull: null };
 
+  function publish() {
+    store.setState({
+      isOffline: Object.values(errorCodes).some(isOfflineCode),
+      pullErrorCode: errorCodes.pull,
+    });
+  }
+
   function setErrorCode(direction, code) {
-    if (errorCodes[direction] === code) {
-      return;
+    if (errorCodes[direction] !== code) {
+      errorCodes[direction] = code;
+      publish();
     }
-    errorCodes[direction] = code;
-    store.setState({ isOffline: Object.values(errorCodes).some(isOfflineCode) });
   }
 
   function recordFailure(direction, error) {
@@ -61,7 +67,7 @@ export function createConnectionMonitor({ store, onReconnect }) {
 
     reset() {
       errorCodes = { push: null, pull: null };
-      store.setState({ isOffline: false });
+      publish();
     },
   };
 }

@@ -1,4 +1,5 @@
 import { createSerialRunner } from '../../utils/createSerialRunner';
+import { ignoreAppError } from '../AppError';
 
 const FILE_NAME = 'queue.json';
 
@@ -70,6 +71,12 @@ export function createOpQueue({ jsonFiles }) {
     finishedOps.forEach(op => resultsByOpId.delete(op.opId));
   }
 
+  /** The notice closes even on a full disk; the next write then saves that. */
+  async function removeRejectedOps(rejections) {
+    file = { ...file, rejectedOps: file.rejectedOps.filter(item => !rejections.includes(item)) };
+    await jsonFiles.write(FILE_NAME, file).catch(ignoreAppError);
+  }
+
   return {
     /** Ignores a file that another device wrote, which a restored phone backup can leave. */
     async load(deviceId) {
@@ -108,10 +115,7 @@ export function createOpQueue({ jsonFiles }) {
     removeFinishedOps: lastCoveredOpId => runSerially(() => removeFinishedOps(lastCoveredOpId)),
 
     getRejectedOps: () => file.rejectedOps,
-    removeRejectedOps: rejections =>
-      runSerially(() =>
-        updateFile({ rejectedOps: file.rejectedOps.filter(item => !rejections.includes(item)) })
-      ),
+    removeRejectedOps: rejections => runSerially(() => removeRejectedOps(rejections)),
 
     waitUntilIdle: () => runSerially(() => {}),
   };

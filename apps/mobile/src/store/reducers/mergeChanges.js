@@ -26,11 +26,13 @@ export function mergeChanges(data, changes) {
   const entryRetentionStart = getRetentionStart(family, SETTLED_ENTRY_RETENTION_DAYS);
   const requestRetentionStart = getRetentionStart(family, RESOLVED_REQUEST_RETENTION_DAYS);
 
-  const entries = filterRows(
-    upsertRows(data.entries, changes.entries),
-    ({ status, loggedAt }) =>
-      status === 'today' || (status === 'settled' && loggedAt >= entryRetentionStart)
+  const isCurrentEntry = ({ status, loggedAt }) =>
+    status === 'today' || (status === 'settled' && loggedAt >= entryRetentionStart);
+  // A full download holds all of history, which must not pass through one table.
+  const changedEntries = changes.entries.filter(
+    entry => isCurrentEntry(entry) || entry.id in data.entries
   );
+  const entries = filterRows(upsertRows(data.entries, changedEntries), isCurrentEntry);
   const rewardRequests = filterRows(
     upsertRows(data.rewardRequests, changes.rewardRequests),
     ({ status, resolvedAt }) => status === 'pending' || resolvedAt >= requestRetentionStart
