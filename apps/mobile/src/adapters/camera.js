@@ -27,7 +27,7 @@ async function launchCamera(type) {
 }
 
 /** `ref.startRecording()` resolves with the capture after `ref.stopRecording()`, or at a limit. */
-function RecorderView({ ref, facing, isMuted, onReady, onError, style }) {
+export function RecorderView({ ref, facing, isMuted, onReady, onError, style }) {
   const cameraRef = useRef(null);
 
   useImperativeHandle(ref, () => ({

@@ -26,7 +26,7 @@ export function createCaptureDraft({ store, platformAdapters, mediaState }) {
 
   const getLoggedEntry = draft => store.getState().data.entries[draft.entryId];
 
-  async function openDraft(draft) {
+  async function saveDraft(draft) {
     setDraft(draft);
     await mediaState.save();
   }
@@ -35,14 +35,17 @@ export function createCaptureDraft({ store, platformAdapters, mediaState }) {
     const id = crypto.createUuid();
     const files = await runStorageTask(() => mediaFiles.importCapture(capture, id));
     const evidence = { id, type: capture.type, ...files };
+    const previousDraft = getDraft();
     try {
       assertWithinLimits(evidence);
       // A recording can finish after its screen has closed the draft.
-      setDraft(getDraft() && { ...getDraft(), evidence });
-    } finally {
-      await mediaState.save();
+      await saveDraft(previousDraft && { ...previousDraft, evidence });
+      return evidence;
+    } catch (error) {
+      setDraft(previousDraft);
+      await mediaState.removeUnusedFiles();
+      throw error;
     }
-    return evidence;
   }
 
   async function closeDraft() {
@@ -53,9 +56,8 @@ export function createCaptureDraft({ store, platformAdapters, mediaState }) {
     if (evidence && getLoggedEntry(draft)?.mediaId === evidence.id) {
       mediaState.addUpload({ ...evidence, entryId, errorCode: null, progress: null });
     }
-    setDraft(null);
     // After a failed write the draft is still on disk, and the next start closes it again.
-    await mediaState.save().catch(ignoreAppError);
+    await saveDraft(null).catch(ignoreAppError);
   }
 
   async function closeLoggedDraft() {
@@ -75,7 +77,7 @@ export function createCaptureDraft({ store, platformAdapters, mediaState }) {
 
   return {
     /** @param {import('./createMediaState').Draft} draft */
-    openDraft: draft => runExclusively(() => openDraft(draft)),
+    openDraft: draft => runExclusively(() => saveDraft(draft)),
     /** Resolves with the draft's new evidence. After a rejection the earlier evidence is kept. */
     attachCapture: capture => runExclusively(() => attachCapture(capture)),
     /** Queues the evidence if the entry was logged with it, and deletes it otherwise. */

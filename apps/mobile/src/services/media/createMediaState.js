@@ -40,12 +40,15 @@ export function createMediaState({ store, jsonFiles, platformAdapters }) {
     store.setState({ uploads: Object.fromEntries(uploads.map(upload => [upload.id, upload])) });
   }
 
-  async function removeUnusedFiles() {
+  /** A file that cannot be deleted now is deleted by a later call. */
+  function removeUnusedFiles() {
     const usedNames = [draft?.evidence, ...getUploads()]
       .filter(Boolean)
       .flatMap(evidence => Object.values(evidence.fileNames));
-    const unusedNames = (await mediaFiles.list()).filter(name => !usedNames.includes(name));
-    await Promise.all(unusedNames.map(name => mediaFiles.remove(name)));
+    return runStorageTask(async () => {
+      const unusedNames = (await mediaFiles.list()).filter(name => !usedNames.includes(name));
+      await Promise.all(unusedNames.map(name => mediaFiles.remove(name)));
+    }).catch(ignoreAppError);
   }
 
   async function load() {
@@ -55,7 +58,7 @@ export function createMediaState({ store, jsonFiles, platformAdapters }) {
       setUploads(file.uploads.map(upload => ({ ...upload, progress: null })));
     }
     isLoaded = true;
-    await runStorageTask(removeUnusedFiles).catch(ignoreAppError);
+    await removeUnusedFiles();
   }
 
   return {
@@ -79,13 +82,15 @@ export function createMediaState({ store, jsonFiles, platformAdapters }) {
       ),
     removeUpload: id => setUploads(getUploads().filter(upload => upload.id !== id)),
 
+    removeUnusedFiles,
+
     /**
      * Writes the state and deletes the files that it no longer names. Call it inside
      * `runExclusively`, or it could delete the files of a capture that is being imported.
      */
     async save() {
       await jsonFiles.write(FILE_NAME, { draft, uploads: getUploads() });
-      await runStorageTask(removeUnusedFiles);
+      await removeUnusedFiles();
     },
 
     clear: () =>

@@ -41,10 +41,12 @@ export function createUploadQueue(dependencies) {
 
   // A change that cannot be saved still holds in memory, and every step is safe to repeat.
   function saveChange(applyChange) {
-    return mediaState.runExclusively(() => {
-      applyChange();
-      return mediaState.save().catch(ignoreAppError);
-    });
+    return mediaState
+      .runExclusively(() => {
+        applyChange();
+        return mediaState.save();
+      })
+      .catch(ignoreAppError);
   }
 
   function removeUpload(id) {
@@ -118,11 +120,11 @@ export function createUploadQueue(dependencies) {
 
     /** Removes the uploads of the entries that a pull reports as undone or deleted. */
     async removeDeletedUploads({ entries }) {
-      const { uploads } = store.getState();
-      const deletedEntries = entries.filter(
-        ({ status, mediaId }) => status === 'deleted' && uploads[mediaId]
-      );
-      await Promise.all(deletedEntries.map(entry => removeUpload(entry.mediaId)));
+      const { deviceId } = store.getState();
+      const removals = entries
+        .filter(entry => entry.status === 'deleted' && entry.mediaId && entry.deviceId === deviceId)
+        .map(entry => removeUpload(entry.mediaId));
+      await Promise.all(removals);
     },
   };
 }

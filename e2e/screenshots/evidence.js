@@ -1,0 +1,105 @@
+import { restartApp } from '../support/actions.js';
+import { captureScreen } from '../support/captureScreen.js';
+import {
+  captureFixture,
+  logWithEvidence,
+  longPressCard,
+  MEDIA_CONTENT_PATTERN,
+  openEntry,
+  refuseRequests,
+} from '../support/evidence.js';
+import { expect, test } from '../support/fixtures.js';
+import { getLogRows } from '../support/home.js';
+import { goOffline } from '../support/network.js';
+
+const CARDS = [
+  { title: 'Tidy room', points: 10, icon: '🧸' },
+  { title: 'Piano practice', points: 15, icon: '🎹' },
+  { title: 'Make the bed', points: 5, icon: '🛏️' },
+];
+
+const waitForToastToEnd = page =>
+  page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
+const goBack = page => page.getByRole('button', { name: 'Back' }).click();
+
+test('capture', async ({ seedFamily, openDevice }) => {
+  const page = await openDevice({ family: await seedFamily({ cards: CARDS }) });
+  await longPressCard(page, 'Tidy room');
+  await captureScreen(page, 'capture-start');
+  await captureFixture(page, 'photo');
+  await captureScreen(page, 'capture-photo');
+  await goBack(page);
+  await longPressCard(page, 'Piano practice');
+  await captureFixture(page, 'video');
+  await restartApp(page);
+  await expect(page.getByLabel('Video preview')).toHaveJSProperty('duration', 2);
+  await captureScreen(page, 'capture-recovered-video');
+});
+
+test('camera denied', async ({ seedFamily, openDevice }) => {
+  const family = await seedFamily({ cards: CARDS });
+  const page = await openDevice({ family, deniedPermissions: ['camera'] });
+  await longPressCard(page, 'Tidy room');
+  await captureScreen(page, 'capture-denied');
+});
+
+test('viewing', async ({ seedFamily, openDevice }) => {
+  const page = await openDevice({ family: await seedFamily({ cards: CARDS }) });
+  await logWithEvidence(page, 'Piano practice', 'video');
+  await logWithEvidence(page, 'Tidy room');
+  await waitForToastToEnd(page);
+  await refuseRequests(page, MEDIA_CONTENT_PATTERN, { status: 500, code: 'internal_error' });
+  await openEntry(page, 'Piano practice');
+  await captureScreen(page, 'detail-load-failed');
+  await page.unroute(MEDIA_CONTENT_PATTERN);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await captureScreen(page, 'detail-video');
+  await goBack(page);
+  await openEntry(page, 'Tidy room');
+  await captureScreen(page, 'detail-photo');
+  await page.getByRole('button', { name: 'Open the full photo' }).click();
+  await captureScreen(page, 'photo-viewer');
+});
+
+test('uploading', async ({ seedFamily, openDevice, apiUrl }) => {
+  const family = await seedFamily({ cards: CARDS });
+  const page = await openDevice({ family });
+  await logWithEvidence(page, 'Piano practice', 'video');
+  await expect(page.getByLabel('Video thumbnail')).toBeVisible();
+  await refuseRequests(page, `${apiUrl}/v1/media`, { status: 422, code: 'media_quota_exceeded' });
+  await logWithEvidence(page, 'Make the bed');
+  await expect(page.getByLabel('tap to retry')).toBeVisible();
+  await page.unroute(`${apiUrl}/v1/media`);
+  await page.route(MEDIA_CONTENT_PATTERN, () => {});
+  await logWithEvidence(page, 'Tidy room');
+  await waitForToastToEnd(page);
+  await captureScreen(page, 'thumbnails', {
+    prepareState: () => getLogRows(page).last().scrollIntoViewIfNeeded(),
+  });
+  await openEntry(page, 'Tidy room');
+  await captureScreen(page, 'upload-running');
+  await goBack(page);
+  await openEntry(page, 'Make the bed');
+  await captureScreen(page, 'upload-failed');
+
+  const otherPage = await openDevice({ family, name: "Dad's phone" });
+  await openEntry(otherPage, 'Tidy room');
+  await captureScreen(otherPage, 'other-device-waiting');
+  await goBack(otherPage);
+  await openEntry(otherPage, 'Make the bed');
+  await captureScreen(otherPage, 'other-device-failed');
+});
+
+test('offline', async ({ seedFamily, openDevice }) => {
+  const page = await openDevice({ family: await seedFamily({ cards: CARDS }) });
+  await logWithEvidence(page, 'Piano practice', 'video');
+  await expect(page.getByLabel('Video thumbnail')).toBeVisible();
+  await goOffline(page);
+  await logWithEvidence(page, 'Tidy room');
+  await waitForToastToEnd(page);
+  await openEntry(page, 'Tidy room');
+  await captureScreen(page, 'upload-offline');
+  await goBack(page);
+  await openEntry(page, 'Piano practice');
+  await captureScreen(page, 'detail-offline');
+});
