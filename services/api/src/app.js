@@ -31,7 +31,7 @@ export function createApp({ config, logger, services }) {
   if (config.corsOrigins.length > 0) {
     app.use(cors({ origin: config.corsOrigins, maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
   }
-  app.use('/v1', createV1Router({ services, rateLimits }));
+  app.use('/v1', createV1Router({ services, rateLimits, publicUrl: config.publicUrl }));
   app.use(createRootRouter({ services, rateLimits, logger }));
   app.use(rejectUnknownRoute, createErrorHandler(logger, sendJsonError));
   return app;

@@ -71,7 +71,7 @@ export function loadConfig(environment) {
     DATABASE_POOL_SIZE: positiveInteger({ default: 10 }),
     HOST: str({ default: undefined }),
     PORT: portNumber({ default: 4000 }),
-    PUBLIC_URL: httpUrl(),
+    PUBLIC_URL: httpUrl({ default: undefined }),
     TRUST_PROXY: proxySetting({ default: false }),
     CORS_ORIGINS: httpUrlList({ default: [] }),
     MEDIA_DIRECTORY: absolutePath(),

@@ -36,26 +36,27 @@ export async function insertSettlement(transaction, settlement) {
   return row;
 }
 
-/** @returns {Promise<{net: number, entryCount: number}>} */
-export async function sumUnsettledEntries(transaction) {
-  const [totals] = await transaction.query(
-    `SELECT coalesce(sum(points), 0) AS net, count(*) AS "entryCount"
+/** Returns the net, the count and the range of revisions of the unsettled entries. */
+export async function summarizeLog(transaction) {
+  const [summary] = await transaction.query(
+    `SELECT coalesce(sum(points), 0) AS net, count(*) AS "entryCount",
+       min(revision) AS "minRevision", max(revision) AS "maxRevision"
      FROM entries WHERE family_id = $1 AND status = 'today'`,
     [transaction.familyId]
   );
-  return totals;
+  return summary;
 }
 
-/** Settles every unsettled entry. There must be exactly `entryCount` of them. */
-export async function settleEntries(transaction, { settlementId, entryCount }) {
+/**
+ * Settles the entries of `summarizeLog`. Their revisions move by one offset into a new range,
+ * which keeps them distinct and in order without a join.
+ */
+export async function settleEntries(transaction, settlementId, { minRevision, maxRevision }) {
+  const revisionOffset = transaction.takeRevision(maxRevision - minRevision + 1) - minRevision;
   await transaction.query(
-    `UPDATE entries SET status = 'settled', settlement_id = $2, revision = $3 + unsettled.number - 1
-     FROM (
-       SELECT id, row_number() OVER (ORDER BY revision) AS number
-       FROM entries WHERE family_id = $1 AND status = 'today'
-     ) AS unsettled
-     WHERE family_id = $1 AND entries.id = unsettled.id`,
-    [transaction.familyId, settlementId, transaction.takeRevision(entryCount)]
+    `UPDATE entries SET status = 'settled', settlement_id = $2, revision = revision + $3
+     WHERE family_id = $1 AND status = 'today'`,
+    [transaction.familyId, settlementId, revisionOffset]
   );
 }
 

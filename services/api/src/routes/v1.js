@@ -13,7 +13,7 @@ import { createAccessLevels } from '../middleware/access.js';
 const COMPRESSION_THRESHOLD_BYTES = 4096;
 
 /** The operations of openapi/v1.yaml, each with its permission. */
-export function createV1Router({ services, rateLimits }) {
+export function createV1Router({ services, rateLimits, publicUrl }) {
   const { anyone, device, parent } = createAccessLevels({ services, rateLimits });
   const compress = compression({ threshold: COMPRESSION_THRESHOLD_BYTES });
   const router = Router({ caseSensitive: true });
@@ -27,7 +27,7 @@ export function createV1Router({ services, rateLimits }) {
   router.post('/family/delete', parent, families.deleteFamily);
   router.delete('/devices/:id', parent, families.removeDevice);
 
-  const invites = createInvitesController(services);
+  const invites = createInvitesController(services, publicUrl);
   router.post('/invites', parent, invites.createInvite);
   router.get('/invites/current', parent, invites.getCurrentInvite);
   router.get('/invites/:code', rateLimits.invites, anyone, invites.previewInvite);

@@ -28,7 +28,7 @@ export function createServices(dependencies) {
     devices: createDevicesService({ database, writer, clock }),
     families: createFamiliesService({ writer, pinHasher }),
     health: createHealthService({ database }),
-    invites: createInvitesService({ database, writer, clock, publicUrl: config.publicUrl }),
+    invites: createInvitesService({ database, writer, clock }),
     media: createMediaService({ database, writer, mediaStore, quotaBytes: config.mediaQuotaBytes }),
     ops: createOpsService({ writer, pin }),
     recovery: createRecoveryService({ database, writer, pin, pinHasher }),

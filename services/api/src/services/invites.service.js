@@ -25,11 +25,7 @@ function getInviteError(invite, now) {
 }
 
 /** Creates invites, and admits the devices that present one. */
-export function createInvitesService({ database, writer, clock, publicUrl }) {
-  function formatInvite({ code, expiresAt }) {
-    return { code, url: `${publicUrl}/join/${code}`, expiresAt };
-  }
-
+export function createInvitesService({ database, writer, clock }) {
   async function requireUsableInvite(connection, code) {
     const invite = await findInvite(connection, code);
     const error = getInviteError(invite, clock.now());
@@ -43,14 +39,14 @@ export function createInvitesService({ database, writer, clock, publicUrl }) {
       const invite = { code: generateInviteCode(), expiresAt };
       await revokeInvite(transaction);
       await insertInvite(transaction, invite);
-      return formatInvite(invite);
+      return invite;
     });
   }
 
   async function getCurrentInvite(device) {
     const invite = await findUnrevokedInvite(database, device.familyId);
     if (getInviteError(invite, clock.now())) throw new ApiError('invite_not_found');
-    return formatInvite(invite);
+    return invite;
   }
 
   async function previewInvite(code) {

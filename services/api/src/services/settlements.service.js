@@ -1,4 +1,4 @@
-import { findSettlement, settleEntries, sumUnsettledEntries } from '../db/settlements.js';
+import { findSettlement, settleEntries, summarizeLog } from '../db/settlements.js';
 import { ApiError } from '../errors.js';
 import { recordSettlement } from './ledger.js';
 
@@ -9,7 +9,8 @@ export function createSettlementsService({ writer }) {
       const earlierSettlement = await findSettlement(transaction, id);
       if (earlierSettlement) return earlierSettlement;
 
-      const { net, entryCount } = await sumUnsettledEntries(transaction);
+      const summary = await summarizeLog(transaction);
+      const { net, entryCount } = summary;
       if (entryCount === 0) {
         throw new ApiError(expectedEntryCount > 0 ? 'already_settled' : 'nothing_to_settle');
       }
@@ -17,7 +18,7 @@ export function createSettlementsService({ writer }) {
         throw new ApiError('log_changed', { net, entryCount });
       }
 
-      await settleEntries(transaction, { settlementId: id, entryCount });
+      await settleEntries(transaction, id, summary);
       transaction.family.unsettledEntryCount = 0;
       const settlement = { id, deviceId: device.id, day, net, entryCount };
       return recordSettlement(transaction, settlement, { lastSettledAt: transaction.now });

@@ -100,7 +100,7 @@ code {
   border-radius: 12px;
   background: var(--surface-muted);
   font:
-    0.875rem/1.45 ui-monospace,
+    min(0.875rem, 3.75vw) / 1.45 ui-monospace,
     monospace;
   -webkit-user-select: all;
   user-select: all;
