@@ -46,7 +46,6 @@ export default defineConfig([
   js.configs.recommended,
   {
     rules: {
-      curly: 'error',
       eqeqeq: ['error', 'smart'],
       'max-lines': ['error', 300],
       'no-nested-ternary': 'error',

@@ -28,7 +28,8 @@ const createNativeProject = platform => ({
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js'],
+  // Testing Library comes first, so that it unmounts the app before the test's devices stop.
+  setupFilesAfterEnv: ['@testing-library/react-native', '<rootDir>/test/setup/nativeModules.js'],
 });
 
 module.exports = {

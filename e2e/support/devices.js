@@ -71,6 +71,9 @@ export async function openDevice(browser, failures, options = {}) {
   await beforeLoad?.(page);
   await page.goto(getDeviceUrl({ name, link, deniedPermissions }));
   await waitForApp(page);
+  if (family) {
+    await page.getByRole('tablist', { includeHidden: true }).first().waitFor({ state: 'attached' });
+  }
   if (isParentMode) {
     await unlockParentMode(page, family.pin);
   }

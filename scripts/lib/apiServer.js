@@ -38,6 +38,7 @@ export async function startTestApi({ port = 0, corsOrigins } = {}) {
   const databaseName = `kudojar_test_${randomBytes(6).toString('hex')}`;
   const apiEnvironment = {
     DATABASE_URL: getDatabaseUrl(databaseName),
+    DATABASE_POOL_SIZE: '5',
     PORT: String(apiPort),
     PUBLIC_URL: apiUrl,
     MEDIA_DIRECTORY: path.join(OUTPUT_DIRECTORY, 'media', databaseName),

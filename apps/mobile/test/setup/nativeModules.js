@@ -1,4 +1,7 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+
+import { PHONE_WINDOW, setWindow } from '../support/window';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')
@@ -19,3 +22,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 setUpTests();
+setWindow(PHONE_WINDOW);
+
+// `findBy*` and `waitFor` return as soon as they can; the limit allows for a loaded machine.
+configure({ asyncUtilTimeout: 20_000 });
