@@ -1,0 +1,103 @@
+import { openTab } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+import { getCardTile } from './support/home.js';
+import { getRow, goBack, openSetting } from './support/settings.js';
+
+const CARDS = ['Brush teeth', 'Tidy room', 'Be kind'].map(title => ({ title, points: 5 }));
+
+async function fetchCardTitles(family) {
+  const { cards } = await family.fetchState();
+  return cards
+    .filter(card => !card.archived && !card.deleted)
+    .sort((first, second) => first.sortOrder - second.sortOrder)
+    .map(card => card.title);
+}
+
+test.describe('card list', () => {
+  let family;
+  let page;
+
+  test.beforeEach(async ({ seedFamily, openDevice }) => {
+    family = await seedFamily({ cards: CARDS });
+    page = await openDevice({ family, isParentMode: true });
+    await openSetting(page, 'Cards');
+  });
+
+  test('moves a card that is dragged by its handle', async () => {
+    await page.getByRole('button', { name: 'Reorder' }).click();
+    const [firstHandle, , lastHandle] = family.cards.map(({ id }) =>
+      page.getByTestId(`drag-handle-${id}`)
+    );
+    await firstHandle.hover();
+    const target = await lastHandle.boundingBox();
+
+    await page.mouse.down();
+    await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 60 });
+    await expect.poll(async () => (await lastHandle.boundingBox()).y).toBeLessThan(target.y);
+    await page.mouse.up();
+
+    await expect
+      .poll(() => fetchCardTitles(family))
+      .toEqual(['Tidy room', 'Be kind', 'Brush teeth']);
+  });
+
+  test('moves a card without dragging', async () => {
+    await page.getByRole('button', { name: 'Reorder' }).click();
+
+    await page.getByRole('radio', { name: 'Be kind' }).click();
+    await page.getByRole('button', { name: 'Move to top' }).click();
+
+    await expect
+      .poll(() => fetchCardTitles(family))
+      .toEqual(['Be kind', 'Brush teeth', 'Tidy room']);
+  });
+
+  test('hides an archived card from Home', async () => {
+    await getRow(page, 'Tidy room').click();
+
+    await page.getByRole('button', { name: 'Archive card' }).click();
+    await page.getByRole('heading', { name: 'Archived' }).waitFor();
+    await goBack(page);
+    await openTab(page, 'Home');
+
+    await expect(getCardTile(page, 'Be kind')).toBeVisible();
+    await expect(getCardTile(page, 'Tidy room')).toBeHidden();
+  });
+
+  test('deletes an unused card', async () => {
+    await getRow(page, 'Tidy room').click();
+
+    await page.getByRole('button', { name: 'Delete card' }).click();
+    await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+    await expect.poll(() => fetchCardTitles(family)).toEqual(['Brush teeth', 'Be kind']);
+  });
+});
+
+test('finds one of 200 cards by its title', async ({ seedFamily, openDevice }) => {
+  const cards = Array.from({ length: 200 }, (_, index) => ({ title: `Habit ${index}`, points: 5 }));
+  const page = await openDevice({ family: await seedFamily({ cards }), isParentMode: true });
+  await openSetting(page, 'Cards');
+
+  await page.getByRole('searchbox').fill('habit 187');
+
+  await expect(page.getByRole('button', { name: /^Habit/ })).toHaveText([/Habit 187/]);
+});
+
+test('saves a reward with an emoji from the library', async ({ seedFamily, openDevice }) => {
+  const family = await seedFamily();
+  const page = await openDevice({ family, isParentMode: true });
+  await openSetting(page, 'Rewards');
+
+  await page.getByRole('button', { name: 'Add reward' }).click();
+  await page.getByLabel('Title').fill('Zoo trip');
+  await page.getByRole('textbox', { name: 'Cost' }).fill('1,200');
+  await page.getByRole('button', { name: 'Search icons' }).click();
+  await page.getByRole('searchbox').fill('gira');
+  await page.getByRole('radio', { name: 'giraffe' }).click();
+  await page.getByRole('button', { name: 'Save reward' }).click();
+
+  await expect
+    .poll(async () => (await family.fetchState()).rewards)
+    .toMatchObject([{ title: 'Zoo trip', cost: 1200, icon: '🦒' }]);
+});
