@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
+import { useLayout } from '../hooks/useLayout';
 import { formatSignedPoints } from '../utils/points';
 import { ListRow } from './common/ListRow';
 import { EvidenceThumbnail } from './EvidenceThumbnail';
@@ -14,6 +15,7 @@ export function EntryRow({
   isCorrected = false,
   ...props
 }) {
+  const { hasLargeText } = useLayout();
   const labelParts = [
     title,
     formatSignedPoints(entry.points),
@@ -26,7 +28,7 @@ export function EntryRow({
       aria-label={labelParts.filter(Boolean).join(', ')}
       title={title}
       subtitle={subtitle}
-      leading={<ItemIcon icon={entry.iconSnapshot} kind={entry.kind} />}
+      leading={!hasLargeText && <ItemIcon icon={entry.iconSnapshot} kind={entry.kind} />}
       trailing={
         <View style={styles.trailing}>
           {entry.mediaId && <EvidenceThumbnail entry={entry} />}

@@ -14,11 +14,13 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { ItemGlyph } from '../ItemIcon';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
+import { RepeatTapGuard } from './RepeatTapGuard';
 
 export function Toast({ message, icon, action, footer, durationMs, onDismiss }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { entranceStyle, timerStyle } = useToastAnimation(durationMs);
+  const Content = action ? RepeatTapGuard : View;
   useAnnouncement(message);
 
   useEffect(() => {
@@ -34,20 +36,22 @@ export function Toast({ message, icon, action, footer, durationMs, onDismiss }) 
   return (
     <View style={[styles.frame, { bottom: insets.bottom + sizes.tabBar + spacing.sm }]}>
       <Animated.View role="status" style={[styles.toast, entranceStyle]}>
-        <View style={styles.row}>
-          {icon && <ItemGlyph icon={icon} size={20} color="onInverse" />}
-          <AppText color="onInverse" style={styles.message}>
-            {message}
-          </AppText>
-          {action && (
-            <PressableScale onPress={handleActionPress} style={styles.action}>
-              <AppText weight="bold" color="inverseLink">
-                {action.label}
-              </AppText>
-            </PressableScale>
-          )}
-        </View>
-        {footer}
+        <Content>
+          <View style={styles.row}>
+            {icon && <ItemGlyph icon={icon} size={20} color="onInverse" />}
+            <AppText color="onInverse" style={styles.message}>
+              {message}
+            </AppText>
+            {action && (
+              <PressableScale onPress={handleActionPress} style={styles.action}>
+                <AppText weight="bold" color="inverseLink">
+                  {action.label}
+                </AppText>
+              </PressableScale>
+            )}
+          </View>
+          {footer}
+        </Content>
         {action && <Animated.View style={[styles.timer, timerStyle]} />}
       </Animated.View>
     </View>

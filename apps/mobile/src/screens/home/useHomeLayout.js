@@ -9,17 +9,18 @@ const MIN_TILE_WIDTH = { phone: 104, tablet: 148 };
 const MAX_TILE_SCALE = 1.6;
 
 /**
- * @returns {{isTablet: boolean, logPaneWidth: number, columnCount: number}}
- *   `logPaneWidth` includes the pane's gutters, and is 0 on a phone.
+ * @returns {{isTablet: boolean, logPaneWidth: number, balancePanelWidth: number,
+ *   columnCount: number}} `logPaneWidth` includes the pane's gutters, and is 0 on a phone.
  */
 export function useHomeLayout() {
   const { width, gutter, fontScale, isTablet } = useLayout();
   const { widthRatio, minWidth, maxWidth } = LOG_PANE;
   const logPaneWidth = isTablet ? Math.round(clamp(width * widthRatio, minWidth, maxWidth)) : 0;
+  const balancePanelWidth = isTablet ? logPaneWidth - gutter - spacing.md : width - 2 * gutter;
   const gridWidth = width - logPaneWidth - 2 * gutter;
   const tileWidth =
     MIN_TILE_WIDTH[isTablet ? 'tablet' : 'phone'] * clamp(fontScale, 1, MAX_TILE_SCALE);
   const columnCount = Math.max(1, Math.floor((gridWidth + spacing.sm) / (tileWidth + spacing.sm)));
 
-  return { isTablet, logPaneWidth, columnCount };
+  return { isTablet, logPaneWidth, balancePanelWidth, columnCount };
 }

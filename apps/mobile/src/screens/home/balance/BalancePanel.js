@@ -1,11 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
-import { radii, spacing } from '../../../../styles';
+import { radii, sizes, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { PressableScale } from '../../../components/common/PressableScale';
-import { ProgressBar } from '../../../components/common/ProgressBar';
-import { ItemGlyph } from '../../../components/ItemIcon';
 import { useAnimatedNumber } from '../../../hooks/useAnimatedNumber';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLayout } from '../../../hooks/useLayout';
@@ -13,22 +11,39 @@ import { createStylesHook, useTheme } from '../../../hooks/useTheme';
 import { selectHasSiblings } from '../../../store/selectors/children';
 import { selectUnsettledNet } from '../../../store/selectors/entries';
 import { formatCount, formatNumber, formatSignedPoints } from '../../../utils/points';
-import { describeSavings } from '../../../utils/savings';
 import { getChildName } from '../../../utils/text';
+import { useHomeLayout } from '../useHomeLayout';
 import { SavingsJar } from './SavingsJar';
-import { useChildRewards } from './useChildRewards';
+import { SavingsProgress } from './SavingsProgress';
 
-// A balance of six digits or more needs a smaller type size to fit beside the jar.
-const LONG_BALANCE = 100_000;
+const JAR_WIDTH = 78;
+const COMPACT_JAR_WIDTH = 64;
+const DIGIT_WIDTH = 30;
+const CHIP_WIDTH = 120;
+
+/**
+ * The layout does not depend on whether the chip is shown: a panel that grew on the first tap
+ * would move another card under the finger.
+ */
+function usePanelLayout(balance) {
+  const { fontScale } = useLayout();
+  const contentWidth = useHomeLayout().balancePanelWidth - 2 * spacing.lg - spacing.md;
+  const balanceWidth = formatNumber(balance).length * DIGIT_WIDTH * fontScale;
+
+  return {
+    isCompact: balanceWidth + CHIP_WIDTH * fontScale + JAR_WIDTH > contentWidth,
+    balanceVariant: balanceWidth + COMPACT_JAR_WIDTH > contentWidth ? 'display' : 'balance',
+  };
+}
 
 export function BalancePanel({ child, onSettle }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isNarrow, hasLargeText } = useLayout();
+  const { isCompact, balanceVariant } = usePanelLayout(child.balance);
   const hasSiblings = useAppStore(selectHasSiblings);
   const unsettledNet = useAppStore(state => selectUnsettledNet(state, child.id));
   const title = hasSiblings ? `${getChildName(child)}'s jar` : 'Balance';
-  const jarWidth = isNarrow || hasLargeText ? 64 : 82;
+  const chip = unsettledNet !== 0 && <UnsettledChip net={unsettledNet} onPress={onSettle} />;
 
   return (
     <View style={styles.shadow}>
@@ -38,35 +53,78 @@ export function BalancePanel({ child, onSettle }) {
         end={[1, 1]}
         style={styles.panel}
       >
-        <View style={styles.details}>
-          <AppText aria-hidden variant="detail" weight="medium" color="onPrimary" numberOfLines={1}>
-            {title}
-          </AppText>
-          <View style={styles.amountRow}>
-            <BalanceAmount title={title} balance={child.balance} />
-            {unsettledNet !== 0 && (
-              <PressableScale onPress={onSettle} hitSlop={spacing.sm} style={styles.chip}>
-                <AppText variant="detail" weight="medium" color="onPrimary">
-                  {formatSignedPoints(unsettledNet)} to settle
-                </AppText>
-              </PressableScale>
-            )}
+        {isCompact && (
+          <PanelTitle title={title} style={styles.compactTitleRow}>
+            {chip}
+          </PanelTitle>
+        )}
+        <View style={styles.body}>
+          <View style={styles.fill}>
+            {!isCompact && <PanelTitle title={title} />}
+            <View style={styles.row}>
+              <BalanceAmount title={title} balance={child.balance} variant={balanceVariant} />
+              {!isCompact && chip}
+            </View>
+            <SavingsProgress child={child} />
           </View>
-          <SavingsProgress child={child} />
+          <SavingsJar
+            child={child}
+            width={isCompact ? COMPACT_JAR_WIDTH : JAR_WIDTH}
+            unsettledNet={unsettledNet}
+          />
         </View>
-        <SavingsJar child={child} width={jarWidth} unsettledNet={unsettledNet} />
       </LinearGradient>
     </View>
   );
 }
 
-function BalanceAmount({ title, balance }) {
+function PanelTitle({ title, style, children }) {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.row, style]}>
+      <AppText
+        aria-hidden
+        variant="detail"
+        weight="medium"
+        color="onPrimary"
+        numberOfLines={1}
+        style={styles.fill}
+      >
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+function UnsettledChip({ net, onPress }) {
+  const styles = useStyles();
+
+  return (
+    <PressableScale onPress={onPress} style={styles.chipTarget}>
+      <View style={styles.chip}>
+        <AppText
+          variant="detail"
+          weight="medium"
+          color="onPrimary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {formatSignedPoints(net)} to settle
+        </AppText>
+      </View>
+    </PressableScale>
+  );
+}
+
+function BalanceAmount({ title, balance, variant }) {
   const displayedBalance = useAnimatedNumber(balance);
 
   return (
     <AppText
       aria-label={`${title}: ${formatCount(balance, 'point')}`}
-      variant={Math.abs(balance) < LONG_BALANCE ? 'balance' : 'display'}
+      variant={variant}
       color="onPrimary"
     >
       {formatNumber(displayedBalance)}
@@ -74,56 +132,24 @@ function BalanceAmount({ title, balance }) {
   );
 }
 
-function SavingsProgress({ child }) {
-  const styles = useStyles();
-  const { message, target } = describeSavings(child, useChildRewards(child.id));
-
-  return (
-    <View style={styles.progress}>
-      {target && (
-        <ProgressBar
-          label={`Saved for ${target.title}`}
-          progress={child.balance / target.cost}
-          color="onPrimary"
-          trackColor="primaryOverlay"
-        />
-      )}
-      <View style={styles.messageRow}>
-        {target && <ItemGlyph icon={target.icon} size={15} color="onPrimary" />}
-        <AppText variant="detail" weight="medium" color="onPrimary" style={styles.message}>
-          {message}
-        </AppText>
-      </View>
-    </View>
-  );
-}
-
 const useStyles = createStylesHook(colors => ({
   shadow: { borderRadius: radii.panel, boxShadow: `0 8px 16px ${colors.shadow}` },
   panel: {
     minHeight: 152,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.base,
+    justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.base,
     borderRadius: radii.panel,
   },
-  details: { flex: 1 },
-  amountRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
+  body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  compactTitleRow: { minHeight: sizes.touchTarget, marginTop: -spacing.sm },
+  fill: { flex: 1 },
+  chipTarget: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
-    marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 5,
     borderRadius: radii.pill,
     backgroundColor: colors.primaryOverlay,
   },
-  progress: { gap: spacing.sm, paddingTop: spacing.xs },
-  messageRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  message: { flex: 1 },
 }));

@@ -26,7 +26,7 @@ export function DailyCountBadge({ card, dailyCount, isAtLimit }) {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: -6,
+    top: -spacing.sm,
     right: -spacing.xs,
     minWidth: 26,
     minHeight: 22,

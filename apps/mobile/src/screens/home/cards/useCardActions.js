@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
 import { useRef } from 'react';
 
+import { REPEAT_TAP_WINDOW_MS } from '../../../config/gestures';
 import { useLogCard } from '../../../hooks/useLogCard';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
-
-// Small children double-tap.
-const REPEAT_GUARD_MS = 300;
 
 /** Completes the title of a card that has reached its daily limit, by `Card.kind`. */
 export const LIMIT_LABELS = { deposit: 'done for today', fee: "at today's limit" };
@@ -29,7 +27,7 @@ export function useCardActions({ card, childId, isAtLimit }) {
 
   function logEntry() {
     // The absolute value keeps the card working after the clock is set back.
-    if (Math.abs(clock.now() - lastLoggedAt.current) < REPEAT_GUARD_MS) {
+    if (Math.abs(clock.now() - lastLoggedAt.current) < REPEAT_TAP_WINDOW_MS) {
       return;
     }
     if (isAtLimit) {

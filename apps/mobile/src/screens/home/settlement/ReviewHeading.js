@@ -4,13 +4,16 @@ import { spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { PointsText } from '../../../components/PointsText';
 import { useLayout } from '../../../hooks/useLayout';
-import { formatCount } from '../../../utils/points';
+import { formatSignedPoints } from '../../../utils/points';
 import { formatBalanceChange } from '../../../utils/settlementReview';
+import { getChildName } from '../../../utils/text';
 import { SavingsJar } from '../balance/SavingsJar';
+
+const formatChildNet = ({ child, net }) => `${getChildName(child)} ${formatSignedPoints(net)}`;
 
 export function ReviewHeading({ summary, hasChildHeadings }) {
   const { isNarrow, hasLargeText } = useLayout();
-  const { net, entryCount, childSummaries } = summary;
+  const { net, childSummaries } = summary;
   const hasJar = !hasChildHeadings && !isNarrow && !hasLargeText;
 
   return (
@@ -20,9 +23,9 @@ export function ReviewHeading({ summary, hasChildHeadings }) {
         <AppText role="heading" variant="title">
           {"Settle today's log?"}
         </AppText>
-        <AppText color="textMuted">
+        <AppText color="textMuted" numberOfLines={2}>
           {hasChildHeadings
-            ? formatCount(entryCount, 'entry', 'entries')
+            ? childSummaries.map(formatChildNet).join(' · ')
             : formatBalanceChange(childSummaries[0])}
         </AppText>
       </View>

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { radii, spacing } from '../../../../styles';
-import { AppText } from '../../../components/common/AppText';
+import { radii } from '../../../../styles';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { ListCell } from '../../../components/common/ListCell';
@@ -13,6 +12,9 @@ import { formatEntryTime } from '../../../utils/dates';
 import { formatNumber, sumPoints } from '../../../utils/points';
 import { getReviewFlags } from '../../../utils/settlementReview';
 import { EntryNote } from '../EntryNote';
+import { ReviewRowMarks } from './ReviewRowMarks';
+
+const NESTING_MARK = <Icon name="return-down-forward" size={18} color="outline" />;
 
 function formatDeviceLabels(entries, devices) {
   const labels = entries.map(entry => devices[entry.deviceId]?.label);
@@ -35,7 +37,7 @@ export function ReviewRow({
   onRemove,
 }) {
   const styles = useStyles();
-  const { isNarrow, hasLargeText } = useLayout();
+  const { isNarrow } = useLayout();
   const devices = useAppStore(state => state.data.devices);
   const [entry] = entries;
   const isGroup = entries.length > 1;
@@ -67,46 +69,15 @@ export function ReviewRow({
             />
           }
           {...groupProps}
-          {...(isNested && { leading: <NestingMark /> })}
-          {...((isNarrow || hasLargeText) && { leading: null })}
+          {...(isNarrow && { leading: null })}
+          {...(isNested && { leading: NESTING_MARK })}
         >
           <EntryNote entry={entry} />
-          <ReviewFlags flags={flags} />
-          {isGroup && <ExpandHint isExpanded={isExpanded} />}
+          <ReviewRowMarks flags={flags} isExpandable={isGroup} isExpanded={isExpanded} />
         </EntryRow>
       </ListCell>
     </View>
   );
-}
-
-function ReviewFlags({ flags }) {
-  const styles = useStyles();
-
-  return flags.map(flag => (
-    <View key={flag} style={styles.flag}>
-      <AppText variant="caption" weight="medium" color="link">
-        {flag}
-      </AppText>
-    </View>
-  ));
-}
-
-function ExpandHint({ isExpanded }) {
-  const styles = useStyles();
-
-  return (
-    <View style={styles.expandHint}>
-      <AppText variant="caption" weight="bold" color="link">
-        {isExpanded ? 'Hide each' : 'Show each'}
-      </AppText>
-      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={12} color="link" />
-    </View>
-  );
-}
-
-function NestingMark() {
-  const styles = useStyles();
-  return <Icon name="return-down-forward" size={18} color="outline" style={styles.nestingMark} />;
 }
 
 const useStyles = createStylesHook(colors => ({
@@ -117,14 +88,4 @@ const useStyles = createStylesHook(colors => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  flag: {
-    alignSelf: 'flex-start',
-    marginTop: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
-    borderRadius: radii.field,
-    backgroundColor: colors.primaryTint,
-  },
-  expandHint: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingTop: spacing.xs },
-  nestingMark: { paddingHorizontal: spacing.md },
 }));

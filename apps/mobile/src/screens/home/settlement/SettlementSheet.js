@@ -1,7 +1,10 @@
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../../../styles';
 import { Button } from '../../../components/common/Button';
+import { RepeatTapGuard } from '../../../components/common/RepeatTapGuard';
 import { Sheet } from '../../../components/common/Sheet';
 import { DeleteEvidenceSheet } from '../DeleteEvidenceSheet';
 import { EmptySettlement } from './EmptySettlement';
@@ -45,6 +48,12 @@ export function SettlementSheet({ onSuccess, onHidden }) {
     empty: <Button label="Done" onPress={closeSheet} />,
     success: <SuccessActions onClose={closeSheet} />,
   };
+  // The key restarts the guard whenever another button takes the place of the previous one.
+  const footer = (
+    <RepeatTapGuard key={`${step}:${settlement.newEntryCount > 0}`} style={styles.footer}>
+      {footers[step]}
+    </RepeatTapGuard>
+  );
 
   return (
     <>
@@ -52,7 +61,7 @@ export function SettlementSheet({ onSuccess, onHidden }) {
         label="Balance Settlement"
         isVisible={isVisible}
         isScrollable={step !== 'review'}
-        footer={footers[step]}
+        footer={footer}
         onClose={closeSheet}
         onHidden={onHidden}
       >
@@ -74,3 +83,7 @@ export function SettlementSheet({ onSuccess, onHidden }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm },
+});

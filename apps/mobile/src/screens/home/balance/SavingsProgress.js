@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../../styles';
+import { AppText } from '../../../components/common/AppText';
+import { ProgressBar } from '../../../components/common/ProgressBar';
+import { ItemGlyph } from '../../../components/ItemIcon';
+import { describeSavings } from '../../../utils/savings';
+import { useChildRewards } from './useChildRewards';
+
+export function SavingsProgress({ child }) {
+  const { message, target } = describeSavings(child, useChildRewards(child.id));
+
+  return (
+    <View style={styles.progress}>
+      {target && (
+        <ProgressBar
+          label={`Saved for ${target.title}`}
+          progress={child.balance / target.cost}
+          color="onPrimary"
+          trackColor="primaryOverlay"
+        />
+      )}
+      <View style={styles.messageRow}>
+        {target && <ItemGlyph icon={target.icon} size={15} color="onPrimary" />}
+        <AppText variant="detail" weight="medium" color="onPrimary" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.sm, paddingTop: spacing.xs },
+  messageRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  message: { flex: 1 },
+});
