@@ -23,6 +23,11 @@ const createNativeProject = platform => ({
   preset: `jest-expo/${platform}`,
   testMatch: matchDirectories(['screens', 'components', 'adapters']),
   resolver: 'react-native-worklets/jest/resolver.js',
+  // Metro resolves this entry to its source. In the compiled copy, Babel misses the worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   // These packages publish ES modules or uncompiled source.
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))',

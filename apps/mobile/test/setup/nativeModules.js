@@ -21,6 +21,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 44 }),
 }));
 
+// react-native-modal triggers this warning in every file that renders a sheet.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    printWarning(message, ...details);
+  }
+};
+
 setUpTests();
 setWindow(PHONE_WINDOW);
 
