@@ -47,6 +47,18 @@ describe('duration', () => {
     expect(device.getState().isParentMode).toBe(false);
   });
 
+  test('an unlock that finishes after the session has stopped does not start it', async () => {
+    const { device } = await createTestFamily();
+    device.network.interceptOnce('POST /parent-mode', async forwardRequest => {
+      await device.services.session.stop();
+      return forwardRequest();
+    });
+
+    await device.services.parentMode.unlock(TEST_PIN);
+
+    expect(device.getState().isParentMode).toBe(false);
+  });
+
   test('locking also ends it on the server', async () => {
     const { device } = await createTestFamily();
 

@@ -17,6 +17,7 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
   const runSerially = createSerialRunner();
   const lockout = createLockout({ store, platformAdapters, clock });
   const countdown = createCountdown({ clock, onEnd: lock });
+  let isStarted = false;
 
   store.subscribe(({ data }, { data: previousData }) => {
     const pinSalt = data.family?.pinSalt;
@@ -28,8 +29,11 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
   /** Starts parent mode with a PIN that has already been verified. */
   async function activate(hashedPin) {
     await Promise.all([pinCache.save(hashedPin), lockout.clear()]);
-    countdown.start(PARENT_MODE_DURATION_MS);
-    store.setState({ isParentMode: true });
+    // The session can end while a PIN is being verified.
+    if (isStarted) {
+      countdown.start(PARENT_MODE_DURATION_MS);
+      store.setState({ isParentMode: true });
+    }
   }
 
   function deactivate() {
@@ -139,9 +143,13 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
     activate,
     runWithPin,
     runAsParent,
-    load: () => Promise.all([pinCache.load(), lockout.load()]),
     clear: () => Promise.all([pinCache.clear(), lockout.clear()]),
+    async start() {
+      await Promise.all([pinCache.load(), lockout.load()]);
+      isStarted = true;
+    },
     stop() {
+      isStarted = false;
       deactivate();
       lockout.stop();
     },

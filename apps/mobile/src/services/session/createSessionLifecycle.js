@@ -21,7 +21,11 @@ export function createSessionLifecycle(dependencies) {
     () => platformAdapters.sharing.removeSharedFiles(),
   ]);
 
-  async function startSync(credentials) {
+  async function openFamily(credentials, hashedPin) {
+    await Promise.all([parentMode.start(), preferences.load()]);
+    if (hashedPin) {
+      await parentMode.activate(hashedPin);
+    }
     api.setCredentials(credentials);
     await sync.start(credentials.deviceId);
   }
@@ -42,8 +46,7 @@ export function createSessionLifecycle(dependencies) {
     try {
       const credentials = await savedCredentials.read();
       if (credentials) {
-        await Promise.all([parentMode.load(), preferences.load()]);
-        await startSync(credentials);
+        await openFamily(credentials);
       } else {
         await clearFamilyData();
         store.setState({ status: 'no_family' });
@@ -58,10 +61,7 @@ export function createSessionLifecycle(dependencies) {
     await jsonFiles.removeAll();
     await savedCredentials.write(credentials);
     store.setState({ exitReason: null });
-    if (hashedPin) {
-      await parentMode.activate(hashedPin);
-    }
-    await startSync(credentials);
+    await openFamily(credentials, hashedPin);
   }
 
   async function wipe(exitReason) {
