@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+
+import { selectUnsettledEntries } from '../../../src/store/selectors/entries';
+import { getEntryDay } from '../../../src/utils/dates';
+import { renderHome, SIBLINGS, WEDNESDAY_EVENING } from '../../support/home';
+import { fillField, pressButton, pressByRole } from '../../support/renderApp';
+
+const SAVE_LABEL = "Add to Today's Log";
+
+let family;
+
+/** Saves the form and resolves with the entry that it added. */
+async function saveEntry() {
+  await pressButton(SAVE_LABEL);
+  await screen.findByRole('button', { name: 'Undo' });
+  return selectUnsettledEntries(family.device.getState())[0];
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: WEDNESDAY_EVENING });
+  family = await renderHome({ children: SIBLINGS });
+  await pressButton('Add points');
+});
+
+test('adds a one-off deposit from untidy input', async () => {
+  await fillField('Reason', '  Helped   Gran ');
+  await fillField('Points', ' +015');
+
+  expect(await saveEntry()).toMatchObject({
+    titleSnapshot: 'Helped Gran',
+    points: 15,
+    sourceId: null,
+  });
+});
+
+test('adds a one-off fee for the chosen child', async () => {
+  await pressByRole('radio', 'Fee');
+  await pressByRole('radio', 'Leo');
+  await fillField('Reason', 'Drew on the wall');
+
+  expect(await saveEntry()).toMatchObject({ points: -10, childId: family.children[1].id });
+});
+
+test('adds a forgotten card on the chosen day', async () => {
+  await pressByRole('radio', 'Forgotten card');
+  await pressByRole('radio', 'Mon 11');
+  await pressByRole('radio', /^Shouting/);
+
+  const entry = await saveEntry();
+
+  expect(entry).toMatchObject({ sourceId: family.cards[1].id, points: -5 });
+  expect(getEntryDay(entry)).toBe('2027-01-11');
+});
+
+test.each([
+  ['Reason', ' ', 'Enter a reason.'],
+  ['Reason', 'W'.repeat(31), 'Use at most 30 characters.'],
+  ['Points', '1.5', 'Enter a whole number from 1 to 999.'],
+])('refuses %s "%s" and keeps the text', async (label, text, expectedMessage) => {
+  await fillField(label, text);
+
+  await pressButton(SAVE_LABEL);
+
+  expect(await screen.findByRole('alert', { name: expectedMessage })).toBeVisible();
+  expect(screen.getByLabelText(label)).toHaveProp('value', text);
+});
+
+test('keeps the draft when the disk is full', async () => {
+  await fillField('Reason', 'Helped Gran');
+  family.device.storage.setDiskFull(true);
+
+  await pressButton(SAVE_LABEL);
+
+  expect(await screen.findByRole('alert', { name: /Free up some space/ })).toBeVisible();
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Helped Gran');
+});
+
+test('asks before Back discards a typed reason', async () => {
+  await fillField('Reason', 'Helped Gran');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeVisible();
+});

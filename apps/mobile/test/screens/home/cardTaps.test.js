@@ -1,0 +1,176 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+
+import {
+  advanceTime,
+  createHomeFamily,
+  getLogRowNames,
+  pressGuardedButton,
+  queryCardTile,
+  renderHome,
+  tapCard,
+  WEDNESDAY_EVENING,
+} from '../../support/home';
+import { enterPin, pressButton, renderApp } from '../../support/renderApp';
+
+jest.mock('expo-haptics');
+
+beforeEach(() => jest.useFakeTimers({ now: WEDNESDAY_EVENING }));
+
+describe('a tap', () => {
+  test("adds the card to Today's Log with its time", async () => {
+    await renderHome();
+
+    await tapCard('Tidy room');
+
+    expect(getLogRowNames()).toEqual([expect.stringMatching(/^Tidy room, \+10, (7|19):41/)]);
+  });
+
+  test('gives haptic feedback', async () => {
+    await renderHome();
+    Haptics.impactAsync.mockClear();
+
+    await tapCard('Tidy room');
+
+    expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    [100, 1],
+    [300, 2],
+  ])('repeated after %i ms leaves %i in the log', async (intervalMs, expectedCount) => {
+    await renderHome();
+
+    fireEvent.press(queryCardTile('Tidy room'));
+    await advanceTime(intervalMs);
+    fireEvent.press(queryCardTile('Tidy room'));
+    await advanceTime(0);
+
+    expect(getLogRowNames()).toHaveLength(expectedCount);
+  });
+
+  test('counts at once after a tap on another card', async () => {
+    await renderHome();
+
+    fireEvent.press(queryCardTile('Tidy room'));
+    fireEvent.press(queryCardTile('Shouting'));
+    await advanceTime(0);
+
+    expect(getLogRowNames()).toHaveLength(2);
+  });
+
+  test('is withdrawn with an explanation when the disk is full', async () => {
+    const { device } = await renderHome();
+    device.storage.setDiskFull(true);
+
+    await tapCard('Tidy room');
+
+    expect(await screen.findByText(/Free up some space/)).toBeVisible();
+    expect(getLogRowNames()).toEqual([]);
+  });
+});
+
+describe('Undo', () => {
+  test('removes only the latest of several quick taps', async () => {
+    await renderHome();
+    await tapCard('Tidy room');
+    await tapCard('Shouting');
+
+    await pressGuardedButton('Undo');
+
+    expect(getLogRowNames()).toEqual([expect.stringMatching(/^Tidy room/)]);
+  });
+
+  test('ignores the second half of a double tap', async () => {
+    await renderHome();
+    await tapCard('Tidy room');
+
+    await pressButton('Undo');
+
+    expect(getLogRowNames()).toHaveLength(1);
+  });
+
+  test.each([
+    [4999, 1],
+    [5000, 0],
+  ])('after %i ms is offered %i times', async (elapsedMs, expectedCount) => {
+    await renderHome();
+    fireEvent.press(queryCardTile('Tidy room'));
+
+    await advanceTime(elapsedMs);
+
+    expect(screen.queryAllByRole('button', { name: 'Undo' })).toHaveLength(expectedCount);
+  });
+});
+
+describe('on a locked device where fees need the PIN', () => {
+  beforeEach(async () => {
+    const { device } = await createHomeFamily();
+    const { devices, parentMode } = device.services;
+    await devices.configureDevice(device.getState().deviceId, { childId: null, feesNeedPin: true });
+    await parentMode.lock();
+    await renderApp(device);
+  });
+
+  test('a deposit needs no PIN', async () => {
+    await tapCard('Tidy room');
+
+    expect(getLogRowNames()).toHaveLength(1);
+  });
+
+  test('cancelling the PIN prompt logs no fee', async () => {
+    await tapCard('Shouting');
+
+    await pressButton('Cancel');
+
+    expect(getLogRowNames()).toEqual([]);
+  });
+
+  test('the PIN logs the fee and leaves the device locked', async () => {
+    await tapCard('Shouting');
+
+    await enterPin();
+
+    expect(await screen.findByText('Shouting −5')).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Unlock parent mode' })).toBeVisible();
+  });
+});
+
+describe('evidence', () => {
+  const HINT = 'Hold a card to add a photo or video';
+
+  test('a long-press opens the capture screen without logging', async () => {
+    const { device } = await renderHome();
+
+    await userEvent.longPress(queryCardTile('Tidy room'));
+
+    expect(await screen.findByRole('button', { name: /^Skip/ })).toBeVisible();
+    expect(device.getState().data.entries).toEqual({});
+  });
+
+  test("a tile's screen reader action opens the capture screen", async () => {
+    await renderHome();
+    const nativeEvent = { actionName: 'captureEvidence' };
+
+    fireEvent(queryCardTile('Tidy room'), 'accessibilityAction', { nativeEvent });
+
+    expect(await screen.findByRole('button', { name: /^Skip/ })).toBeVisible();
+  });
+
+  test('a new device shows the long-press hint', async () => {
+    await renderHome();
+
+    expect(screen.getByText(HINT)).toBeVisible();
+  });
+
+  test('a dismissed hint does not return after a restart', async () => {
+    const { device } = await renderHome();
+    await pressButton('Dismiss tip');
+
+    screen.unmount();
+    await device.restart();
+    await renderApp(device);
+
+    expect(screen.queryByText(HINT)).toBeNull();
+  });
+});
