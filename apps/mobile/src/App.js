@@ -12,6 +12,7 @@ import { FONT_ASSETS } from './config/fonts';
 import { ServicesContext } from './context/ServicesContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { useAppStore } from './hooks/useAppStore';
+import { useInviteLink } from './hooks/useInviteLinks';
 import { AppNavigator } from './navigation/AppNavigator';
 import { FatalErrorScreen } from './screens/error/FatalErrorScreen';
 import { createAppServices } from './services/createAppServices';
@@ -68,6 +69,7 @@ export function App({ services }) {
 
 function AppContent() {
   const status = useAppStore(state => state.status);
+  const inviteLink = useInviteLink();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = status === 'loading' || !areFontsLoaded;
 
@@ -76,5 +78,5 @@ function AppContent() {
   }, [isLoading]);
 
   if (status === 'load_failed' || fontError) return <FatalErrorScreen />;
-  return isLoading ? null : <AppNavigator />;
+  return isLoading ? null : <AppNavigator inviteLink={inviteLink} />;
 }

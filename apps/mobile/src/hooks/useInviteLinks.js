@@ -4,16 +4,14 @@ import { isInviteUrl } from '../utils/inviteText';
 import { useServices } from './useServices';
 
 /**
- * Opens Join for the invite link that launched the app, and for any opened while it runs.
+ * Call it above the loading state, or a link opened during the splash screen is missed.
  *
- * @param {import('@react-navigation/native').NavigationContainerRef<object>} navigationRef
- * @param {boolean} isNavigationReady A link waits until this is true.
+ * @returns {{url: string} | null} The invite link that launched the app, or the latest one opened
+ *   since. Opening the same URL again returns a new object.
  */
-export function useInviteLinks(navigationRef, isNavigationReady) {
-  const { platformAdapters, store } = useServices();
-  // An object, so that the same URL opened twice counts as two links.
+export function useInviteLink() {
+  const { platformAdapters } = useServices();
   const [link, setLink] = useState(null);
-  const handledLink = useRef(null);
 
   useEffect(() => {
     function handleUrl(url) {
@@ -22,20 +20,33 @@ export function useInviteLinks(navigationRef, isNavigationReady) {
       }
     }
 
-    platformAdapters.links.getInitialUrl().then(url => {
-      // Android repeats the launch URL whenever it restores the app from Recents.
-      const { joinedInviteCode } = store.getState().preferences;
-      if (!joinedInviteCode || !url?.includes(joinedInviteCode)) {
-        handleUrl(url);
-      }
-    });
+    platformAdapters.links.getInitialUrl().then(handleUrl);
     return platformAdapters.links.subscribe(handleUrl);
-  }, [platformAdapters, store]);
+  }, [platformAdapters]);
+
+  return link;
+}
+
+/**
+ * Opens Join once for each `link`.
+ *
+ * @param {{url: string} | null} link From `useInviteLink`.
+ * @param {import('@react-navigation/native').NavigationContainerRef<object>} navigationRef
+ * @param {boolean} isNavigationReady A link waits until this is true.
+ */
+export function useInviteNavigation(link, navigationRef, isNavigationReady) {
+  const { store } = useServices();
+  const handledLink = useRef(null);
 
   useEffect(() => {
-    if (isNavigationReady && link !== handledLink.current) {
-      handledLink.current = link;
+    if (!isNavigationReady || link === handledLink.current) {
+      return;
+    }
+    handledLink.current = link;
+    // Android repeats the launch URL whenever it restores the app from Recents.
+    const { joinedInviteCode } = store.getState().preferences;
+    if (!joinedInviteCode || !link.url.includes(joinedInviteCode)) {
       navigationRef.navigate('Join', { inviteText: link.url });
     }
-  }, [isNavigationReady, link, navigationRef]);
+  }, [isNavigationReady, link, navigationRef, store]);
 }

@@ -8,7 +8,7 @@ import { useMemo, useState } from 'react';
 import { SyncNotices } from '../components/sync/SyncNotices';
 import { useAppStore } from '../hooks/useAppStore';
 import { useCaptureRecovery } from '../hooks/useCaptureRecovery';
-import { useInviteLinks } from '../hooks/useInviteLinks';
+import { useInviteNavigation } from '../hooks/useInviteLinks';
 import { useTheme } from '../hooks/useTheme';
 import { DownloadScreen } from '../screens/onboarding/DownloadScreen';
 import { FamilyNavigator } from './FamilyNavigator';
@@ -20,7 +20,7 @@ const CONTENT_BY_STATUS = {
   ready: FamilyNavigator,
 };
 
-export function AppNavigator() {
+export function AppNavigator({ inviteLink }) {
   const status = useAppStore(state => state.status);
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef();
@@ -28,7 +28,7 @@ export function AppNavigator() {
   const isNavigationReady = mountedStatus === status;
   const Content = CONTENT_BY_STATUS[status];
 
-  useInviteLinks(navigationRef, isNavigationReady);
+  useInviteNavigation(inviteLink, navigationRef, isNavigationReady);
   useCaptureRecovery(navigationRef, isNavigationReady);
 
   // The key discards the navigation state when the device joins or leaves a family.
