@@ -1,9 +1,9 @@
 import { INVITE_CODE_LENGTH, MAX_INVITE_TEXT_LENGTH } from '../config/limits';
-import { parseRecoveryCode } from './recoveryCode';
 
 // Matches "kudojar://join/<code>", and "<host>[/<path>]/join/<code>" with any scheme or none.
 const LINK_PATTERN = /(?:kudojar:\/|([\w.-]+(?::\d+)?)(?:\/[\w.-]+)*?)\/join\/([a-z0-9]*)/gi;
 const BARE_CODE_PATTERN = /(?:^|[\s"'“‘(<])([a-z0-9]{32})[.,!"'”’)>]*(?:\s|$)/i;
+const RECOVERY_CODE_PATTERN = /^\s*([a-z0-9]{4}[ -]?){6}\s*$/i;
 const WIFI_PATTERN = /^\s*WIFI:/i;
 // Messengers insert soft hyphens, zero-width characters and direction marks into long links.
 const INVISIBLE_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
@@ -18,10 +18,10 @@ function findLinks(text, apiUrl) {
   }));
 }
 
-function findCode(text, apiUrl) {
+function findLinkCode(text, apiUrl) {
   const links = findLinks(text, apiUrl).filter(link => link.isOwnServer && hasCompleteCode(link));
   // A new invite voids the earlier ones, so the last link of a conversation is the usable one.
-  return links.at(-1)?.code ?? text.match(BARE_CODE_PATTERN)?.[1];
+  return links.at(-1)?.code;
 }
 
 function getErrorCode(text, apiUrl) {
@@ -32,7 +32,7 @@ function getErrorCode(text, apiUrl) {
   if (links.some(hasCompleteCode)) {
     return 'invite_other_server';
   }
-  return parseRecoveryCode(text) ? 'invite_is_recovery_code' : 'invite_unrecognized';
+  return RECOVERY_CODE_PATTERN.test(text) ? 'invite_is_recovery_code' : 'invite_unrecognized';
 }
 
 /**
@@ -53,7 +53,10 @@ export function parseInviteText(input, apiUrl) {
     return { error: { code: 'invite_is_wifi_code' } };
   }
   // The second search joins a link that an email client wrapped over two lines.
-  const code = findCode(text, apiUrl) ?? findCode(text.replace(/\s/g, ''), apiUrl);
+  const code =
+    findLinkCode(text, apiUrl) ??
+    findLinkCode(text.replace(/\s/g, ''), apiUrl) ??
+    text.match(BARE_CODE_PATTERN)?.[1];
   return code ? { code } : { error: { code: getErrorCode(text, apiUrl) } };
 }
 

@@ -2,6 +2,8 @@ import { RECOVERY_CODE_LENGTH } from '../config/limits';
 
 const GROUP_PATTERN = /.{4}/g;
 const FORMATTED_CODE_PATTERN = /\b[0-9A-Z]{4}(?:-[0-9A-Z]{4}){5,}\b/;
+// The screen numbers the groups "1." to "6.", and a handwritten copy may include the numbers.
+const GROUP_NUMBER_PATTERN = /(^|\s)[1-6][.)]\s*(?=[0-9A-Z]{4}\b)/g;
 const SEPARATOR_PATTERN = /[\s.,_"'“”‘’\u200B-\u2015-]/g;
 const INVALID_CHARACTER_PATTERN = /[^0-9A-HJKMNP-TV-Z]/u;
 
@@ -9,7 +11,11 @@ const INVALID_CHARACTER_PATTERN = /[^0-9A-HJKMNP-TV-Z]/u;
 function normalizeRecoveryCode(text) {
   const upperCaseText = text.normalize('NFKC').toUpperCase();
   const code = upperCaseText.match(FORMATTED_CODE_PATTERN)?.[0] ?? upperCaseText;
-  return code.replace(SEPARATOR_PATTERN, '').replace(/O/g, '0').replace(/[IL]/g, '1');
+  return code
+    .replace(GROUP_NUMBER_PATTERN, '')
+    .replace(SEPARATOR_PATTERN, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
 }
 
 /**

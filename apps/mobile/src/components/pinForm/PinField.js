@@ -45,7 +45,7 @@ export function PinField({ control, name, label, validate, onComplete }) {
             key={index}
             style={[styles.box, error && styles.invalid, index === focusedIndex && styles.focused]}
           >
-            {index < value.length && <View style={styles.dot} />}
+            <View style={[styles.dot, index < value.length && styles.filled]} />
           </View>
         ))}
         <TextInput
@@ -58,6 +58,7 @@ export function PinField({ control, name, label, validate, onComplete }) {
           keyboardType={KEYBOARD_TYPE}
           secureTextEntry
           caretHidden
+          selectTextOnFocus
           autoComplete="off"
           // Keeps iOS from offering a generated password for a pair of secure fields.
           textContentType="oneTimeCode"
@@ -83,7 +84,8 @@ const useStyles = createStylesHook(colors => ({
   },
   focused: { borderColor: colors.link },
   invalid: { borderColor: colors.fee },
-  dot: { width: 14, height: 14, borderRadius: radii.pill, backgroundColor: colors.text },
+  dot: { width: 14, height: 14, borderRadius: radii.pill, backgroundColor: colors.divider },
+  filled: { backgroundColor: colors.text },
   // iOS sends no touches to a view with an opacity of 0.01 or less.
   input: { opacity: 0.02, color: colors.surface },
 }));

@@ -17,6 +17,7 @@ export function DeviceRow({ device, ...props }) {
 
   return (
     <ListRow
+      aria-label={[device.label, status, settings].filter(Boolean).join(', ')}
       title={device.label}
       subtitle={settings ? `${status}\n${settings}` : status}
       leading={<DeviceIcon device={device} />}

@@ -62,7 +62,7 @@ export function CreateFamilyScreen() {
       <NewPinFields form={form} label="Parent PIN" />
       <InlineMessage
         icon="lock-closed"
-        message="The PIN settles points and approves rewards. Pick one your children won't guess."
+        message="Pick a PIN your children won't guess. It approves their rewards."
       />
       <DiscardChangesGuard hasChanges={form.formState.isDirty} />
     </Screen>

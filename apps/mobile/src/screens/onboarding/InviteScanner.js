@@ -13,7 +13,8 @@ import { useServices } from '../../hooks/useServices';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { useScannerPermission } from './useScannerPermission';
 
-const VIEWFINDER_HEIGHT_RATIO = 0.34;
+const VIEWFINDER_HEIGHT_RATIO = 0.38;
+const COMPACT_VIEWFINDER_HEIGHT_RATIO = 0.28;
 const CORNERS_SIZE_RATIO = 0.72;
 const CORNERS_PATH =
   'M2 22V12A10 10 0 0 1 12 2h10M78 2h10a10 10 0 0 1 10 10v10M98 78v10a10 10 0 0 1-10 10H78M22 98H12A10 10 0 0 1 2 88V78';
@@ -41,7 +42,9 @@ function Viewfinder({ isActive, onScan }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { ScannerView } = useServices().platformAdapters.qrScanner;
-  const height = useLayout().height * VIEWFINDER_HEIGHT_RATIO;
+  const { height: windowHeight, isShort } = useLayout();
+  const height =
+    windowHeight * (isShort ? COMPACT_VIEWFINDER_HEIGHT_RATIO : VIEWFINDER_HEIGHT_RATIO);
   const cornersSize = height * CORNERS_SIZE_RATIO;
 
   return (

@@ -14,10 +14,15 @@ import { ItemGlyph } from '../../components/ItemIcon';
 import { PointsText } from '../../components/PointsText';
 import { JarBadge } from './JarBadge';
 
+const STICKER_SIZE = { width: 84, height: 44 };
+// The illustration's size at which stickers are not scaled.
+const BASE_SIZE = 260;
+
+/** `position` is the sticker's centre. */
 const STICKERS = [
-  { icon: '⏰', points: 15, rotate: '-8deg', position: { top: '9%', left: '-7%' } },
-  { icon: '📚', points: 10, rotate: '7deg', position: { top: '22%', left: '76%' } },
-  { icon: '🪥', points: 5, rotate: '5deg', position: { top: '73%', left: '-3%' } },
+  { icon: '⏰', points: 15, rotate: '-8deg', position: { top: '17%', left: '9%' } },
+  { icon: '📚', points: 10, rotate: '7deg', position: { top: '30%', left: '92%' } },
+  { icon: '🪥', points: 5, rotate: '5deg', position: { top: '82%', left: '11%' } },
 ];
 
 export function WelcomeIllustration({ size }) {
@@ -25,13 +30,18 @@ export function WelcomeIllustration({ size }) {
     <View aria-hidden>
       <JarBadge size={size} />
       {STICKERS.map((sticker, index) => (
-        <Sticker key={sticker.icon} delayMs={(index + 1) * durations.fast} {...sticker} />
+        <Sticker
+          key={sticker.icon}
+          finalScale={size / BASE_SIZE}
+          delayMs={(index + 1) * durations.fast}
+          {...sticker}
+        />
       ))}
     </View>
   );
 }
 
-function Sticker({ icon, points, rotate, position, delayMs }) {
+function Sticker({ icon, points, rotate, position, finalScale, delayMs }) {
   const scale = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ rotate }, { scale: scale.get() }],
@@ -39,8 +49,8 @@ function Sticker({ icon, points, rotate, position, delayMs }) {
 
   useEffect(() => {
     const easing = Easing.out(Easing.back());
-    scale.set(withDelay(delayMs, withTiming(1, { duration: durations.slow, easing })));
-  }, [delayMs, scale]);
+    scale.set(withDelay(delayMs, withTiming(finalScale, { duration: durations.slow, easing })));
+  }, [delayMs, finalScale, scale]);
 
   return (
     <Animated.View style={[styles.sticker, position, animatedStyle]}>
@@ -53,9 +63,13 @@ function Sticker({ icon, points, rotate, position, delayMs }) {
 }
 
 const styles = StyleSheet.create({
-  sticker: { position: 'absolute', width: 84 },
+  sticker: {
+    position: 'absolute',
+    marginLeft: -STICKER_SIZE.width / 2,
+    marginTop: -STICKER_SIZE.height / 2,
+  },
   content: {
-    height: 44,
+    ...STICKER_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

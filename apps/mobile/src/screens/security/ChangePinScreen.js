@@ -55,7 +55,7 @@ export function ChangePinScreen({ navigation }) {
       <ScreenIntro
         icon="keypad"
         title="Choose a new PIN"
-        message="It replaces the old one on every device in your family."
+        message="It changes on all your devices."
       />
       <PinField
         control={form.control}

@@ -17,12 +17,12 @@ const OPTIONS_WITHOUT_CODE = [
   {
     icon: 'people',
     title: 'Ask another parent',
-    subtitle: 'The PIN is the same on every device in your family.',
+    subtitle: 'The PIN is the same on every device.',
   },
   {
     icon: 'keypad',
     title: 'Try the PINs you often use',
-    subtitle: 'Wrong tries only make you wait. Nothing is erased.',
+    subtitle: 'Wrong tries never erase anything.',
   },
   {
     icon: 'calendar',

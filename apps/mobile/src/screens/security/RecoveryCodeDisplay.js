@@ -16,11 +16,7 @@ export function RecoveryCodeDisplay({ code }) {
 
   return (
     <>
-      <ScreenIntro
-        icon="create"
-        title="Write this code down"
-        message="It's shown only once. Capitals and spaces don't matter."
-      />
+      <ScreenIntro icon="create" title="Write this code down" message="It's shown only once." />
       <Panel role="list" aria-label="Recovery code" style={styles.grid}>
         {groups.map((group, index) => (
           <View

@@ -1,0 +1,119 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { selectCurrentDevice } from '../../../src/store/selectors/family';
+import { createTestFamily } from '../../support/createTestFamily';
+import { setOffline } from '../../support/membership';
+import { fillField, openTab, pressButton, pressByRole, renderApp } from '../../support/renderApp';
+import { findHeading, pressRow, setSwitch } from '../../support/settings';
+
+let phone;
+let tablet;
+let children;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  const family = await createTestFamily({ children: [{ name: 'Mia' }, { name: 'Leo' }] });
+  ({ device: phone, children } = family);
+  tablet = await family.joinDevice({ label: 'Kitchen tablet' });
+});
+
+async function renderDeviceList() {
+  await renderApp(phone);
+  await openTab('Settings');
+  await pressRow('Devices');
+}
+
+test.each(['Test phone, This device', 'Kitchen tablet, Last seen just now'])(
+  'lists "%s"',
+  async name => {
+    await renderDeviceList();
+
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  }
+);
+
+test('offers Leave family in place of removing this device', async () => {
+  await renderDeviceList();
+
+  await pressRow('Test phone');
+
+  expect(await screen.findByRole('button', { name: 'Leave family' })).toBeOnTheScreen();
+  expect(screen.queryByText('Remove device')).not.toBeOnTheScreen();
+});
+
+test('Welcome tells a removed device why it is back there', async () => {
+  await renderApp(tablet);
+
+  await act(() => phone.services.devices.removeDevice(tablet.getState().deviceId));
+
+  expect(await screen.findByText('This device was removed from the family.')).toBeOnTheScreen();
+});
+
+describe("another device's editor", () => {
+  beforeEach(async () => {
+    await renderDeviceList();
+    await pressRow('Kitchen tablet');
+  });
+
+  async function saveAndSync() {
+    await pressButton('Save device');
+    await findHeading('Devices');
+    await act(() => phone.syncNow().then(tablet.syncNow));
+  }
+
+  test('renames it', async () => {
+    await fillField('Device name', '  Hall  tablet ');
+    await saveAndSync();
+
+    expect(selectCurrentDevice(tablet.getState()).label).toBe('Hall tablet');
+  });
+
+  test('refuses an empty name', async () => {
+    await fillField('Device name', ' ');
+    await pressButton('Save device');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Enter a name for this device.');
+  });
+
+  test('assigns it to one child', async () => {
+    await pressByRole('radio', 'Leo');
+    await saveAndSync();
+
+    expect(selectCurrentDevice(tablet.getState()).childId).toBe(children[1].id);
+  });
+
+  test('makes its fees need the PIN', async () => {
+    await setSwitch('Fees need the PIN', true);
+    await saveAndSync();
+
+    expect(selectCurrentDevice(tablet.getState()).feesNeedPin).toBe(true);
+  });
+
+  test('queues a rename while offline', async () => {
+    await setOffline(phone, true);
+
+    await fillField('Device name', 'Hall tablet');
+    await pressButton('Save device');
+
+    expect(await screen.findByText('Offline — 1 change waiting')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Hall tablet/ })).toBeOnTheScreen();
+  });
+
+  test('removes it and returns to the list, even with unsaved edits', async () => {
+    await fillField('Device name', 'Hall tablet');
+
+    await pressButton('Remove device');
+    await pressButton('Remove');
+
+    expect(await findHeading('1 device in your family')).toBeOnTheScreen();
+  });
+
+  test('needs a connection to remove it', async () => {
+    await setOffline(phone, true);
+
+    await pressButton('Remove device');
+    await pressButton('Remove');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Needs connection');
+  });
+});

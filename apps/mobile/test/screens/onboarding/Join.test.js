@@ -1,0 +1,156 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+
+import { INVITE_LIFETIME_MS } from '../../../src/config/limits';
+import { createTestClock } from '../../support/createTestClock';
+import { createInvitedDevice } from '../../support/membership';
+import { fillField, pressButton, renderApp } from '../../support/renderApp';
+import { findHeading } from '../../support/settings';
+
+jest.mock('expo-clipboard');
+
+const CONFIRMATION = 'Join “The Parkers”?';
+
+let clock;
+let parentDevice;
+let newDevice;
+let invite;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  clock = createTestClock();
+  ({ parentDevice, newDevice, invite } = await createInvitedDevice({ clock }));
+  await renderApp(newDevice);
+});
+
+async function scanText(text) {
+  await pressButton('Join family');
+  const { ScannerView } = newDevice.platformAdapters.qrScanner;
+  await waitFor(() => expect(ScannerView).toHaveBeenCalled());
+  const [{ onScan }] = ScannerView.mock.lastCall;
+  await act(async () => onScan(text));
+}
+
+async function pasteText(text) {
+  await pressButton('Join family');
+  await fillField('Invite link', text);
+  await pressButton('Continue');
+}
+
+describe.each([
+  ['scanned', scanText],
+  ['pasted', pasteText],
+])('%s text', (_, submitText) => {
+  test('joins the family once its name is confirmed', async () => {
+    await submitText(`Join us: ${invite.url}?utm_source=chat. `);
+    await findHeading(CONFIRMATION);
+
+    await pressButton('Join this family');
+
+    expect(await findHeading('The Parkers')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [`https://other.example/join/${'a'.repeat(32)}`, /for another server/],
+    ['WIFI:T:WPA;S:Home;P:secret;;', /a Wi-Fi code/],
+    ['https://example.com/menu', /isn't a Kudojar invite/],
+  ])('refuses %s without a request', async (text, expectedMessage) => {
+    await submitText(text);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(newDevice.network.getRequests()).toEqual([]);
+  });
+});
+
+test('"Paste link" reads a bare code from the clipboard', async () => {
+  Clipboard.getStringAsync.mockResolvedValue(invite.code);
+  await pressButton('Join family');
+
+  await pressButton('Paste link');
+
+  expect(await findHeading(CONFIRMATION)).toBeOnTheScreen();
+});
+
+test('"Not my family" returns to the scanner without joining', async () => {
+  await scanText(invite.url);
+
+  await pressButton('Not my family');
+
+  expect(await findHeading('Scan the invite')).toBeOnTheScreen();
+  expect(newDevice.network.getRequests('POST')).toEqual([]);
+});
+
+test('explains an unknown invite', async () => {
+  await pasteText('a'.repeat(32));
+
+  expect(await screen.findByText(/couldn't find that invite/)).toBeOnTheScreen();
+});
+
+test('explains an expired invite', async () => {
+  clock.advanceBy(INVITE_LIFETIME_MS);
+
+  await pasteText(invite.url);
+
+  expect(await screen.findByText(/This invite has expired/)).toBeOnTheScreen();
+});
+
+test('explains an invite that is voided before the confirmation', async () => {
+  await pasteText(invite.url);
+  await findHeading(CONFIRMATION);
+  await parentDevice.services.invites.createInvite();
+
+  await pressButton('Join this family');
+
+  expect(await screen.findByText(/This invite no longer works/)).toBeOnTheScreen();
+});
+
+test('names the limit when the family has too many devices', async () => {
+  const error = { status: 422, code: 'limit_exceeded', limit: 'devices', maximum: 50 };
+  newDevice.network.failNextRequest('POST /invites', error);
+  await pasteText(invite.url);
+
+  await pressButton('Join this family');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/up to 50 devices/);
+});
+
+test('keeps the invite for a retry when there is no connection', async () => {
+  newDevice.setOffline(true);
+  await pasteText(invite.url);
+  await findHeading('Needs connection');
+
+  newDevice.setOffline(false);
+  await pressButton('Try again');
+
+  expect(await findHeading(CONFIRMATION)).toBeOnTheScreen();
+});
+
+describe('with the camera denied', () => {
+  beforeEach(async () => {
+    const { requestPermission } = newDevice.platformAdapters.qrScanner;
+    requestPermission.mockResolvedValueOnce({ granted: false, canAskAgain: false });
+    await pressButton('Join family');
+    await findHeading('Camera access is off');
+  });
+
+  const resumeApp = () => act(async () => newDevice.platformAdapters.lifecycle.setForeground(true));
+
+  test('offers the link field in place of the scanner', () => {
+    expect(screen.getByLabelText('Invite link')).toBeOnTheScreen();
+    expect(newDevice.platformAdapters.qrScanner.ScannerView).not.toHaveBeenCalled();
+  });
+
+  test('starts the scanner after access is granted in the system settings', async () => {
+    await pressButton('Open device settings');
+
+    await resumeApp();
+
+    expect(await findHeading('Scan the invite')).toBeOnTheScreen();
+  });
+
+  test('does not ask again on any other resume', async () => {
+    await resumeApp();
+
+    expect(newDevice.platformAdapters.qrScanner.requestPermission).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { TEST_PIN } from '../../support/createTestFamily';
+import { createInvitedDevice, fillNewPin, restartApp } from '../../support/membership';
+import { enterPin, fillField, pressButton, renderApp } from '../../support/renderApp';
+import { findHeading } from '../../support/settings';
+
+const NEW_PIN = '8642';
+
+let lostPhone;
+let newDevice;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  ({ parentDevice: lostPhone, newDevice } = await createInvitedDevice({ balance: 40 }));
+  const recoveryCode = await lostPhone.services.recovery.createRecoveryCode(TEST_PIN);
+  await renderApp(newDevice);
+  await pressButton('Join family');
+  await pressButton('Use a recovery code');
+  await fillField('Recovery code', recoveryCode);
+  await fillNewPin(NEW_PIN);
+  await pressButton('Recover family');
+  await findHeading('Your family is back');
+});
+
+function getRemovedLabels() {
+  const devices = Object.values(newDevice.server.getFamilyData().devices);
+  return devices.filter(device => device.removed).map(device => device.label);
+}
+
+test("shows the family's balance on the new device", async () => {
+  await pressButton('Keep all devices');
+
+  expect(await screen.findByLabelText('Balance: 40 points')).toBeOnTheScreen();
+});
+
+test('removes the lost device after a confirmation', async () => {
+  await pressButton('Remove Test phone');
+  await pressButton('Remove');
+
+  await screen.findByText('Test phone removed');
+  expect(getRemovedLabels()).toEqual(['Test phone']);
+});
+
+test('still offers the removal after a restart, behind the new PIN', async () => {
+  await restartApp(newDevice);
+
+  await pressButton('Remove Test phone');
+  await pressButton('Remove');
+  await enterPin(NEW_PIN);
+
+  await screen.findByText('Test phone removed');
+  expect(getRemovedLabels()).toEqual(['Test phone']);
+});
+
+test('does not repeat an offer that was declined', async () => {
+  await pressButton('Keep all devices');
+
+  await restartApp(newDevice);
+
+  expect(screen.queryByText('Your family is back')).not.toBeOnTheScreen();
+});

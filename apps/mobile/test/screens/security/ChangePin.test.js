@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+
+import { TEST_PIN } from '../../support/createTestFamily';
+import { fillNewPin, setOffline } from '../../support/membership';
+import { enterPin, fillField, pressButton } from '../../support/renderApp';
+import { renderSetting } from '../../support/settings';
+
+const NEW_PIN = '8642';
+
+let device;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  ({ device } = await renderSetting('Change PIN'));
+  await fillNewPin(NEW_PIN);
+});
+
+async function submitCurrentPin(currentPin) {
+  await fillField('Current PIN', currentPin);
+  await pressButton('Save new PIN');
+}
+
+test('the new PIN unlocks parent mode', async () => {
+  await submitCurrentPin(TEST_PIN);
+  await pressButton('Lock parent mode');
+
+  await pressButton('Unlock parent mode');
+  await enterPin(NEW_PIN);
+
+  expect(await screen.findByRole('button', { name: 'Lock parent mode' })).toBeOnTheScreen();
+});
+
+test('refuses a wrong current PIN', async () => {
+  await submitCurrentPin('0000');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Wrong PIN. 4 tries left.');
+});
+
+test('locks after the fifth wrong current PIN', async () => {
+  for (const attemptsLeft of [4, 3, 2, 1]) {
+    await submitCurrentPin('0000');
+    await screen.findByText(new RegExp(`Wrong PIN. ${attemptsLeft}`));
+  }
+
+  await submitCurrentPin('0000');
+
+  expect(await screen.findByText(/Too many wrong tries. Try again in/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save new PIN' })).toBeDisabled();
+});
+
+test('needs a connection', async () => {
+  await setOffline(device, true);
+
+  await submitCurrentPin(TEST_PIN);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Needs connection');
+});

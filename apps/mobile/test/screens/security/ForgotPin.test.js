@@ -1,0 +1,90 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
+import { fillNewPin } from '../../support/membership';
+import { enterPin, fillField, pressButton, renderApp } from '../../support/renderApp';
+import { findHeading } from '../../support/settings';
+
+const NEW_PIN = '8642';
+
+let device;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  ({ device } = await createTestFamily());
+  await device.services.parentMode.lock();
+});
+
+async function renderForgotPin() {
+  await renderApp(device);
+  await pressButton('Unlock parent mode');
+  await pressButton('Forgot PIN?');
+}
+
+test('lists what is still possible when the family has no recovery code', async () => {
+  await renderForgotPin();
+
+  expect(await findHeading('What you can do')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Recovery code')).not.toBeOnTheScreen();
+});
+
+describe('with a recovery code', () => {
+  let recoveryCode;
+
+  beforeEach(async () => {
+    recoveryCode = await device.services.recovery.createRecoveryCode(TEST_PIN);
+    await renderForgotPin();
+    await fillNewPin(NEW_PIN);
+  });
+
+  async function submitCode(text) {
+    await fillField('Recovery code', text);
+    await pressButton('Save new PIN');
+  }
+
+  test('sets a PIN that unlocks parent mode', async () => {
+    await submitCode(` ${recoveryCode.toLowerCase()} `);
+    await pressButton('Not now');
+    await pressButton('Lock parent mode');
+
+    await pressButton('Unlock parent mode');
+    await enterPin(NEW_PIN);
+
+    expect(await screen.findByRole('button', { name: 'Lock parent mode' })).toBeOnTheScreen();
+  });
+
+  test('offers a new code in place of the used one', async () => {
+    await submitCode(recoveryCode);
+
+    await pressButton('Create a new code');
+
+    expect(await findHeading('A spare key for your family')).toBeOnTheScreen();
+  });
+
+  test('refuses a wrong code and keeps it in the field', async () => {
+    const wrongCode = 'A'.repeat(24);
+
+    await submitCode(wrongCode);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/That recovery code doesn't work/);
+    expect(screen.getByLabelText('Recovery code')).toHaveDisplayValue(wrongCode);
+  });
+
+  test('refuses an incomplete code without a request', async () => {
+    await submitCode(recoveryCode.slice(4));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/This one has 20/);
+    expect(device.network.getRequests('POST /recovery/pin')).toEqual([]);
+  });
+
+  test('succeeds on a retry after the reply was lost', async () => {
+    device.network.dropNextReply('POST /recovery/pin');
+    await submitCode(recoveryCode);
+    await screen.findByText('Needs connection');
+    await act(() => device.syncNow());
+
+    await pressButton('Save new PIN');
+
+    expect(await findHeading('Your new PIN is ready')).toBeOnTheScreen();
+  });
+});

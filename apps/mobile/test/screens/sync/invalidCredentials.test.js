@@ -1,0 +1,62 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getLogRowNames, renderHome, tapCard } from '../../support/home';
+import { pressButton } from '../../support/renderApp';
+import { findHeading } from '../../support/settings';
+
+const TITLE = "This device can't sync";
+const RESPONSE = { status: 401, data: { code: 'invalid_credentials', message: 'Unknown device' } };
+
+let device;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  ({ device } = await renderHome());
+  device.network.intercept('', () => RESPONSE);
+  await tapCard('Tidy room');
+  await findHeading(TITLE);
+});
+
+test("keeps the family's data and the waiting change", async () => {
+  await pressButton('Not now');
+
+  await waitFor(() => expect(getLogRowNames()).toHaveLength(1));
+});
+
+test('Retry says so when the server still refuses', async () => {
+  await pressButton('Retry');
+
+  expect(await screen.findByText("The server doesn't recognise this device.")).toBeOnTheScreen();
+});
+
+test('Retry sends the waiting change once the server accepts the device', async () => {
+  device.network.removeInterceptors();
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
+  expect(Object.values(device.server.getFamilyData().entries)).toHaveLength(1);
+});
+
+test('Start over first warns about the waiting change', async () => {
+  await pressButton('Start over');
+
+  expect(await screen.findByText('1 unsent change will be lost.')).toBeOnTheScreen();
+});
+
+test('a confirmed Start over wipes the device', async () => {
+  await pressButton('Start over');
+  await pressButton('Erase and start over');
+
+  await findHeading('Kudojar');
+  expect([...device.storage.files.keys(), ...device.storage.secureValues.keys()]).toEqual([]);
+});
+
+test('the banner reopens the dismissed message', async () => {
+  await pressButton('Not now');
+  await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
+
+  await pressButton('Not syncing — tap to fix');
+
+  expect(await findHeading(TITLE)).toBeOnTheScreen();
+});
