@@ -36,6 +36,18 @@ test('capture', async ({ seedFamily, openDevice }) => {
   await captureScreen(page, 'capture-recovered-video');
 });
 
+test('recording', async ({ seedFamily, openDevice }) => {
+  const page = await openDevice({
+    family: await seedFamily({ cards: CARDS }),
+    deniedPermissions: ['microphone'],
+  });
+  await longPressCard(page, 'Piano practice');
+  await page.getByRole('radio', { name: 'Video' }).click();
+  await page.getByRole('button', { name: 'Record video' }).click();
+  await page.getByRole('button', { name: 'Start recording' }).click();
+  await captureScreen(page, 'capture-recording');
+});
+
 test('camera denied', async ({ seedFamily, openDevice }) => {
   const family = await seedFamily({ cards: CARDS });
   const page = await openDevice({ family, deniedPermissions: ['camera'] });
@@ -74,7 +86,7 @@ test('uploading', async ({ seedFamily, openDevice, apiUrl }) => {
   await logWithEvidence(page, 'Tidy room');
   await waitForToastToEnd(page);
   await captureScreen(page, 'thumbnails', {
-    prepareState: () => getLogRows(page).last().scrollIntoViewIfNeeded(),
+    prepareState: () => getLogRows(page).last().hover(),
   });
   await openEntry(page, 'Tidy room');
   await captureScreen(page, 'upload-running');

@@ -9,6 +9,10 @@ const FIXTURE_PATHS = {
   photo: fileURLToPath(new URL('../fixtures/photo.jpg', import.meta.url)),
   video: fileURLToPath(new URL('../fixtures/video.mp4', import.meta.url)),
 };
+const CAPTURE_BUTTON_NAMES = {
+  photo: ['Take photo'],
+  video: ['Record video', 'Start recording', 'Stop recording'],
+};
 
 export const MEDIA_CONTENT_PATTERN = `${API_URL}/v1/media/*/content`;
 
@@ -27,7 +31,9 @@ export async function longPressCard(page, title) {
 export async function captureFixture(page, type) {
   await page.getByRole('radio', { name: type }).click();
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /Take photo|Record video/ }).click();
+  for (const name of CAPTURE_BUTTON_NAMES[type]) {
+    await page.getByRole('button', { name }).click();
+  }
   await (await fileChooser).setFiles(FIXTURE_PATHS[type]);
   await expect(page.getByRole('button', { name: `Use ${type}` })).toBeEnabled();
 }

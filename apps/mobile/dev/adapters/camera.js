@@ -1,3 +1,7 @@
+import { useEffect, useImperativeHandle } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../src/components/common/AppText';
 import { requestPermission } from './permissions';
 
 const ACCEPTED_TYPES = { photo: 'image/*', video: 'video/mp4,video/quicktime' };
@@ -13,13 +17,32 @@ function launchCamera(type) {
   });
 }
 
-/** Opens the browser's file chooser in place of the system camera. */
+function RecorderView({ ref, facing, onReady, style }) {
+  useEffect(() => onReady(), [facing, onReady]);
+
+  useImperativeHandle(ref, () => {
+    const { promise, resolve } = Promise.withResolvers();
+    return { startRecording: () => promise, stopRecording: () => resolve(launchCamera('video')) };
+  }, []);
+
+  return (
+    <View style={[styles.viewfinder, style]}>
+      <AppText color="onMedia" align="center">
+        Start and stop, then choose a video file
+      </AppText>
+    </View>
+  );
+}
+
+/** Follows Android's flow, with the browser's file chooser in place of the camera. */
 export function createCameraAdapter() {
   return {
     requestPermission: () => requestPermission('camera'),
     requestMicrophonePermission: () => requestPermission('microphone'),
     launchCamera,
     getPendingCapture: async () => null,
-    RecorderView: null,
+    RecorderView,
   };
 }
+
+const styles = StyleSheet.create({ viewfinder: { justifyContent: 'center' } });

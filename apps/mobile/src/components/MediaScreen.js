@@ -45,5 +45,9 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.md,
     pointerEvents: 'box-none',
   },
-  button: { backgroundColor: colors.mediaOverlay },
+  button: {
+    borderWidth: 1,
+    borderColor: colors.primaryOverlay,
+    backgroundColor: colors.mediaOverlay,
+  },
 }));

@@ -44,7 +44,6 @@ export function CorrectionSheet({ entry, isVisible, onClose }) {
   return (
     <ConfirmSheet
       isVisible={isVisible}
-      icon="arrow-undo"
       title={`${verb} “${entry.titleSnapshot}”?`}
       message={describeConsequence(entry)}
       confirmLabel={verb}

@@ -13,7 +13,8 @@ export function DeleteSheet({ entry, isVisible, onClose }) {
   const { showToast, showErrorToast } = useToast();
   const requireParentMode = useRequireParentMode();
   const [isConfirmed, setIsConfirmed] = useState(false);
-  const consequence = `Its ${formatSignedPoints(entry.points)} won't count`;
+  const points = formatSignedPoints(entry.points);
+  const removedItems = entry.mediaId ? `${points} and its evidence` : points;
 
   function confirmDeletion() {
     setIsConfirmed(true);
@@ -36,7 +37,7 @@ export function DeleteSheet({ entry, isVisible, onClose }) {
       isDestructive
       icon="trash"
       title={`Delete “${entry.titleSnapshot}”?`}
-      message={`${consequence}${entry.mediaId ? ', and its evidence is deleted too' : ''}.`}
+      message={`This takes ${removedItems} out of Today's Log on every device.`}
       confirmLabel="Delete"
       onConfirm={confirmDeletion}
       onClose={onClose}

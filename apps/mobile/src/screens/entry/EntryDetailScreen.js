@@ -48,11 +48,7 @@ function MissingEntry({ monthQuery, onBack }) {
       <Button label="Try again" onPress={monthQuery.refetch} />
     </EmptyState>
   ) : (
-    <EmptyState
-      icon="trash"
-      title="This entry is gone"
-      message="It was undone or deleted, so its points don't count."
-    >
+    <EmptyState icon="trash" title="This entry is gone" message="It was undone or deleted.">
       <Button label="Go back" onPress={onBack} />
     </EmptyState>
   );

@@ -1,12 +1,14 @@
 import { View } from 'react-native';
 
-import { radii, spacing } from '../../../styles';
+import { entryKindColors, radii, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { Panel } from '../../components/common/Panel';
 import { ItemIcon } from '../../components/ItemIcon';
 import { PointsText } from '../../components/PointsText';
+import { useAppStore } from '../../hooks/useAppStore';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { getCorrectionWording } from './correctionWording';
 
 const KIND_NAMES = {
   deposit: 'Deposit',
@@ -18,6 +20,7 @@ const STATUSES = {
   today: { label: 'Waiting to be settled', icon: 'time', color: 'link', tint: 'primaryTint' },
   settled: { label: 'Settled', icon: 'checkmark-done', color: 'textMuted', tint: 'surfaceMuted' },
 };
+const CORRECTED_STATUS = { icon: 'arrow-undo', ...entryKindColors.correction };
 
 export function EntrySummary({ entry }) {
   const styles = useStyles();
@@ -37,7 +40,7 @@ export function EntrySummary({ entry }) {
       </View>
       <View style={styles.amount}>
         <PointsText points={entry.points} kind={entry.kind} variant="display" weight="black" />
-        <StatusPill {...STATUSES[entry.status]} />
+        <StatusPill entry={entry} />
       </View>
       {entry.note && (
         <View accessible style={styles.note}>
@@ -51,9 +54,13 @@ export function EntrySummary({ entry }) {
   );
 }
 
-function StatusPill({ label, icon, color, tint }) {
+function StatusPill({ entry }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCorrected = useAppStore(state => entry.id in state.data.corrections);
+  const { label, icon, color, tint } = isCorrected
+    ? { ...CORRECTED_STATUS, label: getCorrectionWording(entry).outcome }
+    : STATUSES[entry.status];
 
   return (
     <View style={[styles.pill, { backgroundColor: colors[tint] }]}>

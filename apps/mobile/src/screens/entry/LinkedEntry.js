@@ -3,12 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 
 import { ErrorMessage } from '../../components/common/ErrorMessage';
 import { ListGroup } from '../../components/common/ListGroup';
-import { EntryRow } from '../../components/EntryRow';
+import { ListRow } from '../../components/common/ListRow';
+import { ItemIcon } from '../../components/ItemIcon';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
 import { findSettledEntry } from '../../services/findSettledEntry';
 import { formatRelativeDay, getEntryDay, getEntryMonth } from '../../utils/dates';
+import { formatSignedPoints } from '../../utils/points';
 import { getCorrectionWording } from './correctionWording';
 
 /** Links a correction to its original, and a corrected entry to its correction. */
@@ -29,7 +31,7 @@ function OriginalLink({ entryId }) {
   });
 
   return original ? (
-    <EntryLink heading="Original entry" entry={original} />
+    <EntryLink heading="Original entry" title={original.titleSnapshot} entry={original} />
   ) : (
     <ErrorMessage error={error} />
   );
@@ -37,7 +39,8 @@ function OriginalLink({ entryId }) {
 
 function EntryLink({ heading, title, entry }) {
   const navigation = useNavigation();
-  const today = useToday();
+  const day = formatRelativeDay(getEntryDay(entry), useToday());
+  const points = formatSignedPoints(entry.points);
 
   // `replace` keeps the two entries from stacking up as the user goes back and forth.
   function openEntry() {
@@ -46,10 +49,11 @@ function EntryLink({ heading, title, entry }) {
 
   return (
     <ListGroup title={heading}>
-      <EntryRow
-        entry={entry}
+      <ListRow
+        aria-label={`${title}, ${points}, ${day}`}
+        leading={<ItemIcon icon={entry.iconSnapshot} kind={entry.kind} size={36} />}
         title={title}
-        subtitle={formatRelativeDay(getEntryDay(entry), today)}
+        subtitle={`${points} · ${day}`}
         onPress={openEntry}
       />
     </ListGroup>

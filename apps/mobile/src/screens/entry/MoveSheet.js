@@ -1,14 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
+import { View } from 'react-native';
 
+import { radii, spacing } from '../../../styles';
 import { ChildAvatar } from '../../components/ChildAvatar';
 import { Button } from '../../components/common/Button';
 import { ErrorMessage } from '../../components/common/ErrorMessage';
-import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Sheet } from '../../components/common/Sheet';
 import { SheetHeading } from '../../components/common/SheetHeading';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 import { useServices } from '../../hooks/useServices';
+import { createStylesHook } from '../../hooks/useTheme';
 import { useToast } from '../../hooks/useToast';
 import { formatSignedPoints } from '../../utils/points';
 import { getChildName } from '../../utils/text';
@@ -16,6 +18,7 @@ import { getChildName } from '../../utils/text';
 const TITLE = 'Move to another child';
 
 export function MoveSheet({ entry, siblings, isVisible, onClose }) {
+  const styles = useStyles();
   const { entries } = useServices();
   const { showToast } = useToast();
   const requireParentMode = useRequireParentMode();
@@ -43,18 +46,29 @@ export function MoveSheet({ entry, siblings, isVisible, onClose }) {
         title={TITLE}
         message={`Who is “${entry.titleSnapshot}” (${formatSignedPoints(entry.points)}) for?`}
       />
-      <ListGroup>
+      <View style={styles.options}>
         {siblings.map(child => (
-          <ListRow
-            key={child.id}
-            title={getChildName(child)}
-            leading={<ChildAvatar child={child} />}
-            disabled={move.isPending}
-            onPress={() => moveEntry(child)}
-          />
+          <View key={child.id} style={styles.option}>
+            <ListRow
+              title={getChildName(child)}
+              leading={<ChildAvatar child={child} />}
+              disabled={move.isPending}
+              onPress={() => moveEntry(child)}
+            />
+          </View>
         ))}
-      </ListGroup>
+      </View>
       <ErrorMessage error={move.error} />
     </Sheet>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  options: { gap: spacing.sm },
+  option: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+  },
+}));

@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { spacing } from '../../../styles';
@@ -9,6 +8,7 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { MediaButton, MediaScreen } from '../../components/MediaScreen';
 import { useMediaSource } from '../../hooks/useEvidence';
+import { useLayout } from '../../hooks/useLayout';
 import { useMediaLoadState } from '../../hooks/useMediaLoadState';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -18,7 +18,7 @@ const MAX_SCALE = 4;
 export function PhotoViewerScreen({ navigation, route }) {
   const { mediaId, title } = route.params;
   const { colors } = useTheme();
-  const frame = useSafeAreaFrame();
+  const { width, height } = useLayout();
   const zoomRef = useRef(null);
   const [aspectRatio, setAspectRatio] = useState(null);
   const source = useMediaSource(mediaId, 'content');
@@ -59,7 +59,7 @@ export function PhotoViewerScreen({ navigation, route }) {
           allowDownscaling={false}
           onLoad={event => setAspectRatio(event.source.width / event.source.height)}
           onError={handleError}
-          style={fitContainer(aspectRatio ?? 1, frame)}
+          style={fitContainer(aspectRatio ?? 1, { width, height })}
         />
       </ResumableZoom>
     </MediaScreen>

@@ -50,20 +50,39 @@ export function PreviewStep({ capture, children }) {
 }
 
 function EvidencePreview({ evidence }) {
+  const styles = useStyles();
   const { mediaFiles, videoPlayer } = useServices().platformAdapters;
   const source = { uri: mediaFiles.getUri(evidence.fileNames.content) };
 
-  return evidence.type === 'video' ? (
-    <videoPlayer.PlayerView source={source} label="Video preview" style={StyleSheet.absoluteFill} />
-  ) : (
-    <Image
-      accessible
-      accessibilityLabel="Photo preview"
-      source={source}
-      contentFit="contain"
-      cachePolicy="none"
-      style={StyleSheet.absoluteFill}
-    />
+  if (evidence.type === 'video') {
+    return (
+      <videoPlayer.PlayerView
+        source={source}
+        label="Video preview"
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
+
+  // The blurred thumbnail fills the space that the photo's shape leaves.
+  return (
+    <>
+      <Image
+        aria-hidden
+        source={{ uri: mediaFiles.getUri(evidence.fileNames.thumbnail) }}
+        blurRadius={24}
+        cachePolicy="none"
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <Image
+        accessible
+        accessibilityLabel="Photo preview"
+        source={source}
+        contentFit="contain"
+        cachePolicy="none"
+        style={StyleSheet.absoluteFill}
+      />
+    </>
   );
 }
 
@@ -75,6 +94,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.card,
     backgroundColor: colors.mediaBackground,
   },
+  backdrop: { opacity: 0.6, transform: [{ scale: 1.3 }] },
   choices: { gap: spacing.md },
   row: { flexDirection: 'row' },
   choice: { flexGrow: 1 },
