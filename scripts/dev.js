@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import concurrently from 'concurrently';
 
@@ -13,6 +14,9 @@ import { requireFreePorts, requirePostgres, requireServerPackages } from './lib/
 const API_URL = `http://localhost:${DEVELOPMENT_PORTS.api}`;
 const METRO_URL = `http://localhost:${DEVELOPMENT_PORTS.metro}`;
 const PREVIEW_URL = `http://localhost:${DEVELOPMENT_PORTS.preview}`;
+
+// Metro prints its QR code just after it starts to answer, which would scroll the links away.
+const QR_CODE_DELAY_MS = 2000;
 
 function getApiEnvironment() {
   return {
@@ -57,6 +61,7 @@ async function printInstructions() {
   await waitForUrl(`${API_URL}/health`);
   const demo = await prepareDemoFamily(API_URL, path.join(OUTPUT_DIRECTORY, 'demo-family.json'));
   await Promise.all([waitForUrl(`${PREVIEW_URL}/status`), waitForUrl(`${METRO_URL}/status`)]);
+  await sleep(QR_CODE_DELAY_MS);
 
   const joinLink = `kudojar://join/${demo.invite.code}`;
   console.log(`
