@@ -19,7 +19,7 @@ const DURATION_MS = 3000;
 export function Celebration({ child, reward, onClose }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { width, height } = useLayout();
+  const { width, height, isShort } = useLayout();
   const isMotionReduced = useReducedMotion();
   const { isPresented, handleModalHide } = useSheetPresentation(true);
   const handleTimeout = useEffectEvent(onClose);
@@ -55,7 +55,7 @@ export function Celebration({ child, reward, onClose }) {
           aria-label={label}
           accessibilityHint="Closes the celebration"
           onPress={onClose}
-          style={[styles.content, width > height && styles.landscape]}
+          style={[styles.content, isShort && width > height && styles.landscape]}
         >
           <View style={styles.illustration}>
             <Confetti />

@@ -29,7 +29,7 @@ function Particle({ index }) {
   const progress = useMountProgress(durations.medium + index * PARTICLE_DELAY_MS);
   const angle = index * GOLDEN_ANGLE;
   const distance = MIN_DISTANCE + (DISTANCE_RANGE * index) / PARTICLE_COUNT;
-  const isCoin = index % 4 === 0;
+  const isCoin = index % 3 === 0;
 
   const animatedStyle = useAnimatedStyle(() => {
     const spread = BURST_EASING(progress.get());

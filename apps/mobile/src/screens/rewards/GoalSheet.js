@@ -10,7 +10,7 @@ import { SavingsProgress } from './SavingsProgress';
 
 function getMessage(reward, goal) {
   if (!goal) {
-    return 'Make it your goal, and the jar on Home will fill toward it.';
+    return 'Make it your goal and watch the jar fill up.';
   }
   if (goal.id === reward.id) {
     return 'This is your goal. Your points stay yours if you change your mind.';

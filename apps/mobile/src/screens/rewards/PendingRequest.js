@@ -16,7 +16,7 @@ export function PendingRequest({ request, onApprove }) {
   // Cancelling needs no PIN, so a sibling's device does not offer it.
   const canCancel = device?.id === request.deviceId || device?.childId === child.id;
   const missingPoints = getMissingPoints(reward, child.balance);
-  const requester = child.name ? `${child.name} asked` : 'Asked for';
+  const messageParts = [child.name, formatCount(reward.cost, 'point')];
 
   const cancelButton = (
     <Button
@@ -31,7 +31,7 @@ export function PendingRequest({ request, onApprove }) {
   return (
     <RequestPanel
       reward={reward}
-      message={`${requester} · ${formatCount(reward.cost, 'point')}`}
+      message={messageParts.filter(Boolean).join(' · ')}
       accessory={canCancel && cancelButton}
     >
       {missingPoints > 0 && <InlineMessage message={formatMissingPoints(missingPoints)} />}

@@ -10,9 +10,9 @@ import { useRequestActions } from './useRequestActions';
 
 /**
  * The PIN prompt of one redemption. It opens on mount, and calls `onFinish(isRedeemed)` once it has
- * closed. `requestId` names the request that the redemption approves.
+ * closed.
  */
-export function RedeemSheet({ child: initialChild, reward: initialReward, requestId, onFinish }) {
+export function RedeemSheet({ child: initialChild, reward: initialReward, onFinish }) {
   const { store, ledger } = useServices();
   const { createRequest, dismissAnswer } = useRequestActions();
   const [status, setStatus] = useState('open');
@@ -21,8 +21,10 @@ export function RedeemSheet({ child: initialChild, reward: initialReward, reques
   // The new balance arrives before the sheet closes, and must not be reduced a second time.
   const [submittedChild, setSubmittedChild] = useState(null);
   const child = useAppStore(state => state.data.children[initialChild.id]) ?? initialChild;
-  const pendingRequest = useAppStore(state => selectPendingRequest(state, child.id, reward.id));
-  const [canAskParent] = useState(!pendingRequest);
+  // Naming the request makes the server refuse if another parent answers it in the meantime.
+  const [requestId] = useState(
+    () => selectPendingRequest(store.getState(), child.id, reward.id)?.id
+  );
 
   async function submitPin(pin) {
     setSubmittedChild(child);
@@ -33,9 +35,9 @@ export function RedeemSheet({ child: initialChild, reward: initialReward, reques
       setReward(store.getState().data.rewards[reward.id] ?? reward);
       throw error;
     }
-    if (pendingRequest) {
+    if (requestId) {
       // The celebration is the answer on this device.
-      dismissAnswer(pendingRequest.id);
+      dismissAnswer(requestId);
     }
     setStatus('redeemed');
   }
@@ -68,7 +70,7 @@ export function RedeemSheet({ child: initialChild, reward: initialReward, reques
     <PinSheet
       isVisible={status === 'open'}
       heading={<RedemptionSummary child={submittedChild ?? child} reward={reward} />}
-      footer={canAskParent && askButton}
+      footer={!requestId && askButton}
       onSubmit={submitPin}
       onClose={closeSheet}
       onHidden={() => onFinish(status === 'redeemed')}

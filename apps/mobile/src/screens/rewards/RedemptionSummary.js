@@ -34,17 +34,21 @@ export function RedemptionSummary({ child, reward }) {
           <ItemIcon icon={reward.icon} kind="redemption" size={isShort ? 44 : 56} />
         )}
         <View style={styles.details}>
-          <AppText variant={variant}>{reward.title}</AppText>
+          <View style={styles.row}>
+            <AppText variant={variant} numberOfLines={3} style={styles.details}>
+              {reward.title}
+            </AppText>
+            <PointsText points={-reward.cost} kind="redemption" variant={variant} />
+          </View>
           <AppText variant={isShort ? 'detail' : 'body'} color="textMuted">
             {balanceName} {formatNumber(child.balance)} → {balanceAfter}
           </AppText>
         </View>
-        <PointsText points={-reward.cost} kind="redemption" variant={variant} />
       </View>
       {unsettledFees < 0 && (
         <InlineMessage
           icon="time"
-          message={`${formatSignedPoints(unsettledFees)} in fees is not settled yet`}
+          message={`${formatSignedPoints(unsettledFees)} in fees still to settle`}
         />
       )}
       <AppText role="heading" weight="medium" align="center">

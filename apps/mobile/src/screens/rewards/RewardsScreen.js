@@ -44,10 +44,6 @@ export function RewardsScreen() {
     }
   }
 
-  function approveRequest(request) {
-    setRedemption({ child: request.child, reward: request.reward, requestId: request.id });
-  }
-
   function finishRedemption(isRedeemed) {
     setCelebration(isRedeemed ? redemption : null);
     setRedemption(null);
@@ -70,7 +66,7 @@ export function RewardsScreen() {
             items={items}
             savings={savings}
             onPressReward={openReward}
-            onApprove={approveRequest}
+            onApprove={setRedemption}
             onCelebrate={setCelebration}
           />
         )}
@@ -82,7 +78,12 @@ export function RewardsScreen() {
         />
       )}
       {redemption && (
-        <RedeemSheet key={redemption.reward.id} {...redemption} onFinish={finishRedemption} />
+        <RedeemSheet
+          key={redemption.reward.id}
+          child={redemption.child}
+          reward={redemption.reward}
+          onFinish={finishRedemption}
+        />
       )}
       {celebration && (
         <Celebration

@@ -26,9 +26,11 @@ export function CalendarDay({ date, marking, onPress }) {
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
+      disabled={isFuture}
       onPress={() => onPress(date)}
       style={({ pressed }) => [
         styles.day,
+        isFuture && styles.futureDay,
         isTablet && styles.tabletDay,
         (pressed || isToday) && styles.highlighted,
         isSelected && styles.selected,
@@ -80,6 +82,8 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.field,
     backgroundColor: colors.surface,
   },
+  // Shorter future weeks leave more of the day's entries on screen.
+  futureDay: { minHeight: 32 },
   tabletDay: { minHeight: 66, gap: 3, paddingTop: 4 },
   highlighted: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },

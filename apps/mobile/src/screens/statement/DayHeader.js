@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../styles';
+import { sizes, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { InlineMessage } from '../../components/common/InlineMessage';
 import { PointsText } from '../../components/PointsText';
+import { useLayout } from '../../hooks/useLayout';
 import { formatDay } from '../../utils/dates';
 import { formatCount, formatSignedPoints } from '../../utils/points';
 import { UNSETTLED_ICON } from './CalendarDay';
@@ -15,9 +16,11 @@ function describeUnsettled({ entries, net }) {
 
 /** `settled` and `unsettled` are the summaries of `day`; either can be missing. */
 export function DayHeader({ day, today, settled, unsettled }) {
+  const { isTablet } = useLayout();
+
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
+      <View style={[styles.row, isTablet && styles.tabletRow]}>
         <AppText role="heading" variant="titleSmall" style={styles.title}>
           {formatDay(day, today)}
         </AppText>
@@ -36,5 +39,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
+  tabletRow: { minHeight: sizes.control },
   title: { flex: 1 },
 });

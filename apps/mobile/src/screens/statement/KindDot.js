@@ -19,5 +19,5 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.redemption,
     transform: [{ rotate: '45deg' }],
   },
-  correction: { width: 7, height: 3, borderRadius: 1, backgroundColor: colors.link },
+  correction: { width: 6, height: 3, borderRadius: 1, backgroundColor: colors.link },
 }));

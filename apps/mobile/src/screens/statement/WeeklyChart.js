@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
-import { fontFamilies, spacing, typography } from '../../../styles';
+import { fontFamilies, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Panel } from '../../components/common/Panel';
 import { SectionLabel } from '../../components/common/SectionLabel';
@@ -11,7 +11,13 @@ import { useTheme } from '../../hooks/useTheme';
 import { formatSignedPoints } from '../../utils/points';
 import { KindDot } from './KindDot';
 
-const CHART_HEIGHT = 190;
+const CHART_HEIGHT = 200;
+const LABEL_FONT_SIZE = 11;
+// A narrower chart labels only some of the weeks.
+const ALL_LABELS_MIN_WIDTH = 330;
+// Extends the axis so that the longest bar leaves room for its value.
+const AXIS_SCALE = 1.15;
+const MIN_AXIS_POINTS = 10;
 
 const formatShortDay = day => moment.utc(day).format('D MMM');
 const getWeekName = week => `Week of ${formatShortDay(week.firstDay)}`;
@@ -67,6 +73,7 @@ function KindTotal({ kind, points }) {
 
 function WeekBars({ weeks, width }) {
   const { colors } = useTheme();
+  const axisValues = weeks.map(week => week.net * AXIS_SCALE);
 
   return (
     <BarChart
@@ -76,10 +83,10 @@ function WeekBars({ weeks, width }) {
       width={width}
       height={CHART_HEIGHT}
       barRadius={spacing.sm}
-      labelStrategy="show"
+      labelStrategy={width >= ALL_LABELS_MIN_WIDTH ? 'show' : 'auto'}
       showValuesOnTopOfBars
-      showYAxisLabels={false}
-      showHorizontalGridLines={false}
+      yDomain={[Math.min(0, ...axisValues), Math.max(MIN_AXIS_POINTS, ...axisValues)]}
+      yTickCount={3}
       formatYLabel={formatSignedPoints}
       theme={{
         background: colors.surface,
@@ -89,7 +96,7 @@ function WeekBars({ weeks, width }) {
         text: colors.text,
         mutedText: colors.textMuted,
         series: [colors.primary],
-        typography: { fontFamily: fontFamilies.medium, axisLabelSize: typography.caption.fontSize },
+        typography: { fontFamily: fontFamilies.medium, axisLabelSize: LABEL_FONT_SIZE },
       }}
     />
   );

@@ -33,7 +33,8 @@ export function createMarkedDates({ month, today, selectedDay, settledDays, unse
       isUnsettled,
       isSelected: day === selectedDay,
       isToday: day === today,
-      isFuture: day > today,
+      // An entry logged further east can be on a day that has not started on this device.
+      isFuture: day > today && kinds.length === 0 && !isUnsettled,
     };
   }
   return markedDates;

@@ -7,9 +7,10 @@ const SECONDS_PER_DAY = 86_400;
 const UNIX_EPOCH_SERIAL = 25_569;
 
 const DATE_FORMAT = 'yyyy-mm-dd';
-const TIME_FORMAT = 'hh:mm';
-const POINTS_FORMAT = '+#,##0;-#,##0;0';
-const BALANCE_FORMAT = '#,##0';
+// "_W" pads a number by the width of a W, away from the text in the next column.
+const TIME_FORMAT = 'hh:mm_W';
+const POINTS_FORMAT = '+#,##0_W;-#,##0_W;0_W';
+const BALANCE_FORMAT = '#,##0_W';
 
 const KIND_LABELS = {
   deposit: 'Deposit',
