@@ -200,6 +200,19 @@ describe('changing the PIN', () => {
     expect(tablet.getState().rejectedOps).toMatchObject([{ code: 'pin_changed' }]);
   });
 
+  test('is named as the reason also when the new PIN is pulled before the edit is sent', async () => {
+    const { device, tablet, cards } = await createUnlockedDevices();
+    tablet.network.intercept('POST /ops', () => ({ status: 502, data: '' }));
+    await tablet.services.catalog.saveCard({ ...cards[0], title: 'Edited' });
+    await changePin(device);
+    await tablet.services.sync.refresh();
+
+    tablet.network.removeInterceptors();
+    await tablet.syncNow();
+
+    expect(tablet.getState().rejectedOps).toMatchObject([{ code: 'pin_changed' }]);
+  });
+
   test('can be repeated after a lost reply', async () => {
     const { device } = await createTestFamily();
     device.network.dropNextReply('PUT /pin');

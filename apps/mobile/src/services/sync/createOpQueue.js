@@ -10,6 +10,12 @@ const FILE_NAME = 'queue.json';
 
 const createEmptyFile = deviceId => ({ deviceId, ops: [], rejectedOps: [] });
 
+function createRejection(op, { opId, status, code, ...details }) {
+  // An op made in parent mode is sent without a PIN hash only after the PIN has changed.
+  const isPinChanged = op.needsParentMode && code === 'parent_mode_required';
+  return { op, code: isPinChanged ? 'pin_changed' : code, details };
+}
+
 /**
  * The persisted queue of this device's ops, oldest first. An op is added, saved, sent, and removed
  * once it has a result and a saved pull covers it. Results are kept in memory only: after a restart
@@ -32,12 +38,6 @@ export function createOpQueue({ jsonFiles }) {
     return index === -1 ? file.ops.length : index;
   }
 
-  async function updateFile(fields) {
-    const updatedFile = { ...file, ...fields };
-    await jsonFiles.write(FILE_NAME, updatedFile);
-    file = updatedFile;
-  }
-
   async function saveNewOps() {
     nextSave = null;
     const newOpCount = unsavedOps.length;
@@ -52,10 +52,9 @@ export function createOpQueue({ jsonFiles }) {
   }
 
   function getRejections(ops) {
-    return ops.flatMap(op => {
-      const { opId, status, code, ...details } = resultsByOpId.get(op.opId);
-      return status === 'rejected' ? [{ op, code, details }] : [];
-    });
+    return ops
+      .filter(op => resultsByOpId.get(op.opId).status === 'rejected')
+      .map(op => createRejection(op, resultsByOpId.get(op.opId)));
   }
 
   async function removeFinishedOps(lastCoveredOpId) {
@@ -64,10 +63,13 @@ export function createOpQueue({ jsonFiles }) {
       return;
     }
     const finishedOps = file.ops.slice(0, finishedCount);
-    await updateFile({
+    const updatedFile = {
+      ...file,
       ops: file.ops.slice(finishedCount),
       rejectedOps: file.rejectedOps.concat(getRejections(finishedOps)),
-    });
+    };
+    await jsonFiles.write(FILE_NAME, updatedFile);
+    file = updatedFile;
     finishedOps.forEach(op => resultsByOpId.delete(op.opId));
   }
 
