@@ -3,18 +3,20 @@ import { View } from 'react-native';
 import { radii, sizes, spacing } from '../../../styles';
 import { Coin } from '../../components/Coin';
 import { AppText } from '../../components/common/AppText';
+import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
-import { formatCount } from '../../utils/points';
+import { formatCount, formatNumber } from '../../utils/points';
 
 export function BalanceChip({ balance }) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const label = formatCount(balance, 'point');
 
   return (
     <View accessible role="group" aria-label={`${label} saved`} style={styles.chip}>
       <Coin size={22} />
       <AppText variant="detail" weight="bold" maxFontSizeMultiplier={1.3}>
-        {label}
+        {hasLargeText ? formatNumber(balance) : label}
       </AppText>
     </View>
   );

@@ -4,11 +4,13 @@ import { spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Panel } from '../../components/common/Panel';
 import { ItemIcon } from '../../components/ItemIcon';
+import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 
-/** The frame of a request or its answer. `accessory` sits beside the text, `children` below it. */
+/** The frame of a request or its answer. `accessory` sits beside the text when it fits. */
 export function RequestPanel({ reward, message, accessory, children }) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
 
   return (
     <Panel style={styles.panel}>
@@ -20,9 +22,10 @@ export function RequestPanel({ reward, message, accessory, children }) {
             {message}
           </AppText>
         </View>
-        {accessory}
+        {!hasLargeText && accessory}
       </View>
       {children}
+      {hasLargeText && accessory}
     </Panel>
   );
 }

@@ -3,6 +3,7 @@ import { IconBadge } from '../../components/common/IconBadge';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { ItemIcon } from '../../components/ItemIcon';
+import { useLayout } from '../../hooks/useLayout';
 import { addMonths, formatMonth } from '../../utils/months';
 import { formatCount, formatNumber } from '../../utils/points';
 
@@ -16,6 +17,7 @@ function describeChange({ count, previousCount }, previousMonthName) {
 
 /** `sources` is the result of `getMostFrequent` for the deposits or fees of `month`. */
 export function FrequencyList({ kind, sources, month, isCurrentMonth }) {
+  const { hasLargeText } = useLayout();
   const title = `Most frequent ${kind}s`;
   const previousMonthName = formatMonth(addMonths(month, -1), 'MMMM');
 
@@ -42,7 +44,7 @@ export function FrequencyList({ kind, sources, month, isCurrentMonth }) {
             key={source.key}
             role="group"
             aria-label={`${source.title}, ${formatCount(source.count, 'time')}, ${change}`}
-            leading={<ItemIcon icon={source.icon} kind={kind} />}
+            leading={!hasLargeText && <ItemIcon icon={source.icon} kind={kind} />}
             title={source.title}
             subtitle={change}
             trailing={<AppText variant="titleSmall">×{formatNumber(source.count)}</AppText>}

@@ -38,7 +38,7 @@ export const MonthStatement = memo(function MonthStatement({ month, onChangeMont
   const overview = (
     <View style={styles.overview}>
       <ChildSwitcher />
-      <MonthTotals totals={totals} />
+      <MonthTotals totals={loadState.isLoaded ? totals : null} />
       <MonthCalendar
         month={month}
         markedDates={createMarkedDates({ month, today, selectedDay, settledDays, unsettledDays })}

@@ -48,7 +48,12 @@ export function MonthStepper({ month, onChange }) {
         onPress={() => setIsPickerVisible(true)}
         style={styles.titleButton}
       >
-        <AppText variant="titleSmall" align="center" style={styles.title}>
+        <AppText
+          variant="titleSmall"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <Icon name="caret-down" size={12} color="textMuted" />

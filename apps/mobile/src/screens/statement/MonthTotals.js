@@ -9,7 +9,7 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { formatSignedPoints } from '../../utils/points';
 import { KindDot } from './KindDot';
 
-/** The month's totals, which are also the legend of the calendar's dots. */
+/** Also the legend of the calendar's dots. `totals` is null until the month has loaded. */
 export function MonthTotals({ totals }) {
   const styles = useStyles();
   const style = useLayout().hasLargeText && styles.halfWidth;
@@ -17,12 +17,12 @@ export function MonthTotals({ totals }) {
   return (
     <Panel style={styles.panel}>
       <View style={styles.totals}>
-        <Total label="Deposits" kind="deposit" points={totals.deposit} style={style} />
-        <Total label="Fees" kind="fee" points={totals.fee} style={style} />
-        <Total label="Redeemed" kind="redemption" points={totals.redemption} style={style} />
-        <Total label="Net" color="text" points={totals.net} style={style} />
+        <Total label="Deposits" kind="deposit" points={totals?.deposit} style={style} />
+        <Total label="Fees" kind="fee" points={totals?.fee} style={style} />
+        <Total label="Redeemed" kind="redemption" points={totals?.redemption} style={style} />
+        <Total label="Net" color="text" points={totals?.net} style={style} />
       </View>
-      {totals.correction !== 0 && (
+      {Boolean(totals?.correction) && (
         <Total
           label="Corrections, included in the net"
           kind="correction"
@@ -37,12 +37,13 @@ export function MonthTotals({ totals }) {
 
 function Total({ label, kind, points, style, ...textProps }) {
   const styles = useStyles();
+  const isKnown = points !== undefined;
 
   return (
     <View
       accessible
       role="group"
-      aria-label={`${label}, ${formatSignedPoints(points)}`}
+      aria-label={isKnown ? `${label}, ${formatSignedPoints(points)}` : label}
       style={style}
     >
       <View style={styles.legend}>
@@ -51,7 +52,13 @@ function Total({ label, kind, points, style, ...textProps }) {
           {label}
         </AppText>
       </View>
-      <PointsText points={points} kind={kind} variant="title" {...textProps} />
+      {isKnown ? (
+        <PointsText points={points} kind={kind} variant="title" {...textProps} />
+      ) : (
+        <AppText variant="title" color="textMuted">
+          …
+        </AppText>
+      )}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { IconBadge } from '../../components/common/IconBadge';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { ItemIcon } from '../../components/ItemIcon';
+import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { formatCount, formatNumber } from '../../utils/points';
 
@@ -39,13 +40,14 @@ export function StreakList({ streaks }) {
 
 function StreakRow({ card, dayCount }) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const subtitle = `${formatCount(dayCount, 'day')} in a row`;
 
   return (
     <ListRow
       role="group"
       aria-label={`${card.title}, ${subtitle}`}
-      leading={<ItemIcon icon={card.icon} kind={card.kind} />}
+      leading={!hasLargeText && <ItemIcon icon={card.icon} kind={card.kind} />}
       title={card.title}
       subtitle={subtitle}
       trailing={
