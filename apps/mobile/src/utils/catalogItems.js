@@ -6,7 +6,7 @@ import { formatWeekdays } from './weekdays';
  * @typedef {Schemas['Card'] | Schemas['Reward']} CatalogItem
  */
 
-const SECTION_TITLES = { deposit: 'Deposits', fee: 'Fees', redemption: 'Rewards' };
+const SECTION_TITLES = { deposit: 'Deposits', fee: 'Fees', redemption: 'To save for' };
 const DAILY_LIMIT_NAMES = { 1: 'Once a day', 2: 'Twice a day' };
 
 /**

@@ -21,10 +21,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 44 }),
 }));
 
-// react-native-modal triggers this warning in every file that renders a sheet.
+const LIBRARY_WARNINGS = [
+  // react-native-modal triggers it in every file that renders a sheet.
+  'InteractionManager has been deprecated',
+  // The test renderer gives a scroll view no native tag.
+  '[Reanimated] animatedRef is not initialized in useScrollOffset',
+];
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+  if (!LIBRARY_WARNINGS.some(prefix => String(message).startsWith(prefix))) {
     printWarning(message, ...details);
   }
 };

@@ -1,66 +1,44 @@
-import { TextInput, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { fontFamilies, maxFontScales, radii, sizes, spacing, typography } from '../../../styles';
-import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { radii, sizes } from '../../../styles';
+import { FramedInput } from './FramedInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 const MAX_QUERY_LENGTH = 100;
 
 export function SearchField({ label, value, onChangeText, style, ...props }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
+  const clearButton = (
+    <IconButton
+      icon="close-circle"
+      label="Clear search"
+      size={18}
+      color="textMuted"
+      onPress={() => onChangeText('')}
+    />
+  );
 
   return (
-    <View style={[styles.frame, style]}>
-      <Icon name="search" size={18} color="textMuted" />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        value={value}
-        onChangeText={onChangeText}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
-        maxFontSizeMultiplier={maxFontScales.body}
-        style={styles.input}
-        {...props}
-      />
-      {value !== '' && (
-        <IconButton
-          icon="close-circle"
-          label="Clear search"
-          size={18}
-          color="textMuted"
-          onPress={() => onChangeText('')}
-        />
-      )}
-    </View>
+    <FramedInput
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      maxLength={MAX_QUERY_LENGTH}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      leading={<Icon name="search" size={18} color="textMuted" />}
+      trailing={value !== '' && clearButton}
+      frameStyle={[styles.frame, style]}
+      style={styles.input}
+      {...props}
+    />
   );
 }
 
-const useStyles = createStylesHook(colors => ({
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.md,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    padding: 0,
-    fontSize: typography.body.fontSize,
-    fontFamily: fontFamilies.regular,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-}));
+const styles = StyleSheet.create({
+  frame: { paddingRight: 0, borderRadius: radii.pill },
+  input: { minHeight: sizes.touchTarget, paddingVertical: 0 },
+});

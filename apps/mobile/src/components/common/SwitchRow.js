@@ -1,25 +1,28 @@
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
-import { spacing } from '../../../styles';
 import { useTheme } from '../../hooks/useTheme';
 import { ListRow } from './ListRow';
 
+/** The whole row is the control, for touch and for screen readers; the switch shows its state. */
 export function SwitchRow({ title, value, onValueChange, ...props }) {
   const { colors } = useTheme();
 
   return (
     <ListRow
+      role="switch"
+      aria-label={title}
+      aria-checked={value}
+      accessibilityHint={props.subtitle}
       title={title}
-      accessory={
-        <Switch
-          aria-label={title}
-          value={value}
-          onValueChange={onValueChange}
-          trackColor={{ false: colors.outline, true: colors.deposit }}
-          thumbColor={colors.switchThumb}
-          hitSlop={spacing.md}
-          style={styles.switch}
-        />
+      onPress={() => onValueChange(!value)}
+      trailing={
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={value}
+            trackColor={{ false: colors.outline, true: colors.deposit }}
+            thumbColor={colors.switchThumb}
+          />
+        </View>
       }
       {...props}
     />
@@ -27,5 +30,5 @@ export function SwitchRow({ title, value, onValueChange, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  switch: { marginLeft: spacing.sm, marginRight: spacing.base },
+  indicator: { pointerEvents: 'none' },
 });

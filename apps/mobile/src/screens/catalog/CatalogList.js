@@ -6,14 +6,13 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { InlineMessage } from '../../components/common/InlineMessage';
 import { Screen } from '../../components/common/Screen';
+import { JarWithItems } from '../../components/JarWithItems';
 import { useAppStore } from '../../hooks/useAppStore';
-import { createStylesHook } from '../../hooks/useTheme';
 import { CatalogRows } from './CatalogRows';
 import { CatalogSorter } from './CatalogSorter';
 
 /** The list screen of a catalog `type`. */
 export function CatalogList({ type }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const items = useAppStore(type.selectItems);
   const [isSorting, setIsSorting] = useState(false);
@@ -29,7 +28,8 @@ export function CatalogList({ type }) {
       icon="swap-vertical"
       label="Reorder"
       onPress={() => setIsSorting(true)}
-      style={styles.reorderButton}
+      size={24}
+      color="link"
     />
   );
 
@@ -53,7 +53,7 @@ export function CatalogList({ type }) {
         <CatalogRows type={type} items={items} />
       ) : (
         <EmptyState
-          icon={type.emptyIcon}
+          illustration={<JarWithItems items={type.exampleItems} />}
           title={`Add your first ${noun}`}
           message={type.emptyMessage}
         >
@@ -68,7 +68,3 @@ export function CatalogList({ type }) {
     </Screen>
   );
 }
-
-const useStyles = createStylesHook(colors => ({
-  reorderButton: { backgroundColor: colors.surface },
-}));

@@ -35,8 +35,10 @@ export function CatalogSorter({ type, items, onDone }) {
   const sectionItems = sections.find(section => section.items.some(isSelectedItem))?.items ?? [];
   const selectedIndex = sectionItems.findIndex(isSelectedItem);
 
-  // Items that are left out keep their relative order.
-  function saveOrder(orderedItems) {
+  function saveOrder(movedItems) {
+    const orderedItems = sections.flatMap(section =>
+      section.items.some(item => item.id === movedItems[0].id) ? movedItems : section.items
+    );
     reorderItems(orderedItems.map(item => item.id)).catch(showErrorToast);
   }
 

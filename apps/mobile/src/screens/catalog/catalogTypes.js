@@ -1,4 +1,5 @@
 import { MAX_CARD_COUNT, MAX_REWARD_COUNT } from '../../config/limits';
+import { STARTER_PACKS } from '../../config/starterPacks';
 import { selectAllCards, selectAllRewards } from '../../store/selectors/catalog';
 import {
   createCardFormValues,
@@ -13,7 +14,7 @@ export const CARD_TYPE = {
   noun: 'card',
   listTitle: 'Cards',
   tabName: 'Home',
-  emptyIcon: 'albums',
+  exampleItems: STARTER_PACKS[0].cards,
   emptyMessage: 'A deposit card adds points for a good habit. A fee card takes a few away.',
   maxCount: MAX_CARD_COUNT,
   selectItems: selectAllCards,
@@ -31,7 +32,7 @@ export const REWARD_TYPE = {
   noun: 'reward',
   listTitle: 'Rewards',
   tabName: 'Rewards',
-  emptyIcon: 'gift',
+  exampleItems: STARTER_PACKS[1].rewards,
   emptyMessage: 'Add something worth saving for, from a small treat to a big day out.',
   maxCount: MAX_REWARD_COUNT,
   selectItems: selectAllRewards,

@@ -15,6 +15,7 @@ import {
 } from '../../store/selectors/children';
 import { formatCount } from '../../utils/points';
 import { getChildName } from '../../utils/text';
+import { FamilyHeader } from './FamilyHeader';
 
 export function ChildListScreen({ navigation }) {
   const allChildren = useAppStore(selectAllChildren);
@@ -37,9 +38,8 @@ export function ChildListScreen({ navigation }) {
 
   return (
     <Screen title="Children" footer={footer}>
-      <ListGroup footnote="Each child has a jar of their own. One settlement covers everyone.">
-        {activeChildren.map(renderRow)}
-      </ListGroup>
+      <FamilyHeader familyChildren={activeChildren} />
+      <ListGroup>{activeChildren.map(renderRow)}</ListGroup>
       {archivedChildren.length > 0 && (
         <ListGroup title="Archived">{archivedChildren.map(renderRow)}</ListGroup>
       )}

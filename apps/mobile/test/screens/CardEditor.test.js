@@ -1,0 +1,138 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { selectAllCards } from '../../src/store/selectors/catalog';
+import { enterPin, fillField, pressButton, pressByRole } from '../support/renderApp';
+import { findHeading, pressRow, renderSetting, waitForSheetToClose } from '../support/settings';
+
+const TITLE = 'Tidy room';
+
+async function renderDraft() {
+  const { device } = await renderSetting('Cards');
+  await pressButton('Add card');
+  await fillField('Title', TITLE);
+  return device;
+}
+
+async function saveCard(device) {
+  await pressButton('Save card');
+  await findHeading('Cards');
+  return selectAllCards(device.getState());
+}
+
+test.each([' 15', '015', '+15'])('saves points typed as "%s" as 15', async text => {
+  const device = await renderDraft();
+
+  await fillField('Points', text);
+
+  expect(await saveCard(device)).toMatchObject([{ title: TITLE, points: 15 }]);
+});
+
+test.each(['1.5', '1,5', '0', '1000'])('names the allowed range for %s points', async text => {
+  await renderDraft();
+
+  await fillField('Points', text);
+  await pressButton('Save card');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Enter a whole number from 1 to 999.');
+});
+
+test('previews a fee with its sign while it is edited', async () => {
+  await renderDraft();
+
+  await pressByRole('radio', 'Fee');
+  await pressButton('Increase points');
+
+  expect(screen.getByText('−11', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('saves a daily limit', async () => {
+  const device = await renderDraft();
+
+  await pressByRole('switch', 'Daily limit');
+  await pressByRole('radio', '2');
+
+  expect(await saveCard(device)).toMatchObject([{ dailyLimit: 2 }]);
+});
+
+test('ignores an invalid daily limit that is switched off again', async () => {
+  const device = await renderDraft();
+  await pressByRole('switch', 'Daily limit');
+  await fillField('Times a day', '0');
+
+  await pressByRole('switch', 'Daily limit');
+
+  expect(await saveCard(device)).toMatchObject([{ dailyLimit: null }]);
+});
+
+test('saves the chosen weekdays', async () => {
+  const device = await renderDraft();
+
+  await pressByRole('switch', 'Only some days');
+  await pressByRole('checkbox', 'Friday');
+
+  expect(await saveCard(device)).toMatchObject([{ weekdays: [1, 2, 3, 4] }]);
+});
+
+test('saves a built-in icon', async () => {
+  const device = await renderDraft();
+
+  await pressByRole('radio', 'Icons');
+  await pressByRole('radio', 'paw');
+
+  expect(await saveCard(device)).toMatchObject([{ icon: 'icon:paw' }]);
+});
+
+test('saves an emoji that a search found', async () => {
+  const device = await renderDraft();
+
+  await pressButton('Search icons');
+  await fillField('Search', 'giraffe');
+  await pressByRole('radio', 'giraffe');
+  await waitForSheetToClose('Choose an icon');
+
+  expect(await saveCard(device)).toMatchObject([{ icon: '🦒' }]);
+});
+
+test('offers no choice of children to a family with one child', async () => {
+  await renderDraft();
+
+  expect(screen.queryByText('Who is it for?')).not.toBeOnTheScreen();
+});
+
+test('asks before going back discards a draft', async () => {
+  await renderDraft();
+
+  await pressButton('Back');
+
+  expect(await findHeading('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('keeps the draft when it cannot be saved on the device', async () => {
+  const device = await renderDraft();
+  device.storage.setDiskFull(true);
+
+  await pressButton('Save card');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Couldn't save on this device/);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(TITLE);
+});
+
+test('keeps the draft while parent mode is locked', async () => {
+  const device = await renderDraft();
+
+  await act(() => device.services.parentMode.lock());
+  await enterPin();
+  await waitForSheetToClose('Enter parent PIN');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue(TITLE);
+});
+
+test('adds a card again that was deleted while it was being edited', async () => {
+  const { device, cards } = await renderSetting('Cards', { cards: [{ title: TITLE }] });
+  await pressRow(TITLE);
+
+  await act(() => device.services.catalog.deleteCard(cards[0].id));
+
+  expect(screen.getByText(/was deleted on another device/)).toBeOnTheScreen();
+  expect(await saveCard(device)).toMatchObject([{ title: TITLE }]);
+});

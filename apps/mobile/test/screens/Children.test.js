@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import { MAX_CHILD_COUNT } from '../../src/config/limits';
+import { selectActiveChildren } from '../../src/store/selectors/children';
+import { fillField, pressButton } from '../support/renderApp';
+import { findHeading, pressRow, renderSetting } from '../support/settings';
+
+const getActiveNames = device => selectActiveChildren(device.getState()).map(child => child.name);
+
+test('names the first child', async () => {
+  const { device } = await renderSetting('Children');
+
+  await pressRow('My child');
+  await fillField('Name', ' Mia ');
+  await pressButton('Save child');
+
+  await findHeading('Children');
+  expect(getActiveNames(device)).toEqual(['Mia']);
+});
+
+test("asks for the first child's name before adding a second", async () => {
+  await renderSetting('Children');
+
+  await pressButton('Add child');
+  await fillField("New child's name", 'Leo');
+  await pressButton('Save child');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent("Enter your first child's name too.");
+});
+
+test("rejects a sibling's name", async () => {
+  await renderSetting('Children', { children: [{ name: 'Mia' }] });
+
+  await pressButton('Add child');
+  await fillField('Name', 'mia');
+  await pressButton('Save child');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Another child has this name.');
+});
+
+test('does not offer to archive the last active child', async () => {
+  await renderSetting('Children', { children: [{ name: 'Mia' }] });
+
+  await pressRow('Mia');
+
+  await findHeading('Edit child');
+  expect(screen.queryByText('Archive Mia')).not.toBeOnTheScreen();
+});
+
+test('restores an archived child', async () => {
+  const children = [{ name: 'Mia' }, { name: 'Leo', archived: true }];
+  const { device } = await renderSetting('Children', { children });
+
+  await pressButton('Restore Leo');
+
+  expect(getActiveNames(device)).toEqual(['Mia', 'Leo']);
+});
+
+test('names the limit in place of the add button once it is reached', async () => {
+  const children = Array.from({ length: MAX_CHILD_COUNT }, (_, index) => ({
+    name: `Child ${index}`,
+  }));
+
+  await renderSetting('Children', { children });
+
+  expect(await screen.findByText(/up to 12 children/)).toBeOnTheScreen();
+  expect(screen.queryByText('Add child')).not.toBeOnTheScreen();
+});

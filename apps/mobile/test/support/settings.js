@@ -1,0 +1,34 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createTestClock } from './createTestClock';
+import { createTestFamily } from './createTestFamily';
+import { openTab, pressByRole, renderApp } from './renderApp';
+
+/** A list row's label is its title, then its details after a comma. */
+export const pressRow = (title, role = 'button') => pressByRole(role, new RegExp(`^${title}(,|$)`));
+
+/**
+ * Renders the app in parent mode, on the screen behind the Settings row `title`.
+ *
+ * @param {string} title
+ * @param {object} [familyOptions] Those of `createTestFamily`, whose result this returns.
+ */
+export async function renderSetting(title, familyOptions) {
+  // A stopped clock keeps the parent mode countdown from rendering between the steps of a test.
+  const family = await createTestFamily({
+    clock: createTestClock('2027-01-13T18:00:00Z'),
+    ...familyOptions,
+  });
+  await renderApp(family.device);
+  await openTab('Settings');
+  await pressRow(title);
+  return family;
+}
+
+/** Resolves once a screen, sheet or section with this heading shows. */
+export const findHeading = name => screen.findByRole('heading', { name });
+
+/** Resolves once the closing animation of the sheet `label` has ended. */
+export function waitForSheetToClose(label) {
+  return waitFor(() => expect(screen.queryAllByLabelText(label).length).toBe(0));
+}
