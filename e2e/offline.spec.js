@@ -1,8 +1,9 @@
 import { restartApp, unlockParentMode } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { getCardTile, getLogRows } from './support/home.js';
-import { getButton, openSetting } from './support/membership.js';
+import { getButton } from './support/membership.js';
 import { goOffline, goOnline } from './support/network.js';
+import { openSetting } from './support/settings.js';
 
 const CARDS = [
   { title: 'Tidy room', points: 10 },

@@ -5,8 +5,8 @@ import {
   fillNewPin,
   fillRecoveryForm,
   getButton,
-  openSetting,
 } from './support/membership.js';
+import { openSetting } from './support/settings.js';
 
 const NEW_PIN = '8642';
 

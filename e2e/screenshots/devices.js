@@ -2,8 +2,9 @@ import { openTab } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
 import { getCardTile } from '../support/home.js';
-import { getButton, openSetting } from '../support/membership.js';
+import { getButton } from '../support/membership.js';
 import { goOffline, goOnline } from '../support/network.js';
+import { openSetting } from '../support/settings.js';
 
 let family;
 let page;

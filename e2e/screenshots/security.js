@@ -6,8 +6,8 @@ import {
   fillNewPin,
   fillRecoveryForm,
   getButton,
-  openSetting,
 } from '../support/membership.js';
+import { openSetting } from '../support/settings.js';
 
 let family;
 

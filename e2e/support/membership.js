@@ -1,14 +1,6 @@
-import { openTab } from './actions.js';
-
 /** The visible button whose whole name is `name`, or whose name matches a RegExp. */
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
-}
-
-/** Opens the row of Settings titled `title`. The device must be in parent mode. */
-export async function openSetting(page, title) {
-  await openTab(page, 'Settings');
-  await getButton(page, new RegExp(`^${title}(,|$)`)).click();
 }
 
 /** Types `pin` into the field `label` and into its confirmation. */

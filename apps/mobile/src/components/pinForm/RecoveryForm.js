@@ -12,7 +12,7 @@ import { NEW_PIN_DEFAULTS, NewPinFields } from './NewPinFields';
 
 const isCodeError = error => error?.code === 'recovery_code_invalid';
 
-/** A screen that passes `{recoveryCode, pin}` to `mutation`, a `useMutation` result. */
+/** A screen that passes `{recoveryCode, pin}` to `mutation`, a `useSubmission` result. */
 export function RecoveryForm({ title, heading, message, submitLabel, mutation }) {
   const form = useForm({ defaultValues: { recoveryCode: '', ...NEW_PIN_DEFAULTS } });
 
@@ -23,7 +23,7 @@ export function RecoveryForm({ title, heading, message, submitLabel, mutation })
   }
 
   const submitForm = form.handleSubmit(({ recoveryCode, pin }) =>
-    mutation.mutate(
+    mutation.submit(
       { recoveryCode: parseRecoveryCode(recoveryCode), pin },
       { onError: showCodeError }
     )
@@ -32,7 +32,7 @@ export function RecoveryForm({ title, heading, message, submitLabel, mutation })
   const footer = (
     <>
       {!isCodeError(mutation.error) && <ErrorMessage error={mutation.error} />}
-      <Button label={submitLabel} isLoading={mutation.isPending} onPress={submitForm} />
+      <Button label={submitLabel} onPress={submitForm} />
     </>
   );
 

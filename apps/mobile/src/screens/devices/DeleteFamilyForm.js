@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/common/Button';
@@ -11,6 +10,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenIntro } from '../../components/common/ScreenIntro';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { matchesFamilyName } from '../../utils/familyName';
 
 /** Leaving on the last device, which deletes the family. */
@@ -18,7 +18,7 @@ export function DeleteFamilyForm({ familyName }) {
   const navigation = useNavigation();
   const { session } = useServices();
   const { control, handleSubmit } = useForm({ defaultValues: { typedName: '' } });
-  const deletion = useMutation({ mutationFn: () => session.deleteFamily({ familyName }) });
+  const deletion = useSubmission({ mutationFn: () => session.deleteFamily({ familyName }) });
 
   function validateName(text) {
     return matchesFamilyName(text, familyName) || `Type “${familyName}” to confirm.`;
@@ -30,8 +30,7 @@ export function DeleteFamilyForm({ familyName }) {
       <Button
         label="Delete family for good"
         variant="danger"
-        isLoading={deletion.isPending}
-        onPress={handleSubmit(() => deletion.mutate())}
+        onPress={handleSubmit(() => deletion.submit())}
       />
     </>
   );

@@ -4,11 +4,11 @@ import { ChildAvatar } from '../../components/ChildAvatar';
 import { IconBadge } from '../../components/common/IconBadge';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
+import { SelectionMark } from '../../components/common/SelectionMark';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectActiveChildren } from '../../store/selectors/children';
 import { getChildName } from '../../utils/text';
-import { RadioMark } from './RadioMark';
 
 /** Edits `childId`. A device assigned to an archived child behaves as a shared one. */
 export function AssignedChildField({ control }) {
@@ -37,7 +37,7 @@ export function AssignedChildField({ control }) {
           aria-checked={id === selectedId}
           title={title}
           leading={leading}
-          trailing={<RadioMark isSelected={id === selectedId} />}
+          trailing={<SelectionMark isSelected={id === selectedId} />}
           onPress={() => onChange(id)}
         />
       ))}

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { ScreenIntro } from '../../components/common/ScreenIntro';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { useToast } from '../../hooks/useToast';
 import { selectActiveDevices } from '../../store/selectors/family';
 import { InviteQrPanel } from './InviteQrPanel';
@@ -18,7 +18,7 @@ import { InviteQrPanel } from './InviteQrPanel';
 export function InviteDetails({ url, remainingMinutes, onRenew }) {
   const { sharing } = useServices().platformAdapters;
   const { showErrorToast } = useToast();
-  const share = useMutation({
+  const share = useSubmission({
     mutationFn: () => sharing.shareText(`Join our family on Kudojar: ${url}`),
     onError: showErrorToast,
   });
@@ -32,7 +32,7 @@ export function InviteDetails({ url, remainingMinutes, onRenew }) {
       <InviteQrPanel url={url} remainingMinutes={remainingMinutes} />
       <JoinedDeviceMessage />
       <View style={styles.actions}>
-        <Button label="Share link" icon="share-outline" onPress={share.mutate} />
+        <Button label="Share link" icon="share-outline" onPress={share.submit} />
         <CopyButton label="Copy link" text={url} successMessage="Link copied" />
         <View>
           <Button label="Make a new invite" variant="text" onPress={onRenew} />

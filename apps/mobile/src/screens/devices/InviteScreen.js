@@ -44,7 +44,7 @@ function LoadedInvite({ invite, renewal }) {
   }
 
   function renewInvite() {
-    renewal.mutate(undefined, { onSuccess: handleRenewed });
+    return renewal.submit(undefined, { onSuccess: handleRenewed });
   }
 
   if (remainingMinutes === 0) {
@@ -55,7 +55,7 @@ function LoadedInvite({ invite, renewal }) {
         message="Each invite works for 24 hours."
       >
         <ErrorMessage error={renewal.error} />
-        <Button label="Make a new invite" isLoading={renewal.isPending} onPress={renewInvite} />
+        <Button label="Make a new invite" onPress={renewInvite} />
       </EmptyState>
     );
   }
@@ -73,7 +73,6 @@ function LoadedInvite({ invite, renewal }) {
         title="Make a new invite?"
         message="The current link and QR code will stop working. Devices that have already joined stay in the family."
         confirmLabel="Replace invite"
-        isLoading={renewal.isPending}
         error={renewal.error}
         onConfirm={renewInvite}
         onClose={() => setIsConfirming(false)}

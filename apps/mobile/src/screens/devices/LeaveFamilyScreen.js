@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { Button } from '../../components/common/Button';
 import { ErrorMessage } from '../../components/common/ErrorMessage';
 import { FactList } from '../../components/common/FactList';
@@ -9,6 +7,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenIntro } from '../../components/common/ScreenIntro';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { selectActiveDevices, selectFamily } from '../../store/selectors/family';
 import { selectWaitingChangeCount } from '../../store/selectors/sync';
 import { formatCount } from '../../utils/points';
@@ -36,7 +35,7 @@ export function LeaveFamilyScreen({ navigation }) {
   const { session } = useServices();
   const familyName = useAppStore(state => selectFamily(state)?.name);
   const isLastDevice = useAppStore(state => selectActiveDevices(state).length === 1);
-  const leave = useMutation({ mutationFn: () => session.leaveFamily() });
+  const leave = useSubmission({ mutationFn: () => session.leaveFamily() });
 
   if (isLastDevice && !leave.isPending) {
     return <DeleteFamilyForm familyName={familyName} />;
@@ -45,12 +44,7 @@ export function LeaveFamilyScreen({ navigation }) {
   const footer = (
     <>
       <ErrorMessage error={leave.error} />
-      <Button
-        label="Leave family"
-        variant="danger"
-        isLoading={leave.isPending}
-        onPress={leave.mutate}
-      />
+      <Button label="Leave family" variant="danger" onPress={leave.submit} />
       <Button label="Stay" variant="text" onPress={() => navigation.goBack()} />
     </>
   );

@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { useToast } from '../../hooks/useToast';
 
 /** Confirms the removal of `device`, which is not this one. */
@@ -10,7 +9,7 @@ export function RemoveDeviceSheet({ device, isVisible, onRemoved, onClose }) {
   const { devices } = useServices();
   const { showToast } = useToast();
   const requireParentMode = useRequireParentMode();
-  const removal = useMutation({
+  const removal = useSubmission({
     mutationFn: () => devices.removeDevice(device.id),
     onSuccess() {
       showToast({ message: `${device.label} removed` });
@@ -21,7 +20,7 @@ export function RemoveDeviceSheet({ device, isVisible, onRemoved, onClose }) {
 
   async function removeDevice() {
     if (await requireParentMode('to remove a device')) {
-      removal.mutate();
+      await removal.submit();
     }
   }
 
@@ -33,7 +32,6 @@ export function RemoveDeviceSheet({ device, isVisible, onRemoved, onClose }) {
       title={`Remove “${device.label}”?`}
       message="Your family's data is erased from it when it next connects, with anything it hasn't sent. The points it logged stay. Your current invite stops working too."
       confirmLabel="Remove"
-      isLoading={removal.isPending}
       error={removal.error}
       onConfirm={removeDevice}
       onClose={onClose}

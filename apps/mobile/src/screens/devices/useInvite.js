@@ -1,7 +1,8 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { selectActiveDevices } from '../../store/selectors/family';
 
 /**
@@ -24,7 +25,7 @@ export function useInvite() {
     enabled: isParentMode,
     placeholderData: keepPreviousData,
   });
-  const renewal = useMutation({
+  const renewal = useSubmission({
     mutationFn: () => invites.createInvite(),
     onSuccess: invite => queryClient.setQueryData(queryKey, addReceivedAt(invite)),
   });

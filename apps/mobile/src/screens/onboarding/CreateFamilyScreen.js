@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/common/Button';
@@ -11,6 +10,7 @@ import { ScreenIntro } from '../../components/common/ScreenIntro';
 import { NEW_PIN_DEFAULTS, NewPinFields } from '../../components/pinForm/NewPinFields';
 import { MAX_FAMILY_NAME_LENGTH } from '../../config/limits';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { normalizeText } from '../../utils/text';
 import { createTextRules } from '../../utils/validation';
 import { JarBadge } from './JarBadge';
@@ -23,7 +23,7 @@ const NAME_RULES = createTextRules({
 export function CreateFamilyScreen() {
   const { session } = useServices();
   const form = useForm({ defaultValues: { name: '', ...NEW_PIN_DEFAULTS } });
-  const creation = useMutation({
+  const creation = useSubmission({
     mutationFn: ({ name, pin }) => session.createFamily({ name: normalizeText(name), pin }),
   });
 
@@ -32,8 +32,7 @@ export function CreateFamilyScreen() {
       <ErrorMessage error={creation.error} />
       <Button
         label="Create family"
-        isLoading={creation.isPending}
-        onPress={form.handleSubmit(values => creation.mutate(values))}
+        onPress={form.handleSubmit(values => creation.submit(values))}
       />
     </>
   );

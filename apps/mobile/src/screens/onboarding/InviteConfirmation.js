@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -8,6 +8,7 @@ import { LoadingState } from '../../components/common/LoadingState';
 import { RequestErrorState } from '../../components/common/RequestErrorState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { JarBadge } from './JarBadge';
 
@@ -27,7 +28,7 @@ export function InviteConfirmation({ code, onCancel }) {
     queryKey: ['inviteFamily', code],
     queryFn: () => invites.getInviteFamily(code),
   });
-  const join = useMutation({
+  const join = useSubmission({
     mutationFn: () => session.joinFamily({ code }),
     onSuccess: () => preferences.update({ joinedInviteCode: code }),
   });
@@ -67,7 +68,7 @@ export function InviteConfirmation({ code, onCancel }) {
       message="This device will share the family's cards, points and rewards."
     >
       <ErrorMessage error={join.error} />
-      <Button label="Join this family" isLoading={join.isPending} onPress={join.mutate} />
+      <Button label="Join this family" onPress={join.submit} />
       <Button label="Not my family" variant="text" disabled={join.isPending} onPress={onCancel} />
     </EmptyState>
   );

@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { RecoveryForm } from '../../components/pinForm/RecoveryForm';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 
 export function RecoverFamilyScreen() {
   const { recovery, preferences } = useServices();
-  const mutation = useMutation({
+  const mutation = useSubmission({
     mutationFn: values => recovery.recoverFamily(values),
     // Persisted, so that `LostDeviceSheet` still opens after an interrupted download.
     onSuccess: () => preferences.update({ isLostDevicePromptPending: true }),

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/common/Button';
@@ -10,6 +9,7 @@ import { NEW_PIN_DEFAULTS, NewPinFields } from '../../components/pinForm/NewPinF
 import { PinField } from '../../components/pinForm/PinField';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { createIconKey } from '../../utils/icons';
@@ -23,7 +23,7 @@ export function ChangePinScreen({ navigation }) {
   const isPinLocked = useAppStore(state => state.isPinLocked);
   const form = useForm({ defaultValues: { currentPin: '', ...NEW_PIN_DEFAULTS } });
 
-  const change = useMutation({
+  const change = useSubmission({
     mutationFn: ({ currentPin, pin }) => parentMode.changePin({ currentPin, pin }),
     onSuccess: () => showToast({ icon: createIconKey('checkmark-circle'), message: 'PIN changed' }),
     onError(error) {
@@ -34,19 +34,14 @@ export function ChangePinScreen({ navigation }) {
     },
   });
   const submitForm = form.handleSubmit(values =>
-    change.mutate(values, { onSuccess: () => navigation.goBack() })
+    change.submit(values, { onSuccess: () => navigation.goBack() })
   );
 
   const footer = (
     <>
       {isPinLocked && <LockoutCountdown />}
       {!WRONG_PIN_CODES.includes(change.error?.code) && <ErrorMessage error={change.error} />}
-      <Button
-        label="Save new PIN"
-        disabled={isPinLocked}
-        isLoading={change.isPending}
-        onPress={submitForm}
-      />
+      <Button label="Save new PIN" disabled={isPinLocked} onPress={submitForm} />
     </>
   );
 

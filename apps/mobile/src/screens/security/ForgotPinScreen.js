@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FactList } from '../../components/common/FactList';
@@ -9,6 +7,7 @@ import { ScreenIntro } from '../../components/common/ScreenIntro';
 import { RecoveryForm } from '../../components/pinForm/RecoveryForm';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { selectFamily } from '../../store/selectors/family';
 
 const TITLE = 'Forgot PIN';
@@ -34,7 +33,7 @@ const OPTIONS_WITHOUT_CODE = [
 export function ForgotPinScreen({ navigation }) {
   const { recovery } = useServices();
   const hasRecoveryCode = useAppStore(state => selectFamily(state)?.hasRecoveryCode);
-  const pinReset = useMutation({ mutationFn: values => recovery.resetPin(values) });
+  const pinReset = useSubmission({ mutationFn: values => recovery.resetPin(values) });
 
   if (pinReset.isSuccess) {
     return <PinResetSuccess navigation={navigation} />;

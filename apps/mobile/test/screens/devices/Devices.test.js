@@ -4,7 +4,7 @@ import { selectCurrentDevice } from '../../../src/store/selectors/family';
 import { createTestFamily } from '../../support/createTestFamily';
 import { setOffline } from '../../support/membership';
 import { fillField, openTab, pressButton, pressByRole, renderApp } from '../../support/renderApp';
-import { findHeading, pressRow, setSwitch } from '../../support/settings';
+import { findHeading, pressRow } from '../../support/settings';
 
 let phone;
 let tablet;
@@ -83,7 +83,7 @@ describe("another device's editor", () => {
   });
 
   test('makes its fees need the PIN', async () => {
-    await setSwitch('Fees need the PIN', true);
+    await pressByRole('switch', 'Fees need the PIN');
     await saveAndSync();
 
     expect(selectCurrentDevice(tablet.getState()).feesNeedPin).toBe(true);

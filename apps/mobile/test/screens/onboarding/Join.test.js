@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { INVITE_LIFETIME_MS } from '../../../src/config/limits';
@@ -78,6 +78,17 @@ test('"Not my family" returns to the scanner without joining', async () => {
 
   expect(await findHeading('Scan the invite')).toBeOnTheScreen();
   expect(newDevice.network.getRequests('POST')).toEqual([]);
+});
+
+test('a double press joins once', async () => {
+  await scanText(invite.url);
+  const button = await screen.findByRole('button', { name: 'Join this family' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await findHeading('The Parkers');
+  expect(newDevice.network.getRequests('POST /invites')).toHaveLength(1);
 });
 
 test('explains an unknown invite', async () => {

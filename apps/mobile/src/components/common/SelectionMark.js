@@ -1,6 +1,7 @@
-import { Icon } from '../../components/common/Icon';
+import { Icon } from './Icon';
 
-export function RadioMark({ isSelected }) {
+/** The state of a list row with the role `radio` or `checkbox`. */
+export function SelectionMark({ isSelected }) {
   return isSelected ? (
     <Icon name="checkmark-circle" size={26} color="link" />
   ) : (
