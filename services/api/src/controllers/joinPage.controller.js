@@ -8,7 +8,8 @@ const isInviteCode = getSchemaValidator('#/components/schemas/InviteCode');
 export function createJoinPageController({ invites }) {
   return {
     async getJoinPage(request, response) {
-      const { code } = request.params;
+      // Messengers can include the punctuation after a link in the link.
+      const code = request.params.code.replace(/\W/g, '');
       if (!isInviteCode(code)) throw new ApiError('invite_not_found');
       const { familyName } = await invites.previewInvite(code);
       response.send(renderInvitePage({ code, familyName }));

@@ -27,6 +27,8 @@ const CONNECTION_SETTINGS = {
   keepAlive: true,
   keepAliveInitialDelayMillis: 30_000,
   statement_timeout: 60_000,
+  // The client's own deadline, for a server that disappears without closing the socket.
+  query_timeout: 65_000,
   // Releases the family lock of a process that hangs in a transaction.
   idle_in_transaction_session_timeout: 30_000,
   // Every query is an index lookup within one family, which costs less than planning it again.

@@ -23,9 +23,17 @@ export async function startNotifier({ database, logger }) {
 
   function scheduleReconnect() {
     if (isStopped) return;
-    reconnectTimer = setTimeout(() => {
-      startListening().catch(error => logger.warn({ error }, 'LISTEN failed'));
-    }, RECONNECT_DELAY_MS);
+    reconnectTimer = setTimeout(reconnect, RECONNECT_DELAY_MS);
+  }
+
+  async function reconnect() {
+    try {
+      await startListening();
+    } catch (error) {
+      logger.warn({ error }, 'LISTEN failed');
+      // The client's `end` event schedules the next attempt.
+      await client.end();
+    }
   }
 
   async function startListening() {

@@ -44,7 +44,7 @@ export async function migrateDatabase(databaseUrl) {
 /** @throws {Error} When a migration has not run. */
 export async function assertMigrated(connection) {
   const rows = await connection.query('SELECT name FROM knex_migrations').catch(error => {
-    if (error.code !== UNDEFINED_TABLE) throw error;
+    if (error.code !== UNDEFINED_TABLE && error.code !== UNDEFINED_DATABASE) throw error;
     return [];
   });
   const appliedNames = rows.map(row => row.name);

@@ -43,6 +43,8 @@ export function createFamiliesService({ writer, pinHasher }) {
       if ((await countActiveDevices(transaction)) > 1) throw new ApiError('not_last_device');
       await deleteFamilyRows(transaction);
       await transaction.deleteFilesAfterCommit(null);
+      // Wakes the waiting polls, which then find that their device is gone.
+      transaction.takeRevision();
     });
   }
 

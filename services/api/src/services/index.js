@@ -17,6 +17,7 @@ import { createUploadsService } from './uploads.service.js';
 /** Creates every service, passing each its dependencies. */
 export function createServices(dependencies) {
   const { config, logger, clock, pinHasher, database, mediaStore, notifier } = dependencies;
+  const quotaBytes = config.mediaQuotaBytes;
   const fileCleanup = createFileCleanupService({ database, mediaStore, logger });
   const writer = createFamilyWriter({ database, notifier, fileCleanup, clock });
   const pin = createPinService({ writer, pinHasher, clock });
@@ -29,11 +30,11 @@ export function createServices(dependencies) {
     families: createFamiliesService({ writer, pinHasher }),
     health: createHealthService({ database }),
     invites: createInvitesService({ database, writer, clock }),
-    media: createMediaService({ database, writer, mediaStore, quotaBytes: config.mediaQuotaBytes }),
+    media: createMediaService({ database, writer, mediaStore, quotaBytes }),
     ops: createOpsService({ writer, pin }),
     recovery: createRecoveryService({ database, writer, pin, pinHasher }),
     redemptions: createRedemptionsService({ pin }),
     settlements: createSettlementsService({ writer }),
-    uploads: createUploadsService({ database, writer, mediaStore }),
+    uploads: createUploadsService({ database, writer, mediaStore, quotaBytes }),
   };
 }

@@ -1,24 +1,19 @@
-import { findMedia, findMediaFiles, sumMediaBytes, upsertMedia } from '../db/media.js';
+import { findMedia, findMediaFiles, upsertMedia } from '../db/media.js';
 import { ApiError, LimitError } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { requireEntry } from './lookups.js';
+import { assertWithinQuota } from './mediaQuota.js';
 import { getLocalDay } from './time.js';
 
 const SIZE_LIMIT_BY_TYPE = { photo: 'photoBytes', video: 'videoBytes' };
 
+function assertAllowedSize({ type, sizeBytes }) {
+  const sizeLimit = SIZE_LIMIT_BY_TYPE[type];
+  if (sizeBytes > LIMITS[sizeLimit]) throw new LimitError(sizeLimit, { code: 'media_too_large' });
+}
+
 /** Declares media, and finds its files for the devices of its family. */
 export function createMediaService({ database, writer, mediaStore, quotaBytes }) {
-  async function assertWithinLimits(transaction, { id, type, sizeBytes }) {
-    const sizeLimit = SIZE_LIMIT_BY_TYPE[type];
-    if (sizeBytes > LIMITS[sizeLimit]) throw new LimitError(sizeLimit, { code: 'media_too_large' });
-    if ((await sumMediaBytes(transaction, id)) + sizeBytes > quotaBytes) {
-      throw new LimitError('mediaQuotaBytes', {
-        code: 'media_quota_exceeded',
-        maximum: quotaBytes,
-      });
-    }
-  }
-
   /** Reserves `sizeBytes` of the quota, so that concurrent uploads cannot exceed it. */
   function createMedia(device, declaration) {
     return writer.writeAsDevice(device, async transaction => {
@@ -28,7 +23,8 @@ export function createMediaService({ database, writer, mediaStore, quotaBytes })
       const media = await findMedia(transaction, declaration.id);
       if (media?.uploadState === 'uploaded') return media;
 
-      await assertWithinLimits(transaction, declaration);
+      assertAllowedSize(declaration);
+      await assertWithinQuota(transaction, declaration, quotaBytes);
       const day = getLocalDay(entry.loggedAt, entry.utcOffsetMinutes);
       return upsertMedia(transaction, { ...declaration, day, uploadState: 'pending' });
     });

@@ -1,6 +1,7 @@
 import { findMediaFiles, markContentStored, markThumbnailStored } from '../db/media.js';
 import { ApiError, LimitError } from '../errors.js';
 import { LIMITS } from '../limits.js';
+import { assertWithinQuota } from './mediaQuota.js';
 
 const CONTENT_TYPES = { photo: ['image/jpeg'], video: ['video/mp4', 'video/quicktime'] };
 
@@ -42,14 +43,14 @@ async function* limitSize(part, rules, chunks) {
 }
 
 /** Stores each part of a photo or video once, in constant memory. */
-export function createUploadsService({ database, writer, mediaStore }) {
+export function createUploadsService({ database, writer, mediaStore, quotaBytes }) {
   /** @param {{chunks: AsyncIterable<Buffer>, contentLength: number | null}} body */
   async function storePart(part, device, mediaId, body) {
     async function loadRules(connection) {
       const media = await findMediaFiles(connection, device.familyId, mediaId);
       if (!media) throw new ApiError('media_not_found');
       if (media.deviceId !== device.id) throw new ApiError('not_media_owner');
-      return part.getRules(media);
+      return { ...part.getRules(media), declaredBytes: media.sizeBytes };
     }
 
     // The entry may have been deleted, or a retry may have finished, during the transfer.
@@ -59,6 +60,11 @@ export function createUploadsService({ database, writer, mediaStore }) {
       assertSize(part, rules, file.sizeBytes);
       if (!rules.contentTypes.includes(file.contentType)) {
         throw new ApiError('unsupported_media_type');
+      }
+      // The declaration reserved quota for the content only.
+      if (part === THUMBNAIL) {
+        const sizeBytes = rules.declaredBytes + file.sizeBytes;
+        await assertWithinQuota(transaction, { id: mediaId, sizeBytes }, quotaBytes);
       }
       await file.moveTo(mediaStore.getFilePath(device.familyId, mediaId, part.name));
       await part.markStored(transaction, mediaId, file);
