@@ -30,4 +30,8 @@ export default [
   forbidImports('services', ['routes', 'controllers', 'middleware']),
   forbidImports('db', ['routes', 'controllers', 'middleware', 'services']),
   { files: ['tests/**'], ...jest.configs['flat/recommended'] },
+  {
+    files: ['tests/**'],
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*'] }] },
+  },
 ];

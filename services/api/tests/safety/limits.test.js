@@ -1,0 +1,227 @@
+import { setUpApi } from '../support/api.js';
+import { countOutcomes, createClient, runConcurrently } from '../support/client.js';
+import { createFamily, createInviteCode, joinDevice, requestJoin } from '../support/families.js';
+import { insertUnsettledEntries, settleEntries } from '../support/ledger.js';
+import {
+  buildDeclaration,
+  buildFile,
+  createPendingMedia,
+  logEntryWithMedia,
+} from '../support/media.js';
+import {
+  addEntry,
+  applyOp,
+  buildCard,
+  buildChild,
+  buildEntry,
+  buildOp,
+  buildReward,
+  pushOp,
+  pushOps,
+} from '../support/ops.js';
+
+const MEBIBYTE = 1024 * 1024;
+const QUOTA_BYTES = 60 * MEBIBYTE;
+
+const api = setUpApi({ MEDIA_QUOTA_BYTES: String(QUOTA_BYTES) });
+let parent;
+
+beforeEach(async () => {
+  parent = await createFamily(api);
+});
+
+function buildOps(count, type, buildPayload) {
+  return Array.from({ length: count }, () => buildOp(parent, type, buildPayload(parent)));
+}
+
+/** Pushes `ops` in full batches, and resolves to the rejected results. */
+async function collectRejections(ops) {
+  const results = [];
+  for (let index = 0; index < ops.length; index += 200) {
+    results.push(...(await pushOps(parent, ops.slice(index, index + 200))));
+  }
+  return results.filter(result => result.status === 'rejected');
+}
+
+test('refuses a batch of 201 ops', async () => {
+  const response = await parent.post('/ops', { ops: buildOps(201, 'entry.add', buildEntry) });
+
+  expect(response.status).toBe(413);
+  expect(response.body).toMatchObject({
+    code: 'limit_exceeded',
+    limit: 'opsPerBatch',
+    maximum: 200,
+  });
+});
+
+test('refuses more than 1 MiB of JSON', async () => {
+  const response = await parent.post('/ops', { ops: [], padding: 'x'.repeat(MEBIBYTE) });
+
+  expect(response.status).toBe(413);
+  expect(response.body).toMatchObject({
+    code: 'limit_exceeded',
+    limit: 'jsonBytes',
+    maximum: MEBIBYTE,
+  });
+});
+
+test('admits 10 of 13 concurrent joins with one invite', async () => {
+  const code = await createInviteCode(parent);
+
+  const responses = await runConcurrently(13, () => requestJoin(api, code));
+
+  expect(responses.filter(response => !response.ok).map(({ body }) => body)).toMatchObject(
+    Array(3).fill({ code: 'invite_exhausted', limit: 'joinsPerInvite', maximum: 10 })
+  );
+});
+
+test.each([
+  { limit: 'cards', maximum: 500, opCount: 501, type: 'card.save', buildPayload: buildCard },
+  { limit: 'rewards', maximum: 500, opCount: 501, type: 'reward.save', buildPayload: buildReward },
+  { limit: 'children', maximum: 12, opCount: 12, type: 'child.save', buildPayload: buildChild },
+])(
+  'at $maximum $limit rejects a new row but not an edit',
+  async ({ limit, maximum, opCount, type, buildPayload }) => {
+    const creations = buildOps(opCount, type, buildPayload);
+    const edit = buildOp(parent, type, creations[0].payload);
+
+    const rejections = await collectRejections([...creations, edit]);
+
+    expect(rejections).toMatchObject([
+      { opId: creations.at(-1).opId, code: 'limit_exceeded', limit, maximum },
+    ]);
+  }
+);
+
+describe('with 50 active devices', () => {
+  const expectedError = { code: 'limit_exceeded', limit: 'devices', maximum: 50 };
+  let pendingDevice;
+  let lastDevice;
+
+  beforeEach(async () => {
+    pendingDevice = createClient(
+      api,
+      (await requestJoin(api, await createInviteCode(parent))).body
+    );
+    for (let count = 1; count < 50; count += 1) lastDevice = await joinDevice(parent);
+  });
+
+  test('refuses a join', async () => {
+    expect((await requestJoin(api, await createInviteCode(parent))).body).toMatchObject(
+      expectedError
+    );
+  });
+
+  test('refuses the first call of credentials issued earlier', async () => {
+    expect((await pendingDevice.get('/changes')).body).toMatchObject(expectedError);
+  });
+
+  test('accepts a join after a removal', async () => {
+    await parent.delete(`/devices/${lastDevice.deviceId}`);
+
+    expect((await requestJoin(api, await createInviteCode(parent))).status).toBe(201);
+  });
+});
+
+describe('with 20,000 unsettled entries', () => {
+  let lastEntry;
+
+  beforeEach(async () => {
+    await insertUnsettledEntries(parent, 19_999);
+    lastEntry = await addEntry(parent, { points: 1 });
+  });
+
+  test('rejects another', async () => {
+    expect(await collectRejections(buildOps(1, 'entry.add', buildEntry))).toMatchObject([
+      { code: 'limit_exceeded', limit: 'unsettledEntries', maximum: 20_000 },
+    ]);
+  });
+
+  test('accepts another after a deletion', async () => {
+    await applyOp(parent, 'entry.delete', { id: lastEntry.id });
+
+    expect(await pushOp(parent, 'entry.add', buildEntry(parent))).toBe('applied');
+  });
+
+  test('accepts another after a settlement', async () => {
+    await settleEntries(parent, Array(20_000).fill(lastEntry));
+
+    expect(await pushOp(parent, 'entry.add', buildEntry(parent))).toBe('applied');
+  });
+});
+
+describe('media', () => {
+  const LARGEST_VIDEO = { type: 'video', sizeBytes: 50 * MEBIBYTE };
+
+  async function declareMedia(fields) {
+    return parent.post('/media', buildDeclaration(await logEntryWithMedia(parent), fields));
+  }
+
+  test.each([
+    { type: 'photo', limit: 'photoBytes', maximum: 10 * MEBIBYTE },
+    { type: 'video', limit: 'videoBytes', maximum: 50 * MEBIBYTE },
+  ])('refuses a $type over $maximum bytes before it is sent', async ({ type, limit, maximum }) => {
+    const response = await declareMedia({ type, sizeBytes: maximum + 1 });
+
+    expect(response.body).toMatchObject({ code: 'media_too_large', limit, maximum });
+  });
+
+  test('stores a video of exactly 50 MiB', async () => {
+    const media = await createPendingMedia(parent, LARGEST_VIDEO);
+
+    const response = await parent.put(
+      `/media/${media.id}/content`,
+      buildFile('video/mp4', media.sizeBytes)
+    );
+
+    expect(response.status).toBe(204);
+  });
+
+  test('refuses a thumbnail over 1 MiB', async () => {
+    const media = await createPendingMedia(parent);
+
+    const response = await parent.put(
+      `/media/${media.id}/thumbnail`,
+      buildFile('image/jpeg', MEBIBYTE + 1)
+    );
+
+    expect(response.body).toMatchObject({
+      code: 'media_too_large',
+      limit: 'thumbnailBytes',
+      maximum: MEBIBYTE,
+    });
+  });
+
+  test('names the quota when it is full', async () => {
+    await declareMedia(LARGEST_VIDEO);
+
+    expect((await declareMedia(LARGEST_VIDEO)).body).toMatchObject({
+      code: 'media_quota_exceeded',
+      limit: 'mediaQuotaBytes',
+      maximum: QUOTA_BYTES,
+    });
+  });
+
+  test('holds the quota under concurrent declarations', async () => {
+    const responses = await runConcurrently(3, () => declareMedia(LARGEST_VIDEO));
+
+    expect(countOutcomes(responses)).toEqual({ ok: 1, media_quota_exceeded: 2 });
+  });
+
+  test('counts a thumbnail toward the quota', async () => {
+    await declareMedia(LARGEST_VIDEO);
+    const media = await createPendingMedia(parent, { sizeBytes: 10 * MEBIBYTE });
+
+    const response = await parent.put(`/media/${media.id}/thumbnail`, buildFile());
+
+    expect(response.body.code).toBe('media_quota_exceeded');
+  });
+
+  test('frees quota when an entry is deleted', async () => {
+    const media = await createPendingMedia(parent, LARGEST_VIDEO);
+
+    await applyOp(parent, 'entry.delete', { id: media.entryId });
+
+    expect((await declareMedia(LARGEST_VIDEO)).status).toBe(200);
+  });
+});
