@@ -66,12 +66,16 @@ export async function up(knex) {
     CREATE INDEX entries_unsettled_index ON entries (family_id) WHERE status = 'today';
     CREATE INDEX entries_balance_index
       ON entries (family_id, child_id) INCLUDE (points) WHERE status = 'settled';
-    CREATE INDEX entries_settlement_index
-      ON entries (family_id, settlement_id) WHERE settlement_id IS NOT NULL;
     CREATE UNIQUE INDEX entries_media_index
       ON entries (family_id, media_id) WHERE media_id IS NOT NULL;
     CREATE UNIQUE INDEX entries_correction_index
       ON entries (family_id, corrected_entry_id) WHERE corrected_entry_id IS NOT NULL;
+
+    -- Without these, deleting a family scans its entries once for each referenced row.
+    CREATE INDEX entries_settlement_index
+      ON entries (family_id, settlement_id) WHERE settlement_id IS NOT NULL;
+    CREATE INDEX entries_card_index ON entries (family_id, card_id) WHERE card_id IS NOT NULL;
+    CREATE INDEX entries_reward_index ON entries (family_id, reward_id) WHERE reward_id IS NOT NULL;
   `);
 }
 
