@@ -116,7 +116,7 @@ const JarCoin = memo(function JarCoin({ index, scale, isSettled, isPending, isIn
 
   const position = { left: (x - COIN_SIZE / 2) * scale, top: (y - COIN_SIZE / 2) * scale };
   return (
-    <Animated.View style={[styles.coin, position, animatedStyle]}>
+    <Animated.View testID="jar-coin" style={[styles.coin, position, animatedStyle]}>
       <Coin size={COIN_SIZE * scale} />
     </Animated.View>
   );

@@ -98,7 +98,7 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.base,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
   action: {
     minHeight: sizes.control,
     justifyContent: 'center',

@@ -39,7 +39,7 @@ export function AddPointsScreen() {
   return (
     <EditorScreen
       title="Add points"
-      saveLabel="Add to Today's Log"
+      saveLabel={mode === 'oneOff' ? "Add to Today's Log" : `Add “${draft.title}”`}
       onSave={handleSubmit(() => writeAndClose(addEntry))}
       isDirty={values.reason !== ''}
       isSaved={isSaved}

@@ -10,8 +10,8 @@ const SAVE_LABEL = "Add to Today's Log";
 let family;
 
 /** Saves the form and resolves with the entry that it added. */
-async function saveEntry() {
-  await pressButton(SAVE_LABEL);
+async function saveEntry(saveLabel = SAVE_LABEL) {
+  await pressButton(saveLabel);
   await screen.findByRole('button', { name: 'Undo' });
   return selectUnsettledEntries(family.device.getState())[0];
 }
@@ -46,7 +46,7 @@ test('adds a forgotten card on the chosen day', async () => {
   await pressByRole('radio', 'Mon 11');
   await pressByRole('radio', /^Shouting/);
 
-  const entry = await saveEntry();
+  const entry = await saveEntry('Add “Shouting”');
 
   expect(entry).toMatchObject({ sourceId: family.cards[1].id, points: -5 });
   expect(getEntryDay(entry)).toBe('2027-01-11');

@@ -22,7 +22,13 @@ export function SavingsProgress({ child }) {
       )}
       <View style={styles.messageRow}>
         {target && <ItemGlyph icon={target.icon} size={15} color="onPrimary" />}
-        <AppText variant="detail" weight="medium" color="onPrimary" style={styles.message}>
+        <AppText
+          variant="detail"
+          weight="medium"
+          color="onPrimary"
+          numberOfLines={3}
+          style={styles.message}
+        >
           {message}
         </AppText>
       </View>
@@ -33,5 +39,5 @@ export function SavingsProgress({ child }) {
 const styles = StyleSheet.create({
   progress: { gap: spacing.sm, paddingTop: spacing.xs },
   messageRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

@@ -56,8 +56,10 @@ export function NoCardsTodayState() {
 }
 
 function ExampleCards() {
+  const { isNarrow } = useLayout();
+
   return (
-    <View aria-hidden style={styles.examples}>
+    <View aria-hidden style={[styles.examples, isNarrow && styles.narrowExamples]}>
       {EXAMPLE_CARDS.map(({ rotate, offsetY, ...card }) => (
         <CardTile
           key={card.title}
@@ -77,5 +79,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: spacing.base,
   },
-  example: { width: 102, marginHorizontal: -6 },
+  narrowExamples: { marginVertical: -spacing.base, transform: [{ scale: 0.78 }] },
+  example: { width: 100, marginHorizontal: 2 },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { EntryRow } from '../../../components/EntryRow';
 import { useServices } from '../../../hooks/useServices';
@@ -9,10 +9,22 @@ import { SwipeToDelete } from './SwipeToDelete';
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 /** An `EntryRow` that a swipe, or its screen reader action, deletes. */
-export function DeletableEntryRow({ entry, ...rowProps }) {
+export function DeletableEntryRow({ entry, onPress, ...rowProps }) {
   const { entries } = useServices();
   const { showToast, showErrorToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
+  const isSwiping = useRef(false);
+
+  function handleSwipingChange(value) {
+    isSwiping.current = value;
+  }
+
+  // The row follows the pointer, so a swipe is released inside it, as a press is.
+  function handlePress() {
+    if (!isSwiping.current) {
+      onPress();
+    }
+  }
 
   function deleteEntry() {
     showToast({ icon: entry.iconSnapshot, message: `${entry.titleSnapshot} deleted` });
@@ -23,11 +35,12 @@ export function DeletableEntryRow({ entry, ...rowProps }) {
 
   return (
     <>
-      <SwipeToDelete onDelete={requestDeletion}>
+      <SwipeToDelete onDelete={requestDeletion} onSwipingChange={handleSwipingChange}>
         <EntryRow
           entry={entry}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={requestDeletion}
+          onPress={handlePress}
           {...rowProps}
         />
       </SwipeToDelete>

@@ -10,7 +10,7 @@ import { createStylesHook } from '../../../hooks/useTheme';
 // Long enough that a slanted scroll deletes nothing.
 const DELETE_THRESHOLD = 96;
 
-export function SwipeToDelete({ onDelete, children }) {
+export function SwipeToDelete({ onDelete, onSwipingChange, children }) {
   const styles = useStyles();
   const swipeableRef = useRef(null);
 
@@ -36,7 +36,9 @@ export function SwipeToDelete({ onDelete, children }) {
       ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableOpen={handleOpen}
+      onSwipeableClose={() => onSwipingChange(false)}
     >
       {children}
     </ReanimatedSwipeable>

@@ -1,14 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../../../styles';
+import { radii, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { useAnimatedNumber } from '../../../hooks/useAnimatedNumber';
+import { createStylesHook } from '../../../hooks/useTheme';
 import { formatCount, formatNumber, formatSignedPoints } from '../../../utils/points';
 import { getChildName } from '../../../utils/text';
 import { SavingsJar } from '../balance/SavingsJar';
 
 /** `child` is the row from before the settlement; the balance counts on from there by `net`. */
 export function SettledBalance({ child, net, hasName, isLarge }) {
+  const styles = useStyles();
   const balance = child.balance + net;
   const displayedBalance = useAnimatedNumber(balance, child.balance);
   const title = hasName ? getChildName(child) : 'New balance';
@@ -28,14 +30,26 @@ export function SettledBalance({ child, net, hasName, isLarge }) {
       >
         {formatNumber(displayedBalance)}
       </AppText>
-      <AppText variant="detail" weight="medium" color="onPrimary" align="center">
-        {title} · {formatSignedPoints(net)}
+      <AppText variant="detail" weight="medium" color="onPrimary" numberOfLines={1}>
+        {title}
       </AppText>
+      <View style={styles.net}>
+        <AppText variant="detail" weight="bold" color="onPrimary">
+          {formatSignedPoints(net)}
+        </AppText>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   column: { minWidth: 72, maxWidth: '100%', alignItems: 'center' },
   balance: { paddingTop: spacing.sm },
-});
+  net: {
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryOverlay,
+  },
+}));
