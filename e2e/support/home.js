@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+// Longer than a test runs, so that the page's clock can always advance to the real time.
+const CLOCK_LAG_MS = 4 * 60_000;
 const POINTS_PATTERN = String.raw`[+−][\d,]+`;
 
 /** The tile of the card `title`, whatever today's count is. */
@@ -18,6 +20,22 @@ export function getLogRows(page, title = '.+') {
 /** The settled balance in Home's panel. */
 export function getBalance(page) {
   return page.getByLabel(/^(Balance|.+'s jar): /);
+}
+
+/** A `beforeLoad` option of `openDevice`, for `tapCardThenToastButton`. */
+export function installPausableClock(page) {
+  return page.clock.install({ time: Date.now() - CLOCK_LAG_MS });
+}
+
+/** Pauses the page's clock meanwhile, so that the toast cannot expire on a slow machine. */
+export async function tapCardThenToastButton(page, cardTitle, buttonName) {
+  await page.clock.pauseAt(Date.now());
+  await getCardTile(page, cardTitle).click();
+  const button = page.getByRole('button', { name: buttonName });
+  await button.waitFor();
+  await page.clock.fastForward(1000);
+  await button.click();
+  await page.clock.resume();
 }
 
 export function getSettlementSheet(page) {

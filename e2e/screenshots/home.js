@@ -1,0 +1,86 @@
+import { enterPin } from '../support/actions.js';
+import { captureScreen } from '../support/captureScreen.js';
+import { expect, test } from '../support/fixtures.js';
+import { getCardTile, getLogRows } from '../support/home.js';
+import { LONG_TEXT_FAMILY, ONE_CHILD_FAMILY, THREE_CHILD_FAMILY } from '../support/homeFamilies.js';
+import { goOffline } from '../support/network.js';
+
+test('new family', async ({ seedFamily, openDevice }) => {
+  const page = await openDevice({ family: await seedFamily(), isParentMode: true });
+
+  await captureScreen(page, 'no-cards');
+});
+
+test('one child', async ({ seedFamily, openDevice }) => {
+  const page = await openDevice({ family: await seedFamily(ONE_CHILD_FAMILY) });
+  await captureScreen(page, 'evidence-hint');
+
+  await page.getByRole('button', { name: 'Dismiss tip' }).click();
+  await captureScreen(page, 'with-log');
+
+  await page.getByRole('button', { name: 'Balance Settlement' }).click();
+  await enterPin(page, '99');
+  await captureScreen(page, 'pin-prompt');
+
+  await enterPin(page, '99');
+  await expect(page.getByText('Wrong PIN')).toBeVisible();
+  await captureScreen(page, 'pin-incorrect');
+});
+
+test('three children', async ({ seedFamily, openDevice }) => {
+  const page = await openDevice({ family: await seedFamily(THREE_CHILD_FAMILY) });
+  await page.getByRole('button', { name: 'Dismiss tip' }).click();
+  const scrollToTop = () => page.getByRole('radio', { name: 'Mia' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'siblings', { prepareState: scrollToTop });
+
+  await captureScreen(page, 'scrolled', {
+    async prepareState() {
+      await page.mouse.move(160, 300);
+      await page.mouse.wheel(0, 2000);
+    },
+  });
+
+  await goOffline(page);
+  await captureScreen(page, 'offline-tap', {
+    async prepareState() {
+      await scrollToTop();
+      await getCardTile(page, 'Tidy room').click();
+    },
+  });
+});
+
+test('negative balance', async ({ seedFamily, openDevice }) => {
+  const family = await seedFamily({ ...ONE_CHILD_FAMILY, balance: -15, entries: [] });
+
+  await captureScreen(await openDevice({ family }), 'negative-balance');
+});
+
+test('no cards today', async ({ seedFamily, openDevice }) => {
+  const otherWeekday = ((new Date().getDay() + 2) % 7) + 1;
+  const cards = [{ title: 'Piano practice', points: 15, icon: '🎹', weekdays: [otherWeekday] }];
+  const family = await seedFamily({ balance: 40, cards });
+
+  await captureScreen(await openDevice({ family }), 'no-cards-today');
+});
+
+test('longest text', async ({ seedFamily, openDevice }) => {
+  const page = await openDevice({ family: await seedFamily(LONG_TEXT_FAMILY), isParentMode: true });
+  await captureScreen(page, 'longest-text');
+
+  await captureScreen(page, 'longest-text-log', {
+    prepareState: () => getLogRows(page).last().scrollIntoViewIfNeeded(),
+  });
+});
+
+test('add points', async ({ seedFamily, openDevice }) => {
+  const family = await seedFamily(THREE_CHILD_FAMILY);
+  const page = await openDevice({ family, isParentMode: true });
+  await page.getByRole('button', { name: 'Add points' }).click();
+  await captureScreen(page, 'add-points');
+
+  await page.getByRole('button', { name: "Add to Today's Log" }).click();
+  await captureScreen(page, 'add-points-invalid');
+
+  await page.getByRole('radio', { name: 'Forgotten card' }).click();
+  await captureScreen(page, 'add-points-forgotten-card');
+});
