@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 
 import { sizes } from '../../../styles';
+import { VirtualList } from '../../components/common/VirtualList';
 import { ParentModeChip } from '../../components/parentMode/ParentModeChip';
 import { TabScreen } from '../../components/TabScreen';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -51,7 +51,7 @@ export function PhoneHome({ title, child, listRef, onSettle, onShowBalance }) {
 
   return (
     <TabScreen title={title} headerActions={headerActions} isScrollable={false}>
-      <FlashList
+      <VirtualList
         {...LIST_ITEM_PROPS}
         ref={listRef}
         data={items}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../../styles';
+import { VirtualList } from '../../components/common/VirtualList';
 import { ParentModeChip } from '../../components/parentMode/ParentModeChip';
 import { TabScreen } from '../../components/TabScreen';
 import { BalanceSection } from './balance/BalanceSection';
@@ -20,10 +20,10 @@ export function TabletHome({ title, child, listRef, onSettle }) {
     <TabScreen title={title} headerActions={<ParentModeChip />} isScrollable={false}>
       <View style={styles.panes}>
         <View style={styles.cardPane}>
-          <FlashList {...LIST_ITEM_PROPS} data={cardItems} contentContainerStyle={styles.cards} />
+          <VirtualList {...LIST_ITEM_PROPS} data={cardItems} contentContainerStyle={styles.cards} />
         </View>
         <View style={{ width: logPaneWidth }}>
-          <FlashList
+          <VirtualList
             {...LIST_ITEM_PROPS}
             ref={listRef}
             data={logItems}

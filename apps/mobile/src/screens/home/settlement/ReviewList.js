@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../../styles';
+import { VirtualList } from '../../../components/common/VirtualList';
 import { useToday } from '../../../hooks/useClock';
 import { useLocaleSettings } from '../../../hooks/useLocaleSettings';
 import { toggleValue } from '../../../utils/selection';
@@ -54,7 +54,7 @@ export function ReviewList({ childSummaries, hasChildHeadings, header, onRemove 
 
   return (
     <View style={[styles.container, { height }]}>
-      <FlashList
+      <VirtualList
         {...LIST_ITEM_PROPS}
         data={items}
         ListHeaderComponent={header}
