@@ -1,14 +1,9 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import { getLocalDay } from '../utils/dates';
 import { useServices } from './useServices';
 
 const TICK_INTERVAL_MS = 500;
-
-function subscribeToTicks(listener) {
-  const timer = setInterval(listener, TICK_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
 
 /**
  * @template {string | number | boolean} T
@@ -17,7 +12,20 @@ function subscribeToTicks(listener) {
  */
 export function useClockValue(getValue) {
   const { clock } = useServices();
-  return useSyncExternalStore(subscribeToTicks, () => getValue(clock.now()));
+  const [, requestRender] = useReducer(renderCount => renderCount + 1, 0);
+  const value = getValue(clock.now());
+
+  // `useSyncExternalStore` needs two consecutive reads to agree, which a clock cannot guarantee.
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (getValue(clock.now()) !== value) {
+        requestRender();
+      }
+    }, TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [clock, getValue, value]);
+
+  return value;
 }
 
 /** @returns {string} This device's current day; it changes at midnight. */
