@@ -1,6 +1,6 @@
 import { restartApp, unlockParentMode } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import { getCardTile, getLogRows } from './support/home.js';
+import { getCardTile } from './support/home.js';
 import { getButton } from './support/membership.js';
 import { goOffline, goOnline } from './support/network.js';
 import { openSetting } from './support/settings.js';
