@@ -54,13 +54,25 @@ test('plays a video from this device while it waits to upload', async () => {
   expect(source).toEqual({ uri: `documents://${mediaId}` });
 });
 
+test('shows the progress of an upload', async () => {
+  const { mediaId } = await logWithFailedUpload(family);
+  device.network.intercept(`PUT /media/${mediaId}/content`, () => new Promise(() => {}));
+  await device.services.media.retryUpload(mediaId);
+
+  await openEntry();
+
+  expect(await screen.findByRole('progressbar', { name: 'Upload' })).toHaveAccessibilityValue({
+    now: 50,
+  });
+});
+
 test('tells another device that the evidence is on its way', async () => {
   await logFirstCard(family, await captureEvidence(family));
   await device.syncNow();
 
   await openEntry(await family.joinDevice());
 
-  expect(await screen.findByText('It appears here once Test phone has sent it.')).toBeOnTheScreen();
+  expect(await screen.findByText('Waiting for Test phone to send it.')).toBeOnTheScreen();
 });
 
 test('tells another device where a failed upload can be retried', async () => {

@@ -2,20 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { FormTextField } from '../../components/common/FormTextField';
-import { MAX_NOTE_LENGTH } from '../../config/limits';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { formatCount } from '../../utils/points';
 import { normalizeText } from '../../utils/text';
-import { createTextRules } from '../../utils/validation';
 import { getCorrectionWording } from './correctionWording';
-
-const REASON_RULES = createTextRules({
-  maxLength: MAX_NOTE_LENGTH,
-  requiredMessage: 'Give a short reason.',
-});
+import { NoteField } from './NoteField';
 
 function describeConsequence({ points }) {
   const amount = formatCount(Math.abs(points), 'point');
@@ -53,16 +46,12 @@ export function CorrectionSheet({ entry, isVisible, onClose }) {
       onClose={onClose}
       onHidden={correction.reset}
     >
-      <FormTextField
+      <NoteField
         control={control}
         name="reason"
-        rules={REASON_RULES}
         label="Reason"
         placeholder={`e.g. ${exampleReason}`}
-        characterLimit={MAX_NOTE_LENGTH}
-        multiline
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
+        requiredMessage="Give a short reason."
       />
     </ConfirmSheet>
   );

@@ -37,7 +37,7 @@ export function DeleteSheet({ entry, isVisible, onClose }) {
       isDestructive
       icon="trash"
       title={`Delete “${entry.titleSnapshot}”?`}
-      message={`This takes ${removedItems} out of Today's Log on every device.`}
+      message={`This takes ${removedItems} out of Today's Log.`}
       confirmLabel="Delete"
       onConfirm={confirmDeletion}
       onClose={onClose}

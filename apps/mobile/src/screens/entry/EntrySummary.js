@@ -6,16 +6,11 @@ import { Icon } from '../../components/common/Icon';
 import { Panel } from '../../components/common/Panel';
 import { ItemIcon } from '../../components/ItemIcon';
 import { PointsText } from '../../components/PointsText';
+import { ENTRY_KIND_NAMES } from '../../config/entryKinds';
 import { useAppStore } from '../../hooks/useAppStore';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { getCorrectionWording } from './correctionWording';
 
-const KIND_NAMES = {
-  deposit: 'Deposit',
-  fee: 'Fee',
-  redemption: 'Redemption',
-  correction: 'Correction',
-};
 const STATUSES = {
   today: { label: 'Waiting to be settled', icon: 'time', color: 'link', tint: 'primaryTint' },
   settled: { label: 'Settled', icon: 'checkmark-done', color: 'textMuted', tint: 'surfaceMuted' },
@@ -34,7 +29,7 @@ export function EntrySummary({ entry }) {
             {entry.titleSnapshot}
           </AppText>
           <AppText variant="detail" color="textMuted">
-            {KIND_NAMES[entry.kind]}
+            {ENTRY_KIND_NAMES[entry.kind]}
           </AppText>
         </View>
       </View>

@@ -37,7 +37,7 @@ function MissingEvidence({ status, type, deviceId }) {
       <EvidenceNotice
         icon="hourglass"
         title={`${getMediaName(type)} on its way`}
-        message={`It appears here once ${label} has sent it.`}
+        message={`Waiting for ${label} to send it.`}
       />
     );
   }
@@ -47,7 +47,7 @@ function MissingEvidence({ status, type, deviceId }) {
     <EvidenceNotice
       icon="cloud-offline"
       title={`${getMediaName(type)} not uploaded`}
-      message={`${explanation} The points still count.`}
+      message={`${explanation}\nThe points still count.`}
     />
   );
 }

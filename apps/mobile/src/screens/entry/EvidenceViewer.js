@@ -7,6 +7,7 @@ import { Button } from '../../components/common/Button';
 import { Icon } from '../../components/common/Icon';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMediaSource } from '../../hooks/useEvidence';
+import { useLayout } from '../../hooks/useLayout';
 import { useMediaLoadState } from '../../hooks/useMediaLoadState';
 import { useServices } from '../../hooks/useServices';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
@@ -16,6 +17,7 @@ import { EvidenceNotice } from './EvidenceNotice';
 export function EvidenceViewer({ mediaId, type, title }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isTablet } = useLayout();
   const navigation = useNavigation();
   const { PlayerView } = useServices().platformAdapters.videoPlayer;
   const source = useMediaSource(mediaId, 'content');
@@ -25,7 +27,14 @@ export function EvidenceViewer({ mediaId, type, title }) {
 
   if (type === 'video') {
     const label = `Video of ${title}`;
-    return <PlayerView source={source} label={label} onError={handleError} style={styles.video} />;
+    return (
+      <PlayerView
+        source={source}
+        label={label}
+        onError={handleError}
+        style={[styles.video, { aspectRatio: isTablet ? 4 / 3 : 1 }]}
+      />
+    );
   }
 
   return (
@@ -66,7 +75,7 @@ function LoadFailure({ type, onRetry }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  video: { width: '100%', aspectRatio: 1, backgroundColor: colors.mediaBackground },
+  video: { width: '100%', backgroundColor: colors.mediaBackground },
   photo: { aspectRatio: 4 / 3, justifyContent: 'center', backgroundColor: colors.surfaceMuted },
   pressed: { opacity: 0.85 },
   expandMark: {

@@ -2,14 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { FormTextField } from '../../components/common/FormTextField';
-import { MAX_NOTE_LENGTH } from '../../config/limits';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 import { useServices } from '../../hooks/useServices';
 import { normalizeText } from '../../utils/text';
-import { createTextRules } from '../../utils/validation';
-
-const NOTE_RULES = createTextRules({ maxLength: MAX_NOTE_LENGTH });
+import { NoteField } from './NoteField';
 
 export function NoteSheet({ entry, isVisible, onClose }) {
   const { entries } = useServices();
@@ -36,17 +32,12 @@ export function NoteSheet({ entry, isVisible, onClose }) {
       onClose={onClose}
       onHidden={annotation.reset}
     >
-      <FormTextField
+      <NoteField
         control={control}
         name="note"
-        rules={NOTE_RULES}
         label="Note"
         placeholder="What happened?"
-        characterLimit={MAX_NOTE_LENGTH}
         autoFocus
-        multiline
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
       />
     </ConfirmSheet>
   );

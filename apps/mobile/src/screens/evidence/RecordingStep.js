@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../../../styles';
+import { radii, sizes, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { ErrorMessage } from '../../components/common/ErrorMessage';
 import { InlineMessage } from '../../components/common/InlineMessage';
@@ -107,7 +107,13 @@ function Countdown({ startedAt }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  footer: { gap: spacing.base, paddingBottom: spacing.base },
+  footer: {
+    width: '100%',
+    maxWidth: sizes.sheetMaxWidth,
+    alignSelf: 'center',
+    gap: spacing.base,
+    paddingBottom: spacing.base,
+  },
   countdown: {
     flexDirection: 'row',
     alignItems: 'center',
