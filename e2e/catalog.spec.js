@@ -74,14 +74,29 @@ test.describe('card list', () => {
   });
 });
 
-test('finds one of 200 cards by its title', async ({ seedFamily, openDevice }) => {
+test.describe('with 200 cards', () => {
   const cards = Array.from({ length: 200 }, (_, index) => ({ title: `Habit ${index}`, points: 5 }));
-  const page = await openDevice({ family: await seedFamily({ cards }), isParentMode: true });
-  await openSetting(page, 'Cards');
 
-  await page.getByRole('searchbox').fill('habit 187');
+  test('finds a card by its title', async ({ seedFamily, openDevice }) => {
+    const page = await openDevice({ family: await seedFamily({ cards }), isParentMode: true });
+    await openSetting(page, 'Cards');
 
-  await expect(page.getByRole('button', { name: /^Habit/ })).toHaveText([/Habit 187/]);
+    await page.getByRole('searchbox').fill('habit 187');
+
+    await expect(page.getByRole('button', { name: /^Habit/ })).toHaveText([/Habit 187/]);
+  });
+
+  test('moves a card to the top', async ({ seedFamily, openDevice }) => {
+    const family = await seedFamily({ cards });
+    const page = await openDevice({ family, isParentMode: true });
+    await openSetting(page, 'Cards');
+    await page.getByRole('button', { name: 'Reorder' }).click();
+
+    await page.getByRole('radio', { name: 'Habit 5', exact: true }).click();
+    await page.getByRole('button', { name: 'Move to top' }).click();
+
+    await expect.poll(async () => (await fetchCardTitles(family))[0]).toBe('Habit 5');
+  });
 });
 
 test('saves a reward with an emoji from the library', async ({ seedFamily, openDevice }) => {

@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestClock } from './createTestClock';
 import { createTestFamily } from './createTestFamily';
 import { openTab, pressByRole, renderApp } from './renderApp';
 
@@ -14,11 +13,7 @@ export const pressRow = (title, role = 'button') => pressByRole(role, new RegExp
  * @param {object} [familyOptions] Those of `createTestFamily`, whose result this returns.
  */
 export async function renderSetting(title, familyOptions) {
-  // A stopped clock keeps the parent mode countdown from rendering between the steps of a test.
-  const family = await createTestFamily({
-    clock: createTestClock('2027-01-13T18:00:00Z'),
-    ...familyOptions,
-  });
+  const family = await createTestFamily(familyOptions);
   await renderApp(family.device);
   await openTab('Settings');
   await pressRow(title);

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { spacing } from '../../../styles';
@@ -7,76 +7,73 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { searchIcons } from '../../utils/iconLibrary';
 import { Chip } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
-import { SectionLabel } from '../common/SectionLabel';
 import { IconCell } from './IconCell';
 import { useIconColumnCount } from './useIconColumnCount';
 
-const isHeading = item => typeof item === 'string';
-
-function getListItems(sections, query) {
-  if (query.trim()) return searchIcons(sections, query);
-  return sections.flatMap(({ title, options }) => [title, ...options]);
-}
-
+/** Shows the matches for `query` from all `sections`, or one section at a time without a query. */
 export function IconLibraryList({ sections, query, selectedIcon, onSelect }) {
-  const styles = useStyles();
-  const listRef = useRef(null);
   const columnCount = useIconColumnCount();
-  const items = useMemo(() => getListItems(sections, query), [sections, query]);
+  const [section, setSection] = useState(sections[0]);
+  const matches = useMemo(
+    () => (query.trim() ? searchIcons(sections, query) : null),
+    [sections, query]
+  );
 
-  if (items.length === 0) {
+  if (matches?.length === 0) {
     return (
       <EmptyState icon="search" title="Nothing found" message="Try one simple word, like “book”." />
     );
   }
 
-  function renderItem({ item }) {
-    if (isHeading(item)) return <SectionLabel style={styles.heading}>{item}</SectionLabel>;
-    return <IconCell option={item} isSelected={item.icon === selectedIcon} onSelect={onSelect} />;
-  }
-
   return (
     <>
+      {!matches && (
+        <SectionTabs sections={sections} selectedSection={section} onSelect={setSection} />
+      )}
       <FlashList
-        ref={listRef}
-        // Each query starts at the top of its own results.
-        key={query}
-        data={items}
-        renderItem={renderItem}
+        // Each query and section starts at its own first row.
+        key={`${section.title}:${query}`}
+        data={matches ?? section.options}
         numColumns={columnCount}
-        keyExtractor={item => (isHeading(item) ? item : item.icon)}
-        getItemType={item => typeof item}
-        overrideItemLayout={(layout, item) => {
-          layout.span = isHeading(item) ? columnCount : 1;
-        }}
+        keyExtractor={option => option.icon}
+        renderItem={({ item }) => (
+          <IconCell option={item} isSelected={item.icon === selectedIcon} onSelect={onSelect} />
+        )}
         keyboardShouldPersistTaps="handled"
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.shortcuts}
-      >
-        {items.filter(isHeading).map(title => (
-          <Chip
-            key={title}
-            label={title}
-            aria-label={`Go to ${title}`}
-            onPress={() => listRef.current.scrollToItem({ item: title })}
-            style={styles.shortcut}
-          />
-        ))}
-      </ScrollView>
     </>
   );
 }
 
+function SectionTabs({ sections, selectedSection, onSelect }) {
+  const styles = useStyles();
+
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Category"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.tabs}
+      contentContainerStyle={styles.tabRow}
+    >
+      {sections.map(section => (
+        <Chip
+          key={section.title}
+          role="radio"
+          label={section.title}
+          isSelected={section === selectedSection}
+          onPress={() => onSelect(section)}
+          style={styles.tab}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
 const useStyles = createStylesHook(colors => ({
-  heading: { paddingTop: spacing.md, paddingHorizontal: spacing.sm },
-  shortcuts: { flexGrow: 0, flexShrink: 0 },
-  shortcut: {
-    marginTop: spacing.sm,
-    marginHorizontal: spacing.xs,
-    backgroundColor: colors.surfaceMuted,
-  },
+  tabs: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
+  tabRow: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  tab: { paddingHorizontal: spacing.md, backgroundColor: colors.surfaceMuted },
 }));

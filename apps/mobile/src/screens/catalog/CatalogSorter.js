@@ -1,29 +1,24 @@
 import { usePreventRemove } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
-import { useCallback, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { durations, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
-import { SectionLabel } from '../../components/common/SectionLabel';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { groupItemsByKind, moveItem } from '../../utils/catalogItems';
 import { MoveButtons } from './MoveButtons';
-import { SortableRow } from './SortableRow';
+import { DraggableList, VirtualizedList } from './ReorderLists';
 
-/**
- * Reorders `items` within their kind and saves each move. It is a mode apart from the list because
- * a sortable grid cannot be virtualized.
- */
+// A sortable grid mounts every row with its own gesture, which is too slow for a longer list.
+const MAX_DRAGGABLE_ITEM_COUNT = 60;
+
+/** Reorders `items` within their kind, and saves each move. */
 export function CatalogSorter({ type, items, onDone }) {
   const columnStyle = useColumnStyle();
-  const scrollRef = useAnimatedRef();
   const { reorderItems } = type.getActions(useServices());
   const { showErrorToast } = useToast();
   const [selectedId, setSelectedId] = useState(null);
@@ -48,16 +43,8 @@ export function CatalogSorter({ type, items, onDone }) {
     AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${sectionItems.length}`);
   }
 
-  function handleDragEnd({ data, fromIndex, toIndex }) {
-    if (fromIndex !== toIndex) saveOrder(data);
-  }
-
-  const renderItem = useCallback(
-    ({ item }) => (
-      <SortableRow item={item} isSelected={item.id === selectedId} onSelect={setSelectedId} />
-    ),
-    [selectedId]
-  );
+  const isDraggable = items.length <= MAX_DRAGGABLE_ITEM_COUNT;
+  const listProps = { sections, selectedId, onSelect: setSelectedId };
 
   const footer = (
     <>
@@ -72,39 +59,20 @@ export function CatalogSorter({ type, items, onDone }) {
 
   return (
     <Screen title={`Reorder ${type.noun}s`} footer={footer} isScrollable={false}>
-      <Animated.ScrollView ref={scrollRef} contentContainerStyle={[styles.content, columnStyle]}>
-        <AppText variant="detail" color="textMuted" align="center">
-          Drag a handle, or tap a {type.noun} and use the buttons.
-        </AppText>
-        {sections.map(section => (
-          <View key={section.title} role="radiogroup" aria-label={section.title}>
-            <SectionLabel>{section.title}</SectionLabel>
-            <Sortable.Grid
-              data={section.items}
-              renderItem={renderItem}
-              rowGap={spacing.sm}
-              customHandle
-              scrollableRef={scrollRef}
-              overDrag="vertical"
-              dragActivationDelay={0}
-              enableActiveItemSnap={false}
-              activeItemScale={1.03}
-              inactiveItemOpacity={1}
-              activationAnimationDuration={durations.fast}
-              dropAnimationDuration={durations.medium}
-              itemEntering={null}
-              itemExiting={null}
-              onDragStart={() => Haptics.selectionAsync()}
-              onOrderChange={() => Haptics.selectionAsync()}
-              onDragEnd={handleDragEnd}
-            />
-          </View>
-        ))}
-      </Animated.ScrollView>
+      <AppText
+        variant="detail"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        style={columnStyle}
+      >
+        {isDraggable ? 'Drag a handle, or tap' : 'Tap'} a {type.noun} and use the buttons.
+      </AppText>
+      {isDraggable ? (
+        <DraggableList {...listProps} onReorder={saveOrder} />
+      ) : (
+        <VirtualizedList {...listProps} />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.base, paddingBottom: spacing.base },
-});

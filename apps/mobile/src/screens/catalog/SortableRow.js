@@ -9,7 +9,7 @@ import { ItemIcon } from '../../components/ItemIcon';
 import { createStylesHook } from '../../hooks/useTheme';
 import { getItemKind } from '../../utils/catalogItems';
 
-export const SortableRow = memo(function SortableRow({ item, isSelected, onSelect }) {
+export const SortableRow = memo(function SortableRow({ item, hasHandle, isSelected, onSelect }) {
   const styles = useStyles();
 
   return (
@@ -27,11 +27,13 @@ export const SortableRow = memo(function SortableRow({ item, isSelected, onSelec
           {item.title}
         </AppText>
       </Pressable>
-      <Sortable.Handle>
-        <View testID={`drag-handle-${item.id}`} style={styles.handle}>
-          <Icon name="reorder-three" size={26} color="textMuted" />
-        </View>
-      </Sortable.Handle>
+      {hasHandle && (
+        <Sortable.Handle>
+          <View testID={`drag-handle-${item.id}`} style={styles.handle}>
+            <Icon name="reorder-three" size={26} color="textMuted" />
+          </View>
+        </Sortable.Handle>
+      )}
     </View>
   );
 });

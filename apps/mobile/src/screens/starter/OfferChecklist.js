@@ -1,6 +1,6 @@
 import { CatalogItemRow } from '../../components/CatalogItemRow';
-import { Icon } from '../../components/common/Icon';
 import { ListGroup } from '../../components/common/ListGroup';
+import { SelectionMark } from '../../components/common/SelectionMark';
 import { formatItemRestrictions } from '../../utils/catalogItems';
 import { isOfferAvailable } from '../../utils/starterPack';
 
@@ -26,13 +26,7 @@ export function OfferChecklist({ title, plan: { offers, acceptedItems }, onToggl
             aria-checked={isChecked}
             item={item}
             subtitle={formatItemRestrictions(item)}
-            indicator={
-              <Icon
-                name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-                size={28}
-                color={isChecked ? 'link' : 'outline'}
-              />
-            }
+            indicator={<SelectionMark isSelected={isChecked} />}
             onPress={() => onToggle(item.title)}
           />
         );

@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import * as Haptics from 'expo-haptics';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { durations, spacing } from '../../../styles';
+import { SectionLabel } from '../../components/common/SectionLabel';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
+import { SortableRow } from './SortableRow';
+
+/** `onReorder` receives the items of the section in which a row was dropped. */
+export function DraggableList({ sections, selectedId, onSelect, onReorder }) {
+  const columnStyle = useColumnStyle();
+  const scrollRef = useAnimatedRef();
+
+  const renderItem = useCallback(
+    ({ item }) => (
+      <SortableRow hasHandle item={item} isSelected={item.id === selectedId} onSelect={onSelect} />
+    ),
+    [selectedId, onSelect]
+  );
+
+  function handleDragEnd({ data, fromIndex, toIndex }) {
+    if (fromIndex !== toIndex) onReorder(data);
+  }
+
+  return (
+    <Animated.ScrollView ref={scrollRef} contentContainerStyle={[styles.content, columnStyle]}>
+      {sections.map(section => (
+        <View key={section.title} role="radiogroup" aria-label={section.title}>
+          <SectionLabel style={styles.heading}>{section.title}</SectionLabel>
+          <Sortable.Grid
+            data={section.items}
+            renderItem={renderItem}
+            rowGap={spacing.sm}
+            customHandle
+            scrollableRef={scrollRef}
+            overDrag="vertical"
+            dragActivationDelay={0}
+            enableActiveItemSnap={false}
+            activeItemScale={1.03}
+            inactiveItemOpacity={1}
+            activationAnimationDuration={durations.fast}
+            dropAnimationDuration={durations.medium}
+            itemEntering={null}
+            itemExiting={null}
+            onDragStart={() => Haptics.selectionAsync()}
+            onOrderChange={() => Haptics.selectionAsync()}
+            onDragEnd={handleDragEnd}
+          />
+        </View>
+      ))}
+    </Animated.ScrollView>
+  );
+}
+
+export function VirtualizedList({ sections, selectedId, onSelect }) {
+  const columnStyle = useColumnStyle();
+
+  function renderItem({ item }) {
+    const heading = sections.find(section => section.items[0] === item)?.title;
+    return (
+      <View style={styles.row}>
+        {heading && <SectionLabel style={styles.heading}>{heading}</SectionLabel>}
+        <SortableRow item={item} isSelected={item.id === selectedId} onSelect={onSelect} />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={sections.flatMap(section => section.items)}
+      keyExtractor={item => item.id}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ ...styles.content, ...columnStyle }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.base },
+  heading: { paddingTop: spacing.base },
+  row: { paddingBottom: spacing.sm },
+});
