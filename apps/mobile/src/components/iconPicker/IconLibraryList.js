@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -7,6 +6,7 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { searchIcons } from '../../utils/iconLibrary';
 import { Chip } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
+import { VirtualList } from '../common/VirtualList';
 import { IconCell } from './IconCell';
 import { useIconColumnCount } from './useIconColumnCount';
 
@@ -30,7 +30,7 @@ export function IconLibraryList({ sections, query, selectedIcon, onSelect }) {
       {!matches && (
         <SectionTabs sections={sections} selectedSection={section} onSelect={setSection} />
       )}
-      <FlashList
+      <VirtualList
         // Each query and section starts at its own first row.
         key={`${section.title}:${query}`}
         data={matches ?? section.options}

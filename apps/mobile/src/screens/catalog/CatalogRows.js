@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { Icon } from '../../components/common/Icon';
 import { ListCell } from '../../components/common/ListCell';
 import { SearchField } from '../../components/common/SearchField';
 import { SectionLabel } from '../../components/common/SectionLabel';
+import { VirtualList } from '../../components/common/VirtualList';
 import { RestoreButton } from '../../components/RestoreButton';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
@@ -51,7 +51,7 @@ export function CatalogRows({ type, items }) {
           <SearchField label={`Search ${type.noun}s`} value={query} onChangeText={setQuery} />
         </View>
       )}
-      <FlashList
+      <VirtualList
         data={createListRows(filterItemsByTitle(items, query))}
         keyExtractor={row => row.item.id}
         renderItem={({ item: row }) => <CatalogRow type={type} {...row} />}

@@ -11,7 +11,7 @@ import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { groupItemsByKind, moveItem } from '../../utils/catalogItems';
 import { MoveButtons } from './MoveButtons';
-import { DraggableList, VirtualizedList } from './ReorderLists';
+import { DraggableList, SelectableList } from './ReorderLists';
 
 // A sortable grid mounts every row with its own gesture, which is too slow for a longer list.
 const MAX_DRAGGABLE_ITEM_COUNT = 60;
@@ -71,7 +71,7 @@ export function CatalogSorter({ type, items, onDone }) {
       {isDraggable ? (
         <DraggableList {...listProps} onReorder={saveOrder} />
       ) : (
-        <VirtualizedList {...listProps} />
+        <SelectableList {...listProps} />
       )}
     </Screen>
   );

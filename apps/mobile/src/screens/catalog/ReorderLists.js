@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import * as Haptics from 'expo-haptics';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import Sortable from 'react-native-sortables';
 
 import { durations, spacing } from '../../../styles';
 import { SectionLabel } from '../../components/common/SectionLabel';
+import { VirtualList } from '../../components/common/VirtualList';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { SortableRow } from './SortableRow';
 
@@ -56,7 +56,7 @@ export function DraggableList({ sections, selectedId, onSelect, onReorder }) {
   );
 }
 
-export function VirtualizedList({ sections, selectedId, onSelect }) {
+export function SelectableList({ sections, selectedId, onSelect }) {
   const columnStyle = useColumnStyle();
 
   function renderItem({ item }) {
@@ -70,7 +70,7 @@ export function VirtualizedList({ sections, selectedId, onSelect }) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={sections.flatMap(section => section.items)}
       keyExtractor={item => item.id}
       renderItem={renderItem}
