@@ -73,6 +73,15 @@ test('onHidden is called once a sheet has closed', async () => {
   expect(onHidden).toHaveBeenCalledTimes(1);
 });
 
+test('onHidden is called when a covered sheet is closed', async () => {
+  const onHidden = jest.fn();
+  await updateSheets({ lower: { onHidden }, upper: { isVisible: true } });
+
+  await updateSheets({ lower: { isVisible: false, onHidden }, upper: { isVisible: true } });
+
+  expect(onHidden).toHaveBeenCalledTimes(1);
+});
+
 test('hardware back calls onClose', async () => {
   const onClose = jest.fn();
   await updateSheets({ lower: { onClose } });

@@ -1,8 +1,9 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durations, radii, sizes, spacing } from '../../../styles';
 import { useLayout } from '../../hooks/useLayout';
@@ -32,14 +33,25 @@ export function Sheet({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isTablet } = useLayout();
-  const frame = useSafeAreaFrame();
+  const { isTablet, width, height } = useLayout();
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? MINIMUM_DURATION_MS : durations.medium;
   const { isPresented, handleModalHide } = useSheetPresentation(isVisible);
   const bottomInset = insets.bottom + spacing.base;
 
+  const isCovered = useRef(false);
+  const notifyHidden = useEffectEvent(() => onHidden?.());
+
+  // A sheet that its owner closes while it is covered has no modal left to report that.
+  useEffect(() => {
+    if (isCovered.current && !isVisible) {
+      notifyHidden();
+    }
+    isCovered.current = false;
+  }, [isPresented, isVisible]);
+
   function handleHide() {
+    isCovered.current = isVisible;
     handleModalHide();
     if (!isVisible) onHidden?.();
   }
@@ -58,8 +70,8 @@ export function Sheet({
       backdropTransitionOutTiming={duration}
       backdropColor={colors.backdrop}
       backdropOpacity={0.6}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      deviceWidth={width}
+      deviceHeight={height}
       useNativeDriver
       statusBarTranslucent
       navigationBarTranslucent
