@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../styles';
 import { ChildSwitcher } from '../../components/ChildSwitcher';
 import { AppText } from '../../components/common/AppText';
 import { SectionLabel } from '../../components/common/SectionLabel';
+import { VirtualList } from '../../components/common/VirtualList';
 import { useLayout } from '../../hooks/useLayout';
 import { GoalPanel } from './GoalPanel';
 import { PendingRequest } from './PendingRequest';
@@ -40,7 +40,7 @@ export function RewardsList({ items, savings, onPressReward, onApprove, onCelebr
   }
 
   return (
-    <FlashList
+    <VirtualList
       key={columnCount}
       data={items}
       numColumns={columnCount}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { ChildSwitcher } from '../../components/ChildSwitcher';
 import { AppText } from '../../components/common/AppText';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Panel } from '../../components/common/Panel';
+import { VirtualList } from '../../components/common/VirtualList';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
 import { useLayout } from '../../hooks/useLayout';
@@ -58,7 +58,7 @@ export const MonthStatement = memo(function MonthStatement({ month, onChangeMont
         </View>
       )}
       <View style={styles.listPane}>
-        <FlashList
+        <VirtualList
           data={entries}
           keyExtractor={entry => entry.id}
           renderItem={({ item, index }) => (
