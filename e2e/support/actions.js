@@ -19,6 +19,11 @@ export async function openTab(page, tabName) {
   await page.getByRole('tab', { name: tabName }).click();
 }
 
+/** Presses the only button whose accessible name contains or matches `name`. */
+export async function pressButton(page, name) {
+  await page.getByRole('button', { name }).click();
+}
+
 /** Presses the digits of `pin` on the PIN keypad that is open. */
 export async function enterPin(page, pin = DEFAULT_PIN) {
   for (const digit of pin) {

@@ -1,0 +1,97 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
+import { enterPin, openTab, pressButton, renderApp } from '../../support/renderApp';
+
+jest.useFakeTimers();
+
+let parentDevice;
+let tablet;
+let childId;
+let reward;
+let feeCard;
+
+const getBalance = () => tablet.getState().data.children[childId].balance;
+
+async function changeCost(cost) {
+  await act(async () => {
+    await parentDevice.services.catalog.saveReward({ ...reward, cost });
+    await parentDevice.syncNow();
+    await tablet.syncNow();
+  });
+}
+
+beforeEach(async () => {
+  const family = await createTestFamily({
+    balance: 40,
+    cards: [{ kind: 'fee', points: 5 }],
+    rewards: [{ title: 'Tablet time', cost: 30 }],
+  });
+  parentDevice = family.device;
+  childId = family.child.id;
+  [reward] = family.rewards;
+  [feeCard] = family.cards;
+  tablet = await family.joinDevice();
+  await renderApp(tablet);
+  await openTab('Rewards');
+  await pressButton('Tablet time, 30 points, Redeem');
+  await screen.findByText('Enter parent PIN to redeem');
+});
+
+test('shows the cost and the balance afterwards', () => {
+  const name = 'Redeem Tablet time for 30 points. Balance afterwards: 10';
+
+  expect(screen.getByRole('group', { name })).toBeOnTheScreen();
+});
+
+test('shows fees that are not settled yet', async () => {
+  await act(() => tablet.services.entries.logCard({ card: feeCard, childId }));
+
+  expect(await screen.findByText('−5 in fees still to settle')).toBeOnTheScreen();
+});
+
+test('celebrates after the right PIN', async () => {
+  await enterPin();
+
+  expect(await screen.findByText('You earned it!')).toBeOnTheScreen();
+  expect(getBalance()).toBe(10);
+});
+
+test('ends the celebration by itself', async () => {
+  await enterPin();
+  const headline = await screen.findByText('You earned it!');
+
+  await waitFor(() => expect(headline).not.toBeOnTheScreen());
+});
+
+test('refuses a wrong PIN', async () => {
+  await enterPin('9999');
+
+  expect(await screen.findByText('Wrong PIN. 4 tries left.')).toBeOnTheScreen();
+  expect(getBalance()).toBe(40);
+});
+
+test('needs a connection', async () => {
+  await act(async () => tablet.setOffline(true));
+
+  await enterPin();
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+});
+
+test('names the missing points when another device has spent the balance', async () => {
+  await act(() => parentDevice.services.ledger.redeem({ childId, reward, pin: TEST_PIN }));
+
+  await enterPin();
+
+  expect(await screen.findByRole('alert', { name: 'Needs 20 more points' })).toBeOnTheScreen();
+});
+
+test('refuses a cost that changed while the prompt was open, and shows the new one', async () => {
+  await changeCost(35);
+
+  await enterPin();
+
+  expect(await screen.findByText(/This reward has just changed/)).toBeOnTheScreen();
+  expect(screen.getByText('Balance 40 → 5')).toBeOnTheScreen();
+});

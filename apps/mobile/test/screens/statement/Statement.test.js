@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestClock } from '../../support/createTestClock';
+import { createTestFamily } from '../../support/createTestFamily';
+import { openTab, pressButton, pressByRole, renderApp } from '../../support/renderApp';
+import { seedEntries, seedSettlement } from '../../support/seedEntries';
+import { PHONE_WINDOW, TABLET_WINDOW } from '../../support/window';
+
+jest.useFakeTimers();
+
+let family;
+let feeId;
+
+async function openStatement(window) {
+  await renderApp(family.device, window);
+  await openTab('Statement');
+}
+
+const findButton = name => screen.findByRole('button', { name });
+
+beforeEach(async () => {
+  family = await createTestFamily({
+    clock: createTestClock('2027-01-13T12:00:00'),
+    children: [{ name: 'Maya' }, { name: 'Leo' }],
+  });
+  [feeId] = await seedSettlement(family, [
+    { time: '2027-01-08T16:00Z', title: 'Shouting', points: -5 },
+    { time: '2027-01-08T07:00Z', title: 'Wake up on time', points: 15 },
+    { time: '2027-01-04T18:00Z', title: 'Tidy room', points: 10 },
+    { time: '2026-12-24T18:00Z', title: 'Wrap presents', points: 20 },
+    { time: '2027-01-06T18:00Z', title: 'Feed the dog', points: 3, child: family.children[1] },
+  ]);
+});
+
+test("totals the selected child's month", async () => {
+  await openStatement();
+
+  for (const name of ['Deposits, +25', 'Fees, −5', 'Redeemed, 0', 'Net, +20']) {
+    expect(await screen.findByRole('group', { name })).toBeOnTheScreen();
+  }
+});
+
+test('opens on the latest settled day, labelled with its net and kinds', async () => {
+  await openStatement();
+
+  const name = 'Friday, 8 January, net +10, deposits, fees';
+  expect(await screen.findByRole('radio', { name })).toBeChecked();
+});
+
+test.each([
+  ['phone', PHONE_WINDOW],
+  ['tablet', TABLET_WINDOW],
+])("lists only the chosen day's entries on a %s", async (deviceType, window) => {
+  await openStatement(window);
+
+  await pressByRole('radio', /^Monday, 4 January, net/);
+
+  expect(await findButton(/^Tidy room, \+10/)).toBeOnTheScreen();
+  expect(screen.queryByText('Shouting')).not.toBeOnTheScreen();
+});
+
+test('opens the previous month', async () => {
+  await openStatement();
+
+  await pressButton('Previous month');
+
+  expect(await findButton(/^Wrap presents, \+20/)).toBeOnTheScreen();
+});
+
+test('offers no month after the current one', async () => {
+  await openStatement();
+
+  expect(await findButton('Next month')).toBeDisabled();
+});
+
+test("switches to a sibling's entries", async () => {
+  await openStatement();
+
+  await pressByRole('radio', 'Leo');
+
+  expect(await findButton(/^Feed the dog, \+3/)).toBeOnTheScreen();
+});
+
+test('marks a day that waits for settlement, without a net', async () => {
+  await seedEntries(family, [{ time: '2027-01-11T08:00Z' }]);
+
+  await openStatement();
+
+  const name = 'Monday, 11 January, waiting to be settled';
+  expect(await screen.findByRole('radio', { name })).toBeOnTheScreen();
+});
+
+test("opens an entry's detail, with its settlement id", async () => {
+  const { entries } = await family.device.services.history.readMonth('2027-01');
+  await openStatement();
+
+  await pressButton(/^Shouting/);
+
+  expect(await screen.findByText(entries[feeId].settlementId)).toBeOnTheScreen();
+});
+
+test('opens a month on a second try after a failed read', async () => {
+  await openStatement();
+  await findButton(/^Shouting/);
+  jest
+    .spyOn(family.device.platformAdapters.files, 'readText')
+    .mockRejectedValueOnce(new Error('I/O error'));
+  await pressButton('Previous month');
+
+  await pressButton('Try again');
+
+  expect(await findButton(/^Wrap presents/)).toBeOnTheScreen();
+});
+
+describe('after a correction', () => {
+  beforeEach(async () => {
+    await family.device.services.ledger.correctEntry({ entryId: feeId, reason: 'It was Leo' });
+    await openStatement();
+  });
+
+  test('lists the correction with its reason', async () => {
+    expect(await findButton(/^Shouting, \+5, .*Correction · It was Leo$/)).toBeOnTheScreen();
+  });
+
+  test('marks the original as reversed', async () => {
+    await pressByRole('radio', /^Friday, 8 January, net/);
+
+    expect(await findButton(/^Shouting, −5, .*Reversed$/)).toBeOnTheScreen();
+  });
+});
