@@ -61,5 +61,5 @@ export function RedemptionSummary({ child, reward }) {
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  details: { flex: 1 },
+  details: { flex: 1, minWidth: 0 },
 });
