@@ -1,3 +1,4 @@
+import { ENTRY_KIND_NAMES } from '../../config/entryKinds';
 import { getEntryWallClock } from '../../utils/dates';
 import { getChildName } from '../../utils/text';
 
@@ -11,13 +12,6 @@ const DATE_FORMAT = 'yyyy-mm-dd';
 const TIME_FORMAT = 'hh:mm_W';
 const POINTS_FORMAT = '+#,##0_W;-#,##0_W;0_W';
 const BALANCE_FORMAT = '#,##0_W';
-
-const KIND_LABELS = {
-  deposit: 'Deposit',
-  fee: 'Fee',
-  redemption: 'Redemption',
-  correction: 'Correction',
-};
 
 /** `width` is in characters. */
 const COLUMNS = [
@@ -64,7 +58,7 @@ export function createRowBuilder(children) {
     const row = [
       dateCell,
       timeCell,
-      KIND_LABELS[entry.kind],
+      ENTRY_KIND_NAMES[entry.kind],
       escapeCellText(entry.titleSnapshot),
       createNumberCell(entry.points, POINTS_FORMAT),
       entry.settlementId,
