@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
+import { advanceTime } from '../../support/home';
 import { fillNewPin } from '../../support/membership';
 import { enterPin, fillField, pressButton, renderApp } from '../../support/renderApp';
 import { findHeading } from '../../support/settings';
@@ -37,9 +38,15 @@ describe('with a recovery code', () => {
     await fillNewPin(NEW_PIN);
   });
 
+  async function submitForm() {
+    await pressButton('Save new PIN');
+    // TanStack Query publishes the result from a timer.
+    await advanceTime(0);
+  }
+
   async function submitCode(text) {
     await fillField('Recovery code', text);
-    await pressButton('Save new PIN');
+    await submitForm();
   }
 
   test('sets a PIN that unlocks parent mode', async () => {
@@ -83,7 +90,7 @@ describe('with a recovery code', () => {
     await screen.findByText('Needs connection');
     await act(() => device.syncNow());
 
-    await pressButton('Save new PIN');
+    await submitForm();
 
     expect(await findHeading('Your new PIN is ready')).toBeOnTheScreen();
   });
