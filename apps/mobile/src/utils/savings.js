@@ -31,7 +31,7 @@ export function getJarCapacity(child, rewards) {
 /**
  * @param {{balance: number, goalRewardId: string | null}} child
  * @param {object[]} rewards The active rewards that apply to `child`.
- * @returns {{message: string, target?: object}} The line under the balance, and the reward it names.
+ * @returns {{message: string, target?: object}} The balance's caption and the reward it names.
  */
 export function describeSavings(child, rewards) {
   if (child.balance < 0) {

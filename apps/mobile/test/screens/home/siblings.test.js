@@ -12,7 +12,7 @@ import {
   TIDY_ROOM,
   WEDNESDAY_EVENING,
 } from '../../support/home';
-import { pressButton, pressByRole, renderApp } from '../../support/renderApp';
+import { pressByRole, renderApp } from '../../support/renderApp';
 
 function getShortcutNames() {
   const shortcuts = screen.queryAllByRole('button', { name: /^Also for/ });

@@ -11,7 +11,7 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { selectHasSiblings } from '../../../store/selectors/children';
 import { formatCount, formatNumber } from '../../../utils/points';
 
-/** Replaces the balance panel once it has scrolled away. With siblings it shows whose cards these are. */
+/** Replaces the balance panel once it has scrolled away. The avatar shows the selected child. */
 export function HeaderBalance({ child, onPress }) {
   const hasSiblings = useAppStore(selectHasSiblings);
 

@@ -55,6 +55,6 @@ export const CardButton = memo(function CardButton({ card, childId, day, isLarge
 });
 
 const styles = StyleSheet.create({
-  button: { flex: 1, userSelect: 'none' },
+  button: { flex: 1 },
   tile: { flexGrow: 1 },
 });

@@ -19,7 +19,7 @@ export function NoCardsState() {
   const openParentScreen = useOpenParentScreen();
 
   return (
-    <Panel style={styles.panel}>
+    <EmptyGridPanel>
       <EmptyState
         icon="albums"
         illustration={hasLargeText ? undefined : <ExampleCards />}
@@ -35,7 +35,7 @@ export function NoCardsState() {
           onPress={() => openParentScreen('CardEditor', 'to add a card')}
         />
       </EmptyState>
-    </Panel>
+    </EmptyGridPanel>
   );
 }
 
@@ -43,7 +43,7 @@ export function NoCardsTodayState() {
   const openParentScreen = useOpenParentScreen();
 
   return (
-    <Panel style={styles.panel}>
+    <EmptyGridPanel>
       <EmptyState icon="sunny" title="A day off" message="Every card is set for other days.">
         <Button
           label="Add points"
@@ -51,8 +51,13 @@ export function NoCardsTodayState() {
           onPress={() => openParentScreen('AddPoints', 'to add points')}
         />
       </EmptyState>
-    </Panel>
+    </EmptyGridPanel>
   );
+}
+
+function EmptyGridPanel({ children }) {
+  const { isTablet } = useLayout();
+  return <Panel style={isTablet ? styles.tabletPanel : styles.panel}>{children}</Panel>;
 }
 
 function ExampleCards() {
@@ -73,6 +78,7 @@ function ExampleCards() {
 
 const styles = StyleSheet.create({
   panel: { marginTop: spacing.base },
+  tabletPanel: { marginTop: spacing.xs, minHeight: 440 },
   examples: {
     alignSelf: 'stretch',
     flexDirection: 'row',
