@@ -13,7 +13,7 @@ const EXPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'preview');
 /** Playwright's global set-up: a static export of the preview, and the API on a new database. */
 export default async function startServers() {
   await requireTestPrerequisites();
-  runExpo(['export', 'dev', '--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY], {
+  runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY, 'dev'], {
     EXPO_PUBLIC_API_URL: API_URL,
   });
 

@@ -1,11 +1,11 @@
-import * as Device from 'expo-device';
+import { DeviceType } from 'expo-device';
 import { Linking, Platform } from 'react-native';
 
 import { createDeviceAdapter } from '../../src/adapters/device';
 
 jest.mock('expo-device', () => ({ __esModule: true, ...jest.requireActual('expo-device') }));
 
-const { PHONE, TABLET } = Device.DeviceType;
+const { PHONE, TABLET } = DeviceType;
 
 const LABEL_CASES = Platform.select({
   ios: [
@@ -21,7 +21,7 @@ const LABEL_CASES = Platform.select({
 });
 
 test.each(LABEL_CASES)('labels model $modelName as $expected', ({ expected, ...deviceFields }) => {
-  Object.assign(Device, deviceFields);
+  Object.assign(jest.requireMock('expo-device'), deviceFields);
 
   expect(createDeviceAdapter().getDefaultLabel()).toBe(expected);
 });
