@@ -56,6 +56,9 @@ module.exports = {
     // Mods run in reverse order, so these two see what the libraries' plugins have added.
     './plugins/withMinimalAndroidPermissions',
     './plugins/withoutHostedServices',
+    './plugins/withoutCloudBackup',
+    // iOS terminates an app built with Xcode 27 at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { cameraPermission, microphonePermission }],
     ['expo-dev-client', { addGeneratedScheme: !hasSecureApiUrl }],
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission: false }],
