@@ -36,6 +36,7 @@ export function ChildSwitcher({ style }) {
       role="radiogroup"
       aria-label="Child"
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={[styles.scroll, style]}
       contentContainerStyle={styles.row}
     >

@@ -35,6 +35,8 @@ export function PointsField({
   const number = parseWholeNumber(value) ?? 0;
   // The presets wrap to a row of their own rather than make the stepper narrower than this.
   const minStepperWidth = 2 * sizes.touchTarget + String(maximum).length * DIGIT_WIDTH + spacing.xs;
+  // Without a basis, Yoga measures a row of growing children at the full width, and it always wraps.
+  const minPresetsWidth = presets.length * sizes.touchTarget + (presets.length - 1) * spacing.sm;
 
   function selectNumber(nextNumber) {
     Haptics.selectionAsync();
@@ -74,7 +76,7 @@ export function PointsField({
           frameStyle={[styles.stepper, { flexBasis: hasLargeText ? '100%' : minStepperWidth }]}
           style={styles.input}
         />
-        <View role="radiogroup" style={styles.presets}>
+        <View role="radiogroup" style={[styles.presets, { flexBasis: minPresetsWidth }]}>
           {presets.map(preset => (
             <Chip
               key={preset}
@@ -102,5 +104,5 @@ const styles = StyleSheet.create({
     fontFamily: typography.titleSmall.fontFamily,
   },
   presets: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
-  preset: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  preset: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

@@ -1,5 +1,8 @@
-import { useCallback, useEffect, useId, useRef } from 'react';
+import { useEffect, useEffectEvent, useId, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { createStore, useStore } from 'zustand';
+
+import { useModalDismissal } from './useModalDismissal';
 
 // iOS presents one modal at a time in a window, so every sheet shares this stack.
 const sheetStack = createStore(() => ({ requestedIds: [], presentedId: null }));
@@ -27,17 +30,21 @@ function releasePresentation(id) {
  * A covered sheet returns when the one above it closes.
  *
  * @param {boolean} isRequested
- * @returns {{isPresented: boolean, handleModalHide: () => void}}
+ * @param {() => void} [onHidden] Called once the sheet has closed and is no longer requested.
+ * @returns {{isPresented: boolean} & ReturnType<typeof useModalDismissal>}
  */
-export function useSheetPresentation(isRequested) {
+export function useSheetPresentation(isRequested, onHidden) {
   const id = useId();
   const isModalOpen = useRef(false);
+  const isCovered = useRef(false);
+  const notifyHidden = useEffectEvent(() => onHidden?.());
   const ownsPresentation = useStore(sheetStack, state => state.presentedId === id);
   const isOnTop = useStore(sheetStack, state => state.requestedIds.at(-1) === id);
   const isPresented = ownsPresentation && isOnTop;
 
   useEffect(() => {
     if (!isRequested) return undefined;
+    Keyboard.dismiss();
     pushSheet(id);
     return () => removeSheet(id);
   }, [id, isRequested]);
@@ -50,10 +57,18 @@ export function useSheetPresentation(isRequested) {
 
   useEffect(() => () => releasePresentation(id), [id]);
 
-  const handleModalHide = useCallback(() => {
+  // A sheet that its owner closes while it is covered has no modal left to report that.
+  useEffect(() => {
+    if (isCovered.current && !isRequested) notifyHidden();
+    isCovered.current = false;
+  }, [isPresented, isRequested]);
+
+  const modalHandlers = useModalDismissal(() => {
+    isCovered.current = isRequested;
     isModalOpen.current = false;
     releasePresentation(id);
-  }, [id]);
+    if (!isRequested) onHidden?.();
+  });
 
-  return { isPresented, handleModalHide };
+  return { isPresented, ...modalHandlers };
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../styles';
 import { AppText } from '../components/common/AppText';
@@ -8,8 +8,20 @@ import { createStylesHook } from '../hooks/useTheme';
 
 const TAB_ICONS = { Home: 'home', Rewards: 'gift', Statement: 'calendar', Settings: 'settings' };
 
+// iOS has no trait for "tablist" or "tab". VoiceOver announces the children of a "tabbar" as tabs,
+// so that view must not be flattened.
+const TAB_LIST_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
+  const insetStyle = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   function openTab(route) {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -18,7 +30,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View style={styles.background}>
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View {...TAB_LIST_PROPS} collapsable={false} style={[styles.bar, insetStyle]}>
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}

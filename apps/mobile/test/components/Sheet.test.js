@@ -1,5 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal, Platform, Text } from 'react-native';
 
 import { Sheet } from '../../src/components/common/Sheet';
 import { advanceTime } from '../support/home';
@@ -89,4 +89,48 @@ test('hardware back calls onClose', async () => {
   fireEvent(screen.getByText('Lower sheet'), 'requestClose');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a press on the backdrop calls onClose', async () => {
+  const onClose = jest.fn();
+  await updateSheets({ lower: { onClose } });
+
+  fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('screen readers skip the backdrop', () => {
+  const backdrop = screen.getByTestId('sheet-backdrop', { includeHiddenElements: true });
+
+  expect(backdrop).toHaveProp('accessible', false);
+});
+
+describe('after the native modal has been shown', () => {
+  const getLowerModalProps = () => screen.UNSAFE_getAllByType(Modal)[0].props;
+
+  beforeEach(() => getLowerModalProps().onShow());
+
+  test('a second sheet waits for the dismiss event only on iOS', async () => {
+    await updateSheets({ upper: { isVisible: true } });
+
+    expect(getSheetNames()).toEqual(Platform.select({ ios: [], android: ['Upper sheet'] }));
+  });
+
+  test('a second sheet is open after the dismiss event', async () => {
+    await updateSheets({ upper: { isVisible: true } });
+
+    act(() => getLowerModalProps().onDismiss());
+
+    expect(getSheetNames()).toEqual(['Upper sheet']);
+  });
+
+  test('onHidden has been called once after the dismiss event', async () => {
+    const onHidden = jest.fn();
+    await updateSheets({ lower: { isVisible: false, onHidden } });
+
+    act(() => getLowerModalProps().onDismiss());
+
+    expect(onHidden).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   advanceTime,
@@ -16,6 +17,10 @@ async function enterWrongPins(tryCount) {
     await enterPin('0000');
     await screen.findByLabelText('0 of 4 digits entered');
   }
+}
+
+function isDisplayed({ props, parent }) {
+  return StyleSheet.flatten(props.style)?.display !== 'none' && (!parent || isDisplayed(parent));
 }
 
 beforeEach(() => jest.useFakeTimers({ now: WEDNESDAY_EVENING }));
@@ -108,6 +113,17 @@ describe('when parent mode expires in an open editor', () => {
     await enterPin();
 
     expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Helped Gran');
+  });
+
+  test('going back from the locked editor asks before it discards the draft', async () => {
+    await pressButton('Cancel');
+    await advanceTime(1000);
+
+    await pressButton('Back');
+
+    // A modal is a window of its own, which inherits `display` but not `aria-hidden`.
+    const title = await screen.findByText('Discard your changes?', { includeHiddenElements: true });
+    expect(isDisplayed(title)).toBe(true);
   });
 
   test('cancelling the prompt leaves the editor locked', async () => {

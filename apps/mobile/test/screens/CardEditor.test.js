@@ -1,8 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { selectAllCards } from '../../src/store/selectors/catalog';
 import { enterPin, fillField, pressButton, pressByRole } from '../support/renderApp';
 import { findHeading, pressRow, renderSetting, waitForSheetToClose } from '../support/settings';
+import { PHONE_WINDOW } from '../support/window';
 
 const TITLE = 'Tidy room';
 
@@ -91,6 +93,17 @@ test('saves an emoji that a search found', async () => {
   await waitForSheetToClose('Choose an icon');
 
   expect(await saveCard(device)).toMatchObject([{ icon: '🦒' }]);
+});
+
+test('gives the point presets a width that fits beside the stepper', async () => {
+  await renderDraft();
+
+  const groups = screen.UNSAFE_getAllByProps({ role: 'radiogroup' });
+  const presetGroup = groups.find(group => within(group).queryByText('15'));
+
+  expect(StyleSheet.flatten(presetGroup.props.style).flexBasis).toBeLessThan(
+    PHONE_WINDOW.width / 2
+  );
 });
 
 test('offers no choice of children to a family with one child', async () => {

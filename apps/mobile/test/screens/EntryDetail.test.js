@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { settleLog } from '../support/createTestFamily';
 import { createFamilyWithCard, logFirstCard } from '../support/evidence';
@@ -63,6 +64,15 @@ describe('an unsettled entry', () => {
 
     await screen.findByText('Edit the note');
     expect(getEntry().note).toBe('Without being asked');
+  });
+
+  test('focuses the note once its sheet has opened', async () => {
+    await openUnsettledEntry();
+    TextInput.prototype.focus.mockClear();
+
+    await pressButton('Add a note');
+
+    await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
   });
 
   test('refuses a note that is too long', async () => {

@@ -7,12 +7,19 @@ import { ConfirmSheet } from './ConfirmSheet';
 export function DiscardChangesGuard({ hasChanges, ...sheetProps }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
+  const [confirmedAction, setConfirmedAction] = useState(null);
 
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   function discardChanges() {
+    if (blockedAction) setConfirmedAction(blockedAction);
     setBlockedAction(null);
-    navigation.dispatch(blockedAction);
+  }
+
+  // Leaving unmounts the sheet, so it waits until the sheet has closed.
+  function leaveIfConfirmed() {
+    setConfirmedAction(null);
+    if (confirmedAction) navigation.dispatch(confirmedAction);
   }
 
   return (
@@ -26,6 +33,7 @@ export function DiscardChangesGuard({ hasChanges, ...sheetProps }) {
       cancelLabel="Keep editing"
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
+      onHidden={leaveIfConfirmed}
       {...sheetProps}
     />
   );

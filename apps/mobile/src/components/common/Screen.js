@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../../styles';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
+import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { ScreenBackground } from './ScreenBackground';
 import { StackHeader } from './StackHeader';
@@ -18,13 +19,15 @@ const FIELD_CLEARANCE = 48;
 
 /**
  * The frame of a stack screen: a header when `title` is given, a scrolling column, and a `footer`
- * that stays above the keyboard. With `isScrollable={false}` the children fill the screen and
- * bring their own list, gutters (`useColumnStyle`) and, without a footer, bottom inset.
+ * that stays above the keyboard unless it would cover the focused field. With
+ * `isScrollable={false}` the children fill the screen and bring their own list, gutters
+ * (`useColumnStyle`) and, without a footer, bottom inset.
  */
 export function Screen({ title, headerAction, onBack, footer, isScrollable = true, children }) {
   const styles = useStyles();
   const columnStyle = useColumnStyle();
   const { bottom } = useSafeAreaInsets();
+  const isFooterSticky = !useLayout().isVeryShort;
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInsetStyle = { paddingBottom: bottom + spacing.base };
@@ -34,7 +37,7 @@ export function Screen({ title, headerAction, onBack, footer, isScrollable = tru
       {title && <StackHeader title={title} action={headerAction} onBack={onBack} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FIELD_CLEARANCE}
+          bottomOffset={FIELD_CLEARANCE + (isFooterSticky ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, columnStyle, !footer && bottomInsetStyle]}
         >
@@ -45,6 +48,7 @@ export function Screen({ title, headerAction, onBack, footer, isScrollable = tru
       )}
       {footer && (
         <KeyboardStickyView
+          enabled={isFooterSticky}
           offset={{ opened: bottom }}
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, columnStyle, bottomInsetStyle, isKeyboardVisible && styles.raised]}

@@ -1,14 +1,12 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Pressable } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations, radii, sizes, spacing } from '../../../styles';
+import { durations } from '../../../styles';
 import { useLayout } from '../../hooks/useLayout';
 import { useSheetPresentation } from '../../hooks/useSheetPresentation';
-import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { createStylesHook } from '../../hooks/useTheme';
+import { SheetPanel } from './SheetPanel';
 
 // react-native-modal replaces a duration of 0 with its default.
 const MINIMUM_DURATION_MS = 1;
@@ -20,55 +18,41 @@ const MINIMUM_DURATION_MS = 1;
  * afterwards, so keep state in the component that renders the `Sheet`. `onHidden` runs once the
  * sheet has closed for good. `header` and `footer` stay fixed while `children` scroll; pass
  * `isScrollable={false}` when `children` is a list.
+ *
+ * A text field goes in `header` or last in `children`. Focus it in `onShown`: Android opens no
+ * keyboard for `autoFocus`, which runs before the modal's window can take focus.
  */
-export function Sheet({
-  label,
-  isVisible,
-  onClose,
-  onHidden,
-  header,
-  footer,
-  isScrollable = true,
-  children,
-}) {
+export function Sheet({ isVisible, onClose, onShown, onHidden, ...panelProps }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { isTablet, width, height } = useLayout();
-  const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? MINIMUM_DURATION_MS : durations.medium;
-  const { isPresented, handleModalHide } = useSheetPresentation(isVisible);
-  const bottomInset = insets.bottom + spacing.base;
+  const { isPresented, ...modalHandlers } = useSheetPresentation(isVisible, onHidden);
 
-  const isCovered = useRef(false);
-  const notifyHidden = useEffectEvent(() => onHidden?.());
-
-  // A sheet that its owner closes while it is covered has no modal left to report that.
-  useEffect(() => {
-    if (isCovered.current && !isVisible) {
-      notifyHidden();
-    }
-    isCovered.current = false;
-  }, [isPresented, isVisible]);
-
-  function handleHide() {
-    isCovered.current = isVisible;
-    handleModalHide();
-    if (!isVisible) onHidden?.();
-  }
+  // The library's own backdrop is an unlabelled element that takes the screen reader's first focus.
+  const backdrop = (
+    <Pressable
+      testID="sheet-backdrop"
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      onPress={onClose}
+      style={styles.backdrop}
+    />
+  );
 
   return (
     <Modal
+      {...modalHandlers}
       isVisible={isPresented}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={handleHide}
+      onModalShow={onShown}
       animationIn={isTablet ? 'fadeIn' : 'slideInUp'}
       animationOut={isTablet ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.backdrop}
+      customBackdrop={backdrop}
       backdropOpacity={0.6}
       deviceWidth={width}
       deviceHeight={height}
@@ -78,69 +62,12 @@ export function Sheet({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={[styles.frame, isTablet && styles.centered, { paddingTop: insets.top + spacing.sm }]}
-      >
-        <View
-          role="group"
-          aria-label={label}
-          accessibilityViewIsModal
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            isTablet && styles.dialog,
-            isTablet ? { marginBottom: bottomInset } : { paddingBottom: bottomInset },
-          ]}
-        >
-          {!isTablet && <View style={styles.handle} />}
-          {header && <View style={styles.header}>{header}</View>}
-          {isScrollable ? (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
+      <SheetPanel onClose={onClose} {...panelProps} />
     </Modal>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
   modal: { margin: 0 },
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  centered: { justifyContent: 'center' },
-  sheet: {
-    flexShrink: 1,
-    width: '100%',
-    borderTopLeftRadius: radii.panel,
-    borderTopRightRadius: radii.panel,
-    backgroundColor: colors.surface,
-  },
-  dialog: {
-    maxWidth: sizes.sheetMaxWidth,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.lg,
-    borderRadius: radii.panel,
-  },
-  handle: {
-    width: 40,
-    height: 4,
-    alignSelf: 'center',
-    marginTop: spacing.md,
-    marginBottom: spacing.base,
-    borderRadius: radii.pill,
-    backgroundColor: colors.divider,
-  },
-  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  content: { gap: spacing.base, paddingHorizontal: spacing.lg },
-  footer: { gap: spacing.sm, paddingTop: spacing.base, paddingHorizontal: spacing.lg },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
 }));

@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { radii, spacing } from '../../../styles';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -52,11 +52,6 @@ export function IconField({ control, suggestedEmoji }) {
     onChange(option.icon);
   }
 
-  function openLibrary(mode) {
-    Keyboard.dismiss();
-    setLibraryMode(mode);
-  }
-
   function selectLibraryOption(option) {
     selectOption(option);
     setPinnedOption(option);
@@ -72,7 +67,7 @@ export function IconField({ control, suggestedEmoji }) {
             icon="search"
             label="Search"
             aria-label="Search icons"
-            onPress={() => openLibrary('search')}
+            onPress={() => setLibraryMode('search')}
             style={styles.search}
           />
         </IconSetTabs>
@@ -90,7 +85,7 @@ export function IconField({ control, suggestedEmoji }) {
             <IconButton
               icon="ellipsis-horizontal"
               label="More icons"
-              onPress={() => openLibrary('browse')}
+              onPress={() => setLibraryMode('browse')}
               style={styles.moreButton}
             />
           </View>

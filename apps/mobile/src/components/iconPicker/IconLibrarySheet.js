@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { spacing } from '../../../styles';
@@ -26,6 +26,7 @@ export function IconLibrarySheet({
   ...listProps
 }) {
   const styles = useStyles();
+  const searchRef = useRef(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
 
@@ -39,10 +40,10 @@ export function IconLibrarySheet({
       </View>
       <IconSetTabs iconSet={iconSet} onChange={onIconSetChange}>
         <SearchField
+          ref={searchRef}
           label="Search"
           value={query}
           onChangeText={setQuery}
-          autoFocus={shouldFocusSearch}
           style={styles.search}
         />
       </IconSetTabs>
@@ -56,6 +57,7 @@ export function IconLibrarySheet({
       isScrollable={false}
       header={header}
       onClose={onClose}
+      onShown={() => shouldFocusSearch && searchRef.current.focus()}
       onHidden={() => setQuery('')}
     >
       <View style={styles.body}>

@@ -19,9 +19,16 @@ export function ParentModeGate({ children }) {
     if (isFocused && !isParentMode) requireParentMode(REASON);
   }, [isFocused, isParentMode, requireParentMode]);
 
+  // `display: 'none'` and view flattening both detach native views, which breaks an open sheet.
   return (
     <>
-      <View style={isParentMode ? styles.visible : styles.hidden}>{children}</View>
+      <View
+        collapsable={false}
+        aria-hidden={!isParentMode}
+        style={[StyleSheet.absoluteFill, !isParentMode && styles.hidden]}
+      >
+        {children}
+      </View>
       {!isParentMode && (
         <Screen title="Locked">
           <LockedState reason={REASON} />
@@ -32,6 +39,5 @@ export function ParentModeGate({ children }) {
 }
 
 const styles = StyleSheet.create({
-  visible: { flex: 1 },
-  hidden: { display: 'none' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

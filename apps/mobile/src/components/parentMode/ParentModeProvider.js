@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ParentModeContext } from '../../context/ParentModeContext';
 import { useServices } from '../../hooks/useServices';
@@ -20,7 +19,6 @@ export function ParentModeProvider({ children }) {
       // After a resume, `isParentMode` can be stale until the countdown's next check.
       if (parentMode.getRemainingMs() > 0) return true;
 
-      Keyboard.dismiss();
       setReason(promptReason);
       setIsVisible(true);
       return new Promise(resolve => pendingResolvers.current.push(resolve));

@@ -10,7 +10,7 @@ import { NoteField } from './NoteField';
 export function NoteSheet({ entry, isVisible, onClose }) {
   const { entries } = useServices();
   const requireParentMode = useRequireParentMode();
-  const { control, handleSubmit } = useForm({ values: { note: entry.note ?? '' } });
+  const { control, handleSubmit, setFocus } = useForm({ values: { note: entry.note ?? '' } });
   const annotation = useMutation({
     mutationFn: note => entries.annotateEntry(entry.id, normalizeText(note)),
     onSuccess: onClose,
@@ -30,15 +30,10 @@ export function NoteSheet({ entry, isVisible, onClose }) {
       error={annotation.error}
       onConfirm={saveNote}
       onClose={onClose}
+      onShown={() => setFocus('note')}
       onHidden={annotation.reset}
     >
-      <NoteField
-        control={control}
-        name="note"
-        label="Note"
-        placeholder="What happened?"
-        autoFocus
-      />
+      <NoteField control={control} name="note" label="Note" placeholder="What happened?" />
     </ConfirmSheet>
   );
 }

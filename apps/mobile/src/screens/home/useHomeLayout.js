@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../../styles';
 import { useLayout } from '../../hooks/useLayout';
@@ -13,7 +14,9 @@ const MAX_TILE_SCALE = 1.6;
  *   columnCount: number}} `logPaneWidth` includes the pane's gutters, and is 0 on a phone.
  */
 export function useHomeLayout() {
-  const { width, gutter, fontScale, isTablet } = useLayout();
+  const { width: windowWidth, gutter, fontScale, isTablet } = useLayout();
+  const { left, right } = useSafeAreaInsets();
+  const width = windowWidth - left - right;
   const { widthRatio, minWidth, maxWidth } = LOG_PANE;
   const logPaneWidth = isTablet ? Math.round(clamp(width * widthRatio, minWidth, maxWidth)) : 0;
   const balancePanelWidth = isTablet ? logPaneWidth - gutter - spacing.md : width - 2 * gutter;

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -15,14 +15,15 @@ import { Confetti } from './Confetti';
 
 const DURATION_MS = 3000;
 
-/** Covers the screen after a redemption, and calls `onClose` on a tap or after DURATION_MS. */
+/** Covers the screen after a redemption, until a tap or DURATION_MS. It then calls `onClose`. */
 export function Celebration({ child, reward, onClose }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { width, height, isShort } = useLayout();
   const isMotionReduced = useReducedMotion();
-  const { isPresented, handleModalHide } = useSheetPresentation(true);
-  const handleTimeout = useEffectEvent(onClose);
+  const [isVisible, setIsVisible] = useState(true);
+  const { isPresented, onShow, onDismiss, onModalHide } = useSheetPresentation(isVisible, onClose);
+  const notifyModalHide = useEffectEvent(onModalHide);
   const headline = child.name ? `You earned it, ${child.name}!` : 'You earned it!';
   const label = `${headline} ${reward.title}`;
   useAnnouncement(label);
@@ -32,12 +33,12 @@ export function Celebration({ child, reward, onClose }) {
       return undefined;
     }
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    const timer = setTimeout(() => handleTimeout(), DURATION_MS);
+    const timer = setTimeout(() => setIsVisible(false), DURATION_MS);
     return () => {
       clearTimeout(timer);
-      handleModalHide();
+      notifyModalHide();
     };
-  }, [handleModalHide, isPresented]);
+  }, [isPresented]);
 
   return (
     <Modal
@@ -47,14 +48,16 @@ export function Celebration({ child, reward, onClose }) {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
+      onShow={onShow}
+      onDismiss={onDismiss}
+      onRequestClose={() => setIsVisible(false)}
     >
       <LinearGradient colors={colors.balanceGradient} style={styles.background}>
         <Pressable
           role="button"
           aria-label={label}
           accessibilityHint="Closes the celebration"
-          onPress={onClose}
+          onPress={() => setIsVisible(false)}
           style={[styles.content, isShort && width > height && styles.landscape]}
         >
           <View style={styles.illustration}>

@@ -1,0 +1,54 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard, ScrollView, Text, TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Sheet } from '../../src/components/common/Sheet';
+import { advanceTime } from '../support/home';
+import { LANDSCAPE_PHONE_WINDOW, PHONE_WINDOW, setWindow } from '../support/window';
+
+async function renderSheet({ window = PHONE_WINDOW, isKeyboardVisible = false } = {}) {
+  setWindow(window);
+  useKeyboardState.mockImplementation(selector => selector({ isVisible: isKeyboardVisible }));
+  render(
+    <Sheet label="Add a note" isVisible footer={<Text>Save</Text>}>
+      <TextInput aria-label="Note" />
+    </Sheet>
+  );
+  await advanceTime(1000);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
+
+test('opening a sheet dismisses the keyboard of the screen below', async () => {
+  jest.spyOn(Keyboard, 'dismiss');
+
+  await renderSheet();
+
+  expect(Keyboard.dismiss).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['scrolls to its field when the keyboard shrinks it', true, 1],
+  ['keeps its scroll position when it is resized without a keyboard', false, 0],
+])('a sheet %s', async (_, isKeyboardVisible, expectedScrollCount) => {
+  await renderSheet({ isKeyboardVisible });
+
+  fireEvent(screen.getByLabelText('Note'), 'layout');
+
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(expectedScrollCount);
+});
+
+test('the footer stays above the keyboard on a portrait phone', async () => {
+  await renderSheet({ isKeyboardVisible: true });
+
+  expect(screen.getByText('Save')).toBeOnTheScreen();
+});
+
+test('the footer leaves the space above the keyboard to the field on a landscape phone', async () => {
+  await renderSheet({ window: LANDSCAPE_PHONE_WINDOW, isKeyboardVisible: true });
+
+  expect(screen.queryByText('Save')).toBeNull();
+});
