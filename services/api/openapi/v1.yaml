@@ -1147,7 +1147,9 @@ components:
             id: { $ref: '#/components/schemas/Id' }
             childId: { $ref: '#/components/schemas/Id' }
     MediaFailOp:
-      description: Reports this device's upload as failed. `id` is the entry's `mediaId`.
+      description: |
+        Reports this device's upload as failed and releases its quota, so that a further upload
+        needs `createMedia` again. `id` is the entry's `mediaId`.
       x-access: device
       type: object
       required: [type, payload]

@@ -15,7 +15,7 @@ export async function findMedia(transaction, id) {
 export async function findMediaFiles(connection, familyId, id) {
   const [media] = await connection.query(
     `SELECT device_id AS "deviceId", type, size_bytes AS "sizeBytes", content_type AS "contentType",
-       upload_state = 'uploaded' AS "hasContent",
+       upload_state = 'uploaded' AS "hasContent", upload_state = 'failed' AS "hasFailed",
        thumbnail_size_bytes IS NOT NULL AS "hasThumbnail"
      FROM media JOIN entries ON entries.family_id = $1 AND entries.id = media.entry_id
      WHERE media.family_id = $1 AND media.id = $2 AND type IS NOT NULL`,
@@ -24,10 +24,11 @@ export async function findMediaFiles(connection, familyId, id) {
   return media;
 }
 
-/** @returns {Promise<number>} Bytes stored or declared by the family, without `excludedId`. */
+/** @returns {Promise<number>} The family's stored and pending bytes, without `excludedId`. */
 export async function sumMediaBytes(transaction, excludedId) {
   const [{ byteCount }] = await transaction.query(
-    `SELECT coalesce(sum(size_bytes + coalesce(thumbnail_size_bytes, 0)), 0) AS "byteCount"
+    `SELECT coalesce(sum(size_bytes) FILTER (WHERE upload_state <> 'failed'), 0)
+       + coalesce(sum(thumbnail_size_bytes), 0) AS "byteCount"
      FROM media WHERE family_id = $1 AND id <> $2`,
     [transaction.familyId, excludedId]
   );

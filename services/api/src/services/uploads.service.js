@@ -48,7 +48,8 @@ export function createUploadsService({ database, writer, mediaStore, quotaBytes 
   async function storePart(part, device, mediaId, body) {
     async function loadRules(connection) {
       const media = await findMediaFiles(connection, device.familyId, mediaId);
-      if (!media) throw new ApiError('media_not_found');
+      // Failed media has no quota reserved until it is declared again.
+      if (!media || media.hasFailed) throw new ApiError('media_not_found');
       if (media.deviceId !== device.id) throw new ApiError('not_media_owner');
       return { ...part.getRules(media), declaredBytes: media.sizeBytes };
     }

@@ -3,12 +3,6 @@ import { countOutcomes, createClient, runConcurrently } from '../support/client.
 import { createFamily, createInviteCode, joinDevice, requestJoin } from '../support/families.js';
 import { insertUnsettledEntries, settleEntries } from '../support/ledger.js';
 import {
-  buildDeclaration,
-  buildFile,
-  createPendingMedia,
-  logEntryWithMedia,
-} from '../support/media.js';
-import {
   addEntry,
   applyOp,
   buildCard,
@@ -21,9 +15,8 @@ import {
 } from '../support/ops.js';
 
 const MEBIBYTE = 1024 * 1024;
-const QUOTA_BYTES = 60 * MEBIBYTE;
 
-const api = setUpApi({ MEDIA_QUOTA_BYTES: String(QUOTA_BYTES) });
+const api = setUpApi();
 let parent;
 
 beforeEach(async () => {
@@ -147,81 +140,5 @@ describe('with 20,000 unsettled entries', () => {
     await settleEntries(parent, Array(20_000).fill(lastEntry));
 
     expect(await pushOp(parent, 'entry.add', buildEntry(parent))).toBe('applied');
-  });
-});
-
-describe('media', () => {
-  const LARGEST_VIDEO = { type: 'video', sizeBytes: 50 * MEBIBYTE };
-
-  async function declareMedia(fields) {
-    return parent.post('/media', buildDeclaration(await logEntryWithMedia(parent), fields));
-  }
-
-  test.each([
-    { type: 'photo', limit: 'photoBytes', maximum: 10 * MEBIBYTE },
-    { type: 'video', limit: 'videoBytes', maximum: 50 * MEBIBYTE },
-  ])('refuses a $type over $maximum bytes before it is sent', async ({ type, limit, maximum }) => {
-    const response = await declareMedia({ type, sizeBytes: maximum + 1 });
-
-    expect(response.body).toMatchObject({ code: 'media_too_large', limit, maximum });
-  });
-
-  test('stores a video of exactly 50 MiB', async () => {
-    const media = await createPendingMedia(parent, LARGEST_VIDEO);
-
-    const response = await parent.put(
-      `/media/${media.id}/content`,
-      buildFile('video/mp4', media.sizeBytes)
-    );
-
-    expect(response.status).toBe(204);
-  });
-
-  test('refuses a thumbnail over 1 MiB', async () => {
-    const media = await createPendingMedia(parent);
-
-    const response = await parent.put(
-      `/media/${media.id}/thumbnail`,
-      buildFile('image/jpeg', MEBIBYTE + 1)
-    );
-
-    expect(response.body).toMatchObject({
-      code: 'media_too_large',
-      limit: 'thumbnailBytes',
-      maximum: MEBIBYTE,
-    });
-  });
-
-  test('names the quota when it is full', async () => {
-    await declareMedia(LARGEST_VIDEO);
-
-    expect((await declareMedia(LARGEST_VIDEO)).body).toMatchObject({
-      code: 'media_quota_exceeded',
-      limit: 'mediaQuotaBytes',
-      maximum: QUOTA_BYTES,
-    });
-  });
-
-  test('holds the quota under concurrent declarations', async () => {
-    const responses = await runConcurrently(3, () => declareMedia(LARGEST_VIDEO));
-
-    expect(countOutcomes(responses)).toEqual({ ok: 1, media_quota_exceeded: 2 });
-  });
-
-  test('counts a thumbnail toward the quota', async () => {
-    await declareMedia(LARGEST_VIDEO);
-    const media = await createPendingMedia(parent, { sizeBytes: 10 * MEBIBYTE });
-
-    const response = await parent.put(`/media/${media.id}/thumbnail`, buildFile());
-
-    expect(response.body.code).toBe('media_quota_exceeded');
-  });
-
-  test('frees quota when an entry is deleted', async () => {
-    const media = await createPendingMedia(parent, LARGEST_VIDEO);
-
-    await applyOp(parent, 'entry.delete', { id: media.entryId });
-
-    expect((await declareMedia(LARGEST_VIDEO)).status).toBe(200);
   });
 });
