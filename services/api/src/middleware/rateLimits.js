@@ -1,8 +1,14 @@
-import { rateLimit } from 'express-rate-limit';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { ApiError } from '../errors.js';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
+const ADDRESS_WITH_PORT_PATTERN = /^(?:([\d.]+)|\[(.+)\]):\d+$/;
+
+/** Some proxies forward an address with its port, which differs for each connection. */
+function getAddressKey({ ip = '' }) {
+  return ipKeyGenerator(ip.replace(ADDRESS_WITH_PORT_PATTERN, '$1$2'));
+}
 
 function rejectRequest(request, response, next) {
   const retryAfterSeconds = Number(response.get('Retry-After'));
@@ -21,6 +27,7 @@ export function createRateLimits(multiplier) {
       windowMs,
       standardHeaders: 'draft-7',
       legacyHeaders: false,
+      keyGenerator: getAddressKey,
       handler: rejectRequest,
       ...options,
     });

@@ -58,6 +58,16 @@ test('no operation or op logs a secret, a code, an address or family text', asyn
   expect(privateValues.filter(value => api.getOutput().includes(value))).toEqual([]);
 });
 
+test('an address that a proxy forwards with its port is not logged', async () => {
+  api = await startApiProcess({ TRUST_PROXY: '1' });
+  const headers = { 'X-Forwarded-For': '192.0.2.1:4711' };
+
+  await fetch(`${api.url}/join/${'x'.repeat(32)}`, { headers });
+
+  await api.kill('SIGTERM');
+  expect(api.getOutput()).not.toContain('192.0.2.1');
+});
+
 describe('a database error that quotes family text', () => {
   const TITLE = 'Wet the bed';
   let parent;

@@ -47,6 +47,14 @@ describe('behind one proxy', () => {
     expect((await createFamilyFrom('192.0.2.2')).status).toBe(201);
   });
 
+  test.each(['192.0.2.1', '[2001:db8::1]'])('%s is one address on any port', async address => {
+    const responses = await runSerially(21, index =>
+      createFamilyFrom(`${address}:${5000 + index}`)
+    );
+
+    expect(responses.at(-1).body.code).toBe('rate_limited');
+  });
+
   test('addresses that the client itself forwards do not count', async () => {
     const responses = await runSerially(21, index =>
       createFamilyFrom(`198.51.100.${index}, 192.0.2.1`)
