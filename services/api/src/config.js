@@ -45,10 +45,10 @@ const proxySetting = makeValidator(value => {
 });
 
 function reportErrors({ errors }) {
-  const problems = Object.entries(errors).map(([name, error]) =>
+  const messages = Object.entries(errors).map(([name, error]) =>
     error.name === 'EnvMissingError' ? `${name} is not set` : `${name} ${error.message}`
   );
-  if (problems.length > 0) throw new Error(`Invalid configuration: ${problems.join('; ')}.`);
+  if (messages.length > 0) throw new Error(`Invalid configuration: ${messages.join('; ')}.`);
 }
 
 function readVariables(environment, validators) {

@@ -1,6 +1,6 @@
 import { findCorrection } from '../db/entries.js';
 import { ApiError } from '../errors.js';
-import { appendSettledEntry, findEarlierResult } from './ledger.js';
+import { appendSettledEntry, findStoredResult } from './ledger.js';
 import { requireEntry } from './lookups.js';
 
 /** Reverses a settled entry by appending its opposite. The original never changes. */
@@ -9,8 +9,8 @@ export function createCorrectionsService({ writer }) {
     const identity = { kind: 'correction', correctedEntryId: entryId };
 
     return writer.writeAsDevice(device, async transaction => {
-      const earlierResult = await findEarlierResult(transaction, id, identity);
-      if (earlierResult) return earlierResult;
+      const storedResult = await findStoredResult(transaction, id, identity);
+      if (storedResult) return storedResult;
 
       const original = await requireEntry(transaction, entryId);
       if (original.status !== 'settled') throw new ApiError('entry_not_settled');

@@ -18,7 +18,7 @@ import { addSeconds } from './time.js';
 const LAST_SEEN_INTERVAL_SECONDS = 5 * 60;
 const UNUSED_CREDENTIALS_LIFETIME_SECONDS = 24 * 60 * 60;
 
-async function admitPendingDevice(transaction, { createdAt, recoveryCodeHash }) {
+async function activatePendingDevice(transaction, { createdAt, recoveryCodeHash }) {
   const hasExpired = addSeconds(createdAt, UNUSED_CREDENTIALS_LIFETIME_SECONDS) <= transaction.now;
   const hasStaleCode = recoveryCodeHash && recoveryCodeHash !== transaction.family.recoveryCodeHash;
   if (hasExpired || hasStaleCode) throw new ApiError('invalid_credentials');
@@ -28,7 +28,7 @@ async function admitPendingDevice(transaction, { createdAt, recoveryCodeHash }) 
 
 async function recordActivity(transaction, deviceId) {
   const pendingDevice = await findPendingDevice(transaction, deviceId);
-  if (pendingDevice) await admitPendingDevice(transaction, pendingDevice);
+  if (pendingDevice) await activatePendingDevice(transaction, pendingDevice);
   await markDeviceSeen(transaction, deviceId, transaction.now);
 }
 

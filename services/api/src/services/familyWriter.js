@@ -67,7 +67,7 @@ export function createFamilyWriter({ database, notifier, fileCleanup, clock }) {
   }
 
   /** For a caller that holds an invite or recovery code. `notFoundCode` is its error code. */
-  function writeAsGuest({ familyId, notFoundCode }, work) {
+  function writeUnauthenticated({ familyId, notFoundCode }, work) {
     return runLocked(async connection => {
       const family = await lockFamily(connection, familyId);
       if (!family) throw new ApiError(notFoundCode);
@@ -80,5 +80,5 @@ export function createFamilyWriter({ database, notifier, fileCleanup, clock }) {
     return runLocked(connection => insertFamily(connection, { ...family, createdAt }), work);
   }
 
-  return { writeAsDevice, writeAsGuest, writeNewFamily };
+  return { writeAsDevice, writeUnauthenticated, writeNewFamily };
 }

@@ -56,8 +56,8 @@ export function createInvitesService({ database, writer, clock }) {
 
   async function joinFamily(code, deviceLabel) {
     const { familyId } = await requireUsableInvite(database, code);
-    const guest = { familyId, notFoundCode: 'invite_not_found' };
-    return writer.writeAsGuest(guest, async transaction => {
+    const target = { familyId, notFoundCode: 'invite_not_found' };
+    return writer.writeUnauthenticated(target, async transaction => {
       // Another request may have revoked or exhausted it before the lock was granted.
       await requireUsableInvite(transaction, code);
       await incrementUsedCount(transaction, code);

@@ -56,7 +56,7 @@ export async function appendSettledEntry(transaction, entry) {
  * @param {object} expectedFields Entry fields that a repeat of the same request has.
  * @throws {ApiError} `duplicate_id` when `id` belongs to a different entry.
  */
-export async function findEarlierResult(transaction, id, expectedFields) {
+export async function findStoredResult(transaction, id, expectedFields) {
   const entry = await findEntry(transaction, id);
   if (!entry) return null;
   const isRepeat = Object.entries(expectedFields).every(([key, value]) => entry[key] === value);

@@ -50,8 +50,8 @@ export function createRecoveryService({ database, writer, pin, pinHasher }) {
     if (!familyId) throw new ApiError('recovery_code_invalid');
 
     const pinVerifier = await pinHasher.createVerifier(pinHash);
-    const guest = { familyId, notFoundCode: 'recovery_code_invalid' };
-    return writer.writeAsGuest(guest, async transaction => {
+    const target = { familyId, notFoundCode: 'recovery_code_invalid' };
+    return writer.writeUnauthenticated(target, async transaction => {
       assertCurrentCode(transaction, recoveryCodeHash);
       const credentials = await issueCredentials(transaction, { label, recoveryCodeHash });
       await replacePin(transaction, credentials.deviceId, { pinSalt, pinVerifier });

@@ -3,7 +3,7 @@ import { listPendingRequests, resolveRewardRequest } from '../db/rewardRequests.
 import { findReward, upsertReward } from '../db/rewards.js';
 import { sumSettledPoints } from '../db/settlements.js';
 import { ApiError } from '../errors.js';
-import { appendSettledEntry, findEarlierResult } from './ledger.js';
+import { appendSettledEntry, findStoredResult } from './ledger.js';
 import { requireChild, requirePendingRequest } from './lookups.js';
 
 async function assertMatchingRequest(transaction, { requestId, childId, rewardId }) {
@@ -44,8 +44,8 @@ export function createRedemptionsService({ pin }) {
     const identity = { kind: 'redemption', childId, sourceId: rewardId };
 
     return pin.writeWithPin(device, redemption.pinHash, async transaction => {
-      const earlierResult = await findEarlierResult(transaction, id, identity);
-      if (earlierResult) return earlierResult;
+      const storedResult = await findStoredResult(transaction, id, identity);
+      if (storedResult) return storedResult;
 
       const child = await requireChild(transaction, childId);
       if (redemption.requestId) await assertMatchingRequest(transaction, redemption);

@@ -6,8 +6,8 @@ import { recordSettlement } from './ledger.js';
 export function createSettlementsService({ writer }) {
   function settleLog(device, { id, day, expectedNet, expectedEntryCount }) {
     return writer.writeAsDevice(device, async transaction => {
-      const earlierSettlement = await findSettlement(transaction, id);
-      if (earlierSettlement) return earlierSettlement;
+      const storedSettlement = await findSettlement(transaction, id);
+      if (storedSettlement) return storedSettlement;
 
       const summary = await summarizeLog(transaction);
       const { net, entryCount } = summary;

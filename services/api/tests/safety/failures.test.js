@@ -130,7 +130,7 @@ describe('a failed media write', () => {
     contentPath = `/media/${media.id}/content`;
   });
 
-  /** Uploads while a regular file is in the place of the directory. */
+  /** Uploads while a regular file is at the path of the directory. */
   async function uploadWithoutDirectory(directoryName) {
     const directory = path.join(api.mediaDirectory, directoryName);
     await fs.rm(directory, { recursive: true, force: true });
