@@ -28,11 +28,15 @@ function getBundledSourcePaths(platform) {
 }
 
 describe('native configuration', () => {
-  const config = JSON.parse(
-    runExpo(['config', '--type', 'introspect', '--json'], RELEASE_ENVIRONMENT)
-  );
-  const { infoPlist, entitlements } = config._internal.modResults.ios;
-  const { manifest } = config._internal.modResults.android.manifest;
+  let infoPlist, entitlements, manifest;
+
+  before(() => {
+    const output = runExpo(['config', '--type', 'introspect', '--json'], RELEASE_ENVIRONMENT);
+    const { ios, android } = JSON.parse(output)._internal.modResults;
+    infoPlist = ios.infoPlist;
+    entitlements = ios.entitlements;
+    manifest = android.manifest.manifest;
+  });
 
   test('iOS asks only for the camera, the local network and the microphone', () => {
     const usageKeys = Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'));

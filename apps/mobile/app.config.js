@@ -7,17 +7,7 @@ const cameraPermission =
 const microphonePermission =
   'Kudojar uses the microphone for the sound in a video that you record.';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
-const hasSecureApiUrl = apiUrl.startsWith('https://') && URL.canParse(apiUrl);
-
-// Expo sets NODE_ENV to "production" for `expo export` and for the bundling step of a release build.
-if (process.env.NODE_ENV === 'production' && !hasSecureApiUrl) {
-  throw new Error(
-    `EXPO_PUBLIC_API_URL must be the server's https:// address in a release build; got "${apiUrl}".`
-  );
-}
-
-module.exports = {
+const createConfig = hasSecureApiUrl => ({
   name: 'Kudojar',
   slug: 'kudojar',
   scheme: 'kudojar',
@@ -75,4 +65,17 @@ module.exports = {
       },
     ],
   ],
+});
+
+// Expo loads this module once, before it reads .env files and sets NODE_ENV, so both are read on
+// each call. NODE_ENV is "production" for `expo export` and the bundling step of a release build.
+module.exports = function getConfig() {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  const hasSecureApiUrl = apiUrl.startsWith('https://') && URL.canParse(apiUrl);
+  if (process.env.NODE_ENV === 'production' && !hasSecureApiUrl) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be the server's https:// address in a release build; got "${apiUrl}".`
+    );
+  }
+  return createConfig(hasSecureApiUrl);
 };
