@@ -1,3 +1,5 @@
+// An index beside a primary key is partial, even on a NOT NULL column, so that only a query on that
+// column can use it. Otherwise the planner may scan it by family_id alone to find a row by its id.
 export async function up(knex) {
   await knex.raw(`
     CREATE TABLE cards (
@@ -20,7 +22,8 @@ export async function up(knex) {
       PRIMARY KEY (family_id, id),
       CONSTRAINT cards_tombstone_check CHECK (NOT (deleted AND is_used))
     );
-    CREATE INDEX cards_revision_index ON cards (family_id, revision);
+    CREATE INDEX cards_revision_index
+      ON cards (family_id, revision) WHERE revision IS NOT NULL;
     COMMENT ON COLUMN cards.saved_points IS 'Every signed value that the card was saved with.';
 
     CREATE TABLE rewards (
@@ -39,7 +42,8 @@ export async function up(knex) {
       PRIMARY KEY (family_id, id),
       CONSTRAINT rewards_tombstone_check CHECK (NOT (deleted AND is_used))
     );
-    CREATE INDEX rewards_revision_index ON rewards (family_id, revision);
+    CREATE INDEX rewards_revision_index
+      ON rewards (family_id, revision) WHERE revision IS NOT NULL;
 
     ALTER TABLE children ADD CONSTRAINT children_goal_reward_fkey
       FOREIGN KEY (family_id, goal_reward_id) REFERENCES rewards;
@@ -61,7 +65,8 @@ export async function up(knex) {
       CONSTRAINT reward_requests_resolution_check
         CHECK ((status = 'pending') = (resolved_at IS NULL))
     );
-    CREATE INDEX reward_requests_revision_index ON reward_requests (family_id, revision);
+    CREATE INDEX reward_requests_revision_index
+      ON reward_requests (family_id, revision) WHERE revision IS NOT NULL;
     CREATE UNIQUE INDEX reward_requests_pending_index
       ON reward_requests (family_id, reward_id, child_id) WHERE status = 'pending';
   `);

@@ -12,10 +12,12 @@ export async function up(knex) {
       balance_after bigint NOT NULL,
       revision bigint NOT NULL,
       PRIMARY KEY (family_id, id),
-      UNIQUE (family_id, sequence),
       FOREIGN KEY (family_id, device_id) REFERENCES devices
     );
-    CREATE INDEX settlements_revision_index ON settlements (family_id, revision);
+    CREATE UNIQUE INDEX settlements_sequence_index
+      ON settlements (family_id, sequence) WHERE sequence IS NOT NULL;
+    CREATE INDEX settlements_revision_index
+      ON settlements (family_id, revision) WHERE revision IS NOT NULL;
 
     CREATE TABLE entries (
       family_id uuid NOT NULL REFERENCES families ON DELETE CASCADE,
@@ -62,7 +64,8 @@ export async function up(knex) {
     );
     COMMENT ON COLUMN entries.device_created_at IS
       'Creation time on the clock of the logging device, not clamped. Undo is timed from it.';
-    CREATE INDEX entries_revision_index ON entries (family_id, revision);
+    CREATE INDEX entries_revision_index
+      ON entries (family_id, revision) WHERE revision IS NOT NULL;
     CREATE INDEX entries_unsettled_index ON entries (family_id) WHERE status = 'today';
     CREATE INDEX entries_balance_index
       ON entries (family_id, child_id) INCLUDE (points) WHERE status = 'settled';

@@ -13,14 +13,15 @@ export async function up(knex) {
       upload_state text NOT NULL CHECK (upload_state IN ('pending', 'uploaded', 'failed')),
       revision bigint NOT NULL,
       PRIMARY KEY (family_id, id),
-      UNIQUE (family_id, entry_id),
       FOREIGN KEY (family_id, entry_id) REFERENCES entries,
       CONSTRAINT media_declaration_check
         CHECK (upload_state = 'failed' OR num_nulls(type, size_bytes) = 0),
       CONSTRAINT media_content_check
         CHECK ((upload_state = 'uploaded') = (content_type IS NOT NULL))
     );
-    CREATE INDEX media_revision_index ON media (family_id, revision);
+    CREATE UNIQUE INDEX media_entry_index ON media (family_id, entry_id) WHERE entry_id IS NOT NULL;
+    CREATE INDEX media_revision_index
+      ON media (family_id, revision) WHERE revision IS NOT NULL;
 
     CREATE TABLE file_deletions (
       family_id uuid NOT NULL,

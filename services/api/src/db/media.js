@@ -14,11 +14,11 @@ export async function findMedia(transaction, id) {
 /** Finds the owner and the stored files of declared media. */
 export async function findMediaFiles(connection, familyId, id) {
   const [media] = await connection.query(
-    `SELECT device_id AS "deviceId", type, size_bytes AS "sizeBytes", content_type AS "contentType",
-       upload_state = 'uploaded' AS "hasContent", upload_state = 'failed' AS "hasFailed",
-       thumbnail_size_bytes IS NOT NULL AS "hasThumbnail"
-     FROM media JOIN entries ON entries.family_id = $1 AND entries.id = media.entry_id
-     WHERE media.family_id = $1 AND media.id = $2 AND type IS NOT NULL`,
+    `SELECT type, size_bytes AS "sizeBytes", content_type AS "contentType",
+       upload_state = 'uploaded' AS "hasContent",
+       thumbnail_size_bytes IS NOT NULL AS "hasThumbnail",
+       (SELECT device_id FROM entries WHERE family_id = $1 AND id = media.entry_id) AS "deviceId"
+     FROM media WHERE family_id = $1 AND id = $2 AND type IS NOT NULL`,
     [familyId, id]
   );
   return media;
