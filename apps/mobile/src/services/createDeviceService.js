@@ -1,5 +1,3 @@
-import { ignoreAppError } from './AppError';
-
 /**
  * Manages the family's devices. Removing one needs a connection; the other writes are queued.
  *
@@ -13,7 +11,7 @@ export function createDeviceService({ api, sync, parentMode }) {
 
     async removeDevice(id) {
       await parentMode.runAsParent(() => api.removeDevice(id));
-      await sync.refresh().catch(ignoreAppError);
+      await sync.refreshIfPossible();
     },
   };
 }

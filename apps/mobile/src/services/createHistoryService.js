@@ -12,7 +12,7 @@ const getFileName = month => `history-${month}.json`;
  */
 export function createHistoryService({ store, jsonFiles }) {
   const runSerially = createSerialRunner();
-  let isDamaged = false;
+  let isCorrupted = false;
 
   async function readMonth(month) {
     const { historyMonths, loadedMonths } = store.getState();
@@ -24,7 +24,7 @@ export function createHistoryService({ store, jsonFiles }) {
     }
     const monthData = await jsonFiles.read(getFileName(month));
     if (!monthData) {
-      isDamaged = true;
+      isCorrupted = true;
       throw new AppError('storage_failed', { month });
     }
     return monthData;
@@ -72,7 +72,7 @@ export function createHistoryService({ store, jsonFiles }) {
     const writtenMonths = await writeMonths(changesByMonth, createEmptyMonth);
     const obsoleteMonths = store.getState().historyMonths.filter(month => !writtenMonths[month]);
     await Promise.all(obsoleteMonths.map(month => jsonFiles.remove(getFileName(month))));
-    isDamaged = false;
+    isCorrupted = false;
     publishMonths(Object.keys(writtenMonths), month => writtenMonths[month] ?? createEmptyMonth());
   }
 
@@ -84,7 +84,7 @@ export function createHistoryService({ store, jsonFiles }) {
 
     updateMonths: changesByMonth => runSerially(() => updateMonths(changesByMonth)),
     replaceMonths: changesByMonth => runSerially(() => replaceMonths(changesByMonth)),
-    /** Whether a month file was found missing or damaged, which a full download repairs. */
-    isDamaged: () => isDamaged,
+    /** Whether a month file was found missing or corrupted, which a full download repairs. */
+    isCorrupted: () => isCorrupted,
   };
 }

@@ -1,5 +1,3 @@
-import { ignoreAppError } from './AppError';
-
 /**
  * The recovery code, which replaces a forgotten PIN or a lost device. Every call needs a
  * connection, and takes the code in its canonical form: 24 characters without separators.
@@ -16,7 +14,7 @@ export function createRecoveryService(dependencies) {
       const { recoveryCode } = await parentMode.runWithPin(pin, ({ pinHash }) =>
         api.createRecoveryCode({ pinHash })
       );
-      await sync.refresh().catch(ignoreAppError);
+      await sync.refreshIfPossible();
       return recoveryCode;
     },
 
@@ -25,7 +23,7 @@ export function createRecoveryService(dependencies) {
       const hashedPin = await pinCache.hashNewPin(pin);
       await api.resetPin({ recoveryCode, ...hashedPin });
       await parentMode.activate(hashedPin);
-      await sync.refresh().catch(ignoreAppError);
+      await sync.refreshIfPossible();
     },
 
     /** Sets the PIN and joins the family in parent mode; `status` then tracks the download. */

@@ -5,9 +5,9 @@ const MINUTE_MS = 60_000;
 jest.useFakeTimers();
 
 /** Resolves with the error of the last try. */
-async function enterWrongPins(device, tryCount) {
+async function enterWrongPins(device, attemptCount) {
   let lastError;
-  for (let index = 0; index < tryCount; index += 1) {
+  for (let index = 0; index < attemptCount; index += 1) {
     lastError = await device.services.parentMode.unlock('0000').catch(error => error);
   }
   return lastError;

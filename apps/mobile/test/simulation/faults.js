@@ -15,22 +15,22 @@ const selectRoutes = () => ROUTES;
 
 /** Each takes the same context as a user's action; see userActions.js. */
 export const FAULTS = {
-  dropRequest: ({ device, pick }) =>
-    device.network.interceptOnce(pick(selectRoutes), () => {
+  dropRequest: ({ device, selectRandom }) =>
+    device.network.interceptOnce(selectRandom(selectRoutes), () => {
       throw new Error('Network Error');
     }),
 
-  dropReply: ({ device, pick }) => device.network.dropNextReply(pick(selectRoutes)),
+  dropReply: ({ device, selectRandom }) => device.network.dropNextReply(selectRandom(selectRoutes)),
 
-  disconnectBeforeReply: ({ device, journal, pick }) =>
-    device.network.interceptOnce(pick(selectRoutes), async forwardRequest => {
+  disconnectBeforeReply: ({ device, journal, selectRandom }) =>
+    device.network.interceptOnce(selectRandom(selectRoutes), async forwardRequest => {
       const response = await forwardRequest();
       device.setOffline(!journal.isFinished);
       return response;
     }),
 
-  duplicateRequest: ({ device, pick }) =>
-    device.network.interceptOnce(pick(selectRoutes), async forwardRequest => {
+  duplicateRequest: ({ device, selectRandom }) =>
+    device.network.interceptOnce(selectRandom(selectRoutes), async forwardRequest => {
       const [, response] = await Promise.all([forwardRequest(), forwardRequest()]);
       return response;
     }),
@@ -49,15 +49,15 @@ export const FAULTS = {
   killDuringWrite: ({ device, amount }) =>
     device.storage.killAfterSteps(1 + (amount % MAX_KILL_STEP_COUNT)),
 
-  setWrongClock({ device, services, journal, pick }) {
-    services.clock.offsetMs = pick(() => CLOCK_OFFSETS_MS);
+  setWrongClock({ device, services, journal, selectRandom }) {
+    services.clock.offsetMs = selectRandom(() => CLOCK_OFFSETS_MS);
     // To the device much time has passed, so its next redemption is a new one.
     journal.getFailedRedemptionKeys(device).clear();
   },
 };
 
 /** Ends every lasting fault of `device`. */
-export function repairDevice({ device }) {
+export function clearFaults({ device }) {
   device.storage.setDiskFull(false);
   device.platformAdapters.lifecycle.setForeground(true);
   device.setOffline(false);

@@ -5,14 +5,14 @@ import * as fc from 'fast-check';
 import { ignoreAppError } from '../../src/services/AppError';
 import { connectToRealApi } from '../support/connectToRealApi';
 import { createTestFamily } from '../support/createTestFamily';
-import { FAULTS, repairDevice } from './faults';
+import { FAULTS, clearFaults } from './faults';
 import { LEDGER_ACTIONS, QUEUED_ACTIONS } from './userActions';
 
-const ACTIONS = { ...QUEUED_ACTIONS, ...LEDGER_ACTIONS, ...FAULTS, repairDevice };
+const ACTIONS = { ...QUEUED_ACTIONS, ...LEDGER_ACTIONS, ...FAULTS, clearFaults };
 // Every other action has the weight 1.
 const ACTION_WEIGHTS = {
   tapCard: 18,
-  repairDevice: 8,
+  clearFaults: 8,
   settle: 5,
   undoEntry: 4,
   dropReply: 4,
@@ -101,11 +101,11 @@ async function createDevices(deviceCount, journal) {
 
 function runAction({ actionName, rowIndexes, amount }, device, journal) {
   const unusedIndexes = [...rowIndexes];
-  function pick(selector) {
+  function selectRandom(selector) {
     const rows = selector(device.getState());
     return rows[unusedIndexes.shift() % rows.length];
   }
-  const context = { device, services: device.services, journal, amount, pick };
+  const context = { device, services: device.services, journal, amount, selectRandom };
   return Promise.resolve(ACTIONS[actionName](context)).catch(ignoreAppError);
 }
 
@@ -135,7 +135,7 @@ async function endFaultsAndDrainQueue(device) {
     await device.restart();
   }
   device.storage.killAfterSteps(Infinity);
-  repairDevice({ device });
+  clearFaults({ device });
   await device.waitForState(state => state.pendingOps.length === 0);
 }
 

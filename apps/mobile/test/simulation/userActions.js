@@ -8,7 +8,7 @@ import { buildCard, buildChild } from '../support/rowFactories';
 
 /**
  * An action receives the `device` and its `services`, the `journal`, a random `amount`, and
- * `pick(selector)`, which chooses one of the rows that the device shows, if there is any.
+ * `selectRandom(selector)`, which chooses one of the rows that the device shows, if there is any.
  */
 
 const selectPendingRequests = ({ data }) =>
@@ -27,15 +27,15 @@ function withParentMode(action) {
 
 function withRow(selector, action) {
   return async context => {
-    const row = context.pick(selector);
+    const row = context.selectRandom(selector);
     if (row) {
       await action(context, row);
     }
   };
 }
 
-async function tapCard({ device, services, journal, pick }, card) {
-  const tap = { entryId: randomUUID(), card, childId: pick(selectAllChildren).id };
+async function tapCard({ device, services, journal, selectRandom }, card) {
+  const tap = { entryId: randomUUID(), card, childId: selectRandom(selectAllChildren).id };
   try {
     await services.entries.logCard(tap);
     journal.taps.push({ ...tap, result: 'saved' });
@@ -67,7 +67,7 @@ async function redeemReward({ device, services, journal }, { childId, rewardId, 
 }
 
 async function redeemWithRetry(context, reward) {
-  const redemption = { childId: context.pick(selectAllChildren).id, rewardId: reward.id };
+  const redemption = { childId: context.selectRandom(selectAllChildren).id, rewardId: reward.id };
   try {
     await redeemReward(context, redemption);
   } catch (error) {
@@ -84,9 +84,9 @@ export const QUEUED_ACTIONS = {
   undoEntry: removeEntry('undoEntry'),
   deleteEntry: withParentMode(removeEntry('deleteEntry')),
   moveEntry: withParentMode(
-    withRow(selectUnsettledEntries, ({ services, journal, pick }, { id }) => {
+    withRow(selectUnsettledEntries, ({ services, journal, selectRandom }, { id }) => {
       journal.movedEntryIds.add(id);
-      return services.entries.moveEntry(id, pick(selectAllChildren).id);
+      return services.entries.moveEntry(id, selectRandom(selectAllChildren).id);
     })
   ),
   addCard: withParentMode(({ services, amount }) =>
@@ -114,11 +114,14 @@ export const QUEUED_ACTIONS = {
       services.children.saveChild({ id, archived: !archived })
     )
   ),
-  setGoal: withRow(selectAllRewards, ({ services, pick }, { id }) =>
-    services.children.setGoal(pick(selectAllChildren).id, id)
+  setGoal: withRow(selectAllRewards, ({ services, selectRandom }, { id }) =>
+    services.children.setGoal(selectRandom(selectAllChildren).id, id)
   ),
-  requestReward: withRow(selectAllRewards, ({ services, pick }, { id }) =>
-    services.rewardRequests.createRequest({ childId: pick(selectAllChildren).id, rewardId: id })
+  requestReward: withRow(selectAllRewards, ({ services, selectRandom }, { id }) =>
+    services.rewardRequests.createRequest({
+      childId: selectRandom(selectAllChildren).id,
+      rewardId: id,
+    })
   ),
   cancelRequest: withRow(selectPendingRequests, ({ services }, { id }) =>
     services.rewardRequests.cancelRequest(id)

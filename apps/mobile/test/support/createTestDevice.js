@@ -8,7 +8,7 @@ import { createFakeApi } from './fakeApi/createFakeApi';
 const createdDevices = [];
 
 /** Stops the sync loops and timers of every device. */
-export function stopTestDevices() {
+function stopTestDevices() {
   return Promise.all(createdDevices.splice(0).map(device => device.services.session.stop()));
 }
 

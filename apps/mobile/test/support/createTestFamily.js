@@ -11,7 +11,7 @@ export const TEST_PIN = '1234';
 const isReady = state => state.status === 'ready';
 
 /** Runs `action` in parent mode, and leaves `device` locked if it was locked. */
-export async function runInParentMode(device, action, pin = TEST_PIN) {
+async function runInParentMode(device, action, pin) {
   if (device.getState().isParentMode) {
     return action();
   }

@@ -31,18 +31,16 @@ export function createIdempotentSender(dependencies) {
 
   sync.addChangesListener(requestIds.recordOutcomes);
 
-  const refreshIfPossible = () => sync.refresh().catch(ignoreAppError);
-
   /** When only the reply was lost, a pull shows the outcome and the user sees no failure. */
   async function recoverOutcome(id, error) {
     if (error.code !== 'offline') {
       if (OUTDATED_STATE_CODES.includes(error.code)) {
-        await refreshIfPossible();
+        await sync.refreshIfPossible();
       }
       throw error;
     }
     if (!store.getState().isOffline) {
-      await refreshIfPossible();
+      await sync.refreshIfPossible();
     }
     const outcome = await requestIds.getOutcome(id);
     if (!outcome) {
@@ -51,13 +49,13 @@ export function createIdempotentSender(dependencies) {
     return outcome;
   }
 
-  async function send({ key, sendRequest, retryWindowMs = 0 }) {
+  async function sendWithId({ key, sendRequest, retryWindowMs = 0 }) {
     await sync.flush();
     const id = await requestIds.acquireId(key, retryWindowMs);
     let outcome;
     try {
       outcome = await sendRequest(id);
-      await refreshIfPossible();
+      await sync.refreshIfPossible();
     } catch (error) {
       outcome = await recoverOutcome(id, error);
     }
@@ -67,7 +65,7 @@ export function createIdempotentSender(dependencies) {
 
   return function sendOnce(request) {
     if (!runningRequests.has(request.key)) {
-      const outcome = send(request).finally(() => runningRequests.delete(request.key));
+      const outcome = sendWithId(request).finally(() => runningRequests.delete(request.key));
       runningRequests.set(request.key, outcome);
     }
     return runningRequests.get(request.key);

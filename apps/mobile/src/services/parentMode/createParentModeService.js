@@ -130,7 +130,7 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
       runAsParent(() => api.changePin({ currentPinHash: pinHash, ...newPin }))
     );
     await pinCache.save(newPin);
-    await sync.refresh().catch(ignoreAppError);
+    await sync.refreshIfPossible();
   }
 
   return {

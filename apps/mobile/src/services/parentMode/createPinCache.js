@@ -15,7 +15,7 @@ export function createPinCache({ store, platformAdapters }) {
   const savedPin = createSecureValue(secureStorage, 'pin');
   let cachedPin = null;
   // A new PIN that was sent to the server and may have been set, even if no reply arrived.
-  let proposedPin = null;
+  let pendingPin = null;
 
   async function hashWithSalt(pin, pinSalt) {
     return { pinSalt, pinHash: await crypto.hashSha256(pinSalt + pin) };
@@ -29,7 +29,7 @@ export function createPinCache({ store, platformAdapters }) {
 
   async function clear() {
     cachedPin = null;
-    proposedPin = null;
+    pendingPin = null;
     await savedPin.remove().catch(ignoreAppError);
   }
 
@@ -39,7 +39,7 @@ export function createPinCache({ store, platformAdapters }) {
 
     /** @param {HashedPin} hashedPin A PIN that the server has accepted. */
     save(hashedPin) {
-      proposedPin = null;
+      pendingPin = null;
       return cachePin(hashedPin);
     },
 
@@ -58,11 +58,11 @@ export function createPinCache({ store, platformAdapters }) {
      *   the same result, by which the server recognizes a retry after a lost reply.
      */
     async hashNewPin(pin) {
-      const repeatedPin = proposedPin && (await hashWithSalt(pin, proposedPin.pinSalt));
-      if (!repeatedPin || repeatedPin.pinHash !== proposedPin.pinHash) {
-        proposedPin = await hashWithSalt(pin, crypto.createRandomHex(PIN_SALT_BYTE_COUNT));
+      const repeatedPin = pendingPin && (await hashWithSalt(pin, pendingPin.pinSalt));
+      if (!repeatedPin || repeatedPin.pinHash !== pendingPin.pinHash) {
+        pendingPin = await hashWithSalt(pin, crypto.createRandomHex(PIN_SALT_BYTE_COUNT));
       }
-      return proposedPin;
+      return pendingPin;
     },
 
     /**
@@ -74,8 +74,8 @@ export function createPinCache({ store, platformAdapters }) {
       if (pinSalt === cachedPin?.pinSalt) {
         return false;
       }
-      if (pinSalt === proposedPin?.pinSalt) {
-        cachePin(proposedPin);
+      if (pinSalt === pendingPin?.pinSalt) {
+        cachePin(pendingPin);
         return false;
       }
       const wasCached = cachedPin !== null;

@@ -11,7 +11,7 @@ const NOT_A_MEMBER_CODES = ['device_removed', 'invalid_credentials'];
 export function createSessionService(dependencies) {
   const { store, api, platformAdapters, pinCache, sync, parentMode } = dependencies;
   const { enterFamily, wipe, ...lifecycle } = createSessionLifecycle(dependencies);
-  // Null, 'sending', or 'unanswered' from a lost reply until a pull shows whether it was applied.
+  // Null, 'sending', or 'unacknowledged' from a lost reply until a pull shows whether it was applied.
   let leaveStatus = null;
 
   sync.addErrorListener(({ code }) => {
@@ -26,7 +26,7 @@ export function createSessionService(dependencies) {
 
   // A successful pull proves that the device is a member.
   sync.addChangesListener(() => {
-    if (leaveStatus === 'unanswered') {
+    if (leaveStatus === 'unacknowledged') {
       leaveStatus = null;
     }
     if (store.getState().hasInvalidCredentials) {
@@ -41,7 +41,7 @@ export function createSessionService(dependencies) {
       await parentMode.runAsParent(sendRequest);
     } catch (error) {
       if (!NOT_A_MEMBER_CODES.includes(error.code)) {
-        leaveStatus = error.code === 'offline' ? 'unanswered' : null;
+        leaveStatus = error.code === 'offline' ? 'unacknowledged' : null;
         throw error;
       }
     }

@@ -33,7 +33,7 @@ export function createOpQueue({ jsonFiles }) {
 
   const findOpIndex = opId => file.ops.findIndex(op => op.opId === opId);
 
-  function countAnsweredOps() {
+  function countAcknowledgedOps() {
     const index = file.ops.findIndex(op => !resultsByOpId.has(op.opId));
     return index === -1 ? file.ops.length : index;
   }
@@ -58,7 +58,7 @@ export function createOpQueue({ jsonFiles }) {
   }
 
   async function removeFinishedOps(lastCoveredOpId) {
-    const finishedCount = Math.min(countAnsweredOps(), findOpIndex(lastCoveredOpId) + 1);
+    const finishedCount = Math.min(countAcknowledgedOps(), findOpIndex(lastCoveredOpId) + 1);
     if (finishedCount === 0) {
       return;
     }
@@ -106,8 +106,8 @@ export function createOpQueue({ jsonFiles }) {
     findLatestOpId: opIds => file.ops[Math.max(...opIds.map(findOpIndex))]?.opId,
 
     /** The saved ops that have no result yet. */
-    getUnansweredOps: () => file.ops.slice(countAnsweredOps()),
-    getLastAnsweredOpId: () => file.ops[countAnsweredOps() - 1]?.opId,
+    getUnacknowledgedOps: () => file.ops.slice(countAcknowledgedOps()),
+    getLastAcknowledgedOpId: () => file.ops[countAcknowledgedOps() - 1]?.opId,
 
     /** @param {Schemas['OpResult'][]} results */
     recordResults: results => results.forEach(result => resultsByOpId.set(result.opId, result)),

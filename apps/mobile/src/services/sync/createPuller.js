@@ -28,19 +28,19 @@ export function createPuller({ api, store, queue, localState, history }) {
   }
 
   async function pullChanges(options) {
-    if (history.isDamaged() && !download?.isFullDownload) {
+    if (history.isCorrupted() && !download?.isFullDownload) {
       download = createDownload(null);
     }
     download ??= createDownload(localState.getCursor());
 
     // A pull also covers every op that was answered before it began. The server's own marker is
     // behind those when a restored backup made it process the queue out of order.
-    const lastAnsweredOpId = queue.getLastAnsweredOpId();
+    const lastAcknowledgedOpId = queue.getLastAcknowledgedOpId();
     await fetchRemainingPages(options);
     const changes = combinePages(download.pages);
     await Promise.all(changesListeners.map(listener => listener(changes)));
     const lastProcessedOpId =
-      queue.findLatestOpId([changes.lastProcessedOpId, lastAnsweredOpId]) ??
+      queue.findLatestOpId([changes.lastProcessedOpId, lastAcknowledgedOpId]) ??
       changes.lastProcessedOpId;
 
     await localState.applyChanges({ ...changes, lastProcessedOpId }, download);

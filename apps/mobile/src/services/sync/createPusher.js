@@ -41,10 +41,10 @@ export function createPusher({ api, queue, localState, pinCache }) {
   }
 
   async function pushOps(signal) {
-    let ops = queue.getUnansweredOps();
+    let ops = queue.getUnacknowledgedOps();
     while (ops.length > 0) {
       await pushBatch(getNextBatch(ops), signal);
-      ops = queue.getUnansweredOps();
+      ops = queue.getUnacknowledgedOps();
     }
   }
 

@@ -1,5 +1,5 @@
 import { selectCurrentDevice } from '../../store/selectors/family';
-import { AppError } from '../AppError';
+import { AppError, ignoreAppError } from '../AppError';
 import { createLocalState } from './createLocalState';
 import { createOpQueue } from './createOpQueue';
 import { createPuller } from './createPuller';
@@ -74,6 +74,8 @@ export function createSyncService(dependencies) {
 
     /** Resolves once the store shows everything that the server committed before this call. */
     refresh: loops.refresh,
+    /** `refresh` after a request whose result stands even when the pull fails. */
+    refreshIfPossible: () => loops.refresh().catch(ignoreAppError),
     retryNow: loops.retryNow,
     dismissRejectedOps: localState.dismissRejectedOps,
 

@@ -2,9 +2,7 @@ import { createSelector } from 'reselect';
 
 import { isItemForChild } from '../../utils/childItems';
 import { getSortedRows } from '../../utils/sorting';
-import { selectSelectedChild } from './children';
-
-const selectSelectedChildId = state => selectSelectedChild(state)?.id;
+import { selectSelectedChildId } from './children';
 
 const getExistingItems = table => getSortedRows(table).filter(item => !item.deleted);
 const getActiveItems = items => items.filter(item => !item.archived);

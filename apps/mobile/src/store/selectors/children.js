@@ -31,5 +31,8 @@ export function selectSelectedChild(state) {
   return chosenChild ?? children[0] ?? null;
 }
 
+/** Unlike the child's row, the id does not change with the balance. */
+export const selectSelectedChildId = state => selectSelectedChild(state)?.id;
+
 /** Whether the family is below its limit of children, which counts archived ones. */
 export const selectCanAddChild = state => selectAllChildren(state).length < MAX_CHILD_COUNT;

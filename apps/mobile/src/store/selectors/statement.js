@@ -1,10 +1,8 @@
 import { createSelector } from 'reselect';
 
 import { getTotals, summarizeDays } from '../../utils/statement';
-import { selectSelectedChild } from './children';
+import { selectSelectedChildId } from './children';
 import { selectUnsettledEntries } from './entries';
-
-const selectSelectedChildId = state => selectSelectedChild(state)?.id;
 
 const filterByChild = (entries, childId) => entries.filter(entry => entry.childId === childId);
 

@@ -9,7 +9,7 @@ import { membershipRoutes } from './membershipRoutes';
 import { isParentMode, pinRoutes } from './pinRoutes';
 import { syncRoutes } from './syncRoutes';
 
-export const FAKE_API_URL = 'https://kudojar.test';
+const FAKE_API_URL = 'https://kudojar.test';
 
 const ROUTES = Object.entries({
   ...membershipRoutes,
