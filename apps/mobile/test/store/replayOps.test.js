@@ -5,6 +5,7 @@ import {
   buildChild,
   buildData,
   buildEntry,
+  buildMedia,
   buildOp,
   buildReward,
   buildRewardRequest,
@@ -46,10 +47,15 @@ describe('entries', () => {
     ['entry.annotate', { note: 'Unprompted' }, { note: 'Unprompted' }],
     ['entry.move', { childId: 'sibling' }, { childId: 'sibling' }],
   ])('%s', (type, fields, expectedFields) => {
+    const children = [buildChild({ id: 'sibling' })];
+
     test('changes an unsettled entry', () => {
       const entry = buildEntry();
 
-      const data = replayOp(buildData({ entries: [entry] }), type, { id: entry.id, ...fields });
+      const data = replayOp(buildData({ children, entries: [entry] }), type, {
+        id: entry.id,
+        ...fields,
+      });
 
       expect(data.entries[entry.id]).toEqual({ ...entry, ...expectedFields });
     });
@@ -57,7 +63,10 @@ describe('entries', () => {
     test('leaves a settled entry unchanged', () => {
       const entry = buildEntry({ status: 'settled' });
 
-      const data = replayOp(buildData({ entries: [entry] }), type, { id: entry.id, ...fields });
+      const data = replayOp(buildData({ children, entries: [entry] }), type, {
+        id: entry.id,
+        ...fields,
+      });
 
       expect(data.entries[entry.id]).toBe(entry);
     });
@@ -131,6 +140,14 @@ describe('reward requests', () => {
 
     expect(data.rewardRequests[request.id].status).toBe('approved');
   });
+});
+
+test('media.fail leaves uploaded media unchanged', () => {
+  const media = buildMedia({ uploadState: 'uploaded' });
+
+  const data = replayOp(buildData({ media: [media] }), 'media.fail', { id: media.id });
+
+  expect(data.media[media.id]).toBe(media);
 });
 
 test('an op of an unknown type changes nothing', () => {
