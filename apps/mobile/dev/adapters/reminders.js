@@ -10,6 +10,7 @@ export function createRemindersAdapter(deviceName) {
   const storageKey = getStorageKey(deviceName, 'reminder');
 
   return {
+    hasPermission: async () => (await requestPermission('notifications')).granted,
     requestPermission: () => requestPermission('notifications'),
     scheduleDaily: async reminder => localStorage.setItem(storageKey, JSON.stringify(reminder)),
     cancel: async () => localStorage.removeItem(storageKey),

@@ -27,6 +27,8 @@ export function createRemindersAdapter() {
   });
 
   return {
+    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+
     async requestPermission() {
       // Android 13 shows the permission dialog only once the app has a channel.
       await createAndroidChannel();

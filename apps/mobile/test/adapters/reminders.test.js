@@ -39,6 +39,12 @@ test('obtains the permission on a fresh install', async () => {
   expect(await reminders.requestPermission()).toEqual({ granted: true, canAskAgain: true });
 });
 
+test.each([true, false])('reads the current permission as %s', async granted => {
+  nativePermissions.getPermissionsAsync = async () => ({ granted });
+
+  expect(await reminders.hasPermission()).toBe(granted);
+});
+
 test('reports a permanent denial', async () => {
   nativePermissions.requestPermissionsAsync = async () => ({
     status: 'denied',

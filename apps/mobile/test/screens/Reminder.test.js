@@ -79,3 +79,36 @@ test('stays off when the notification cannot be scheduled', async () => {
   await screen.findByText('Something went wrong. Please try again.');
   expect(screen.getByRole('switch')).not.toBeChecked();
 });
+
+describe('after the permission is revoked in the system settings', () => {
+  let adapters;
+
+  function resumeWithPermission(hasPermission) {
+    adapters.reminders.hasPermission.mockResolvedValue(hasPermission);
+    adapters.lifecycle.setForeground(true);
+  }
+
+  beforeEach(async () => {
+    adapters = await renderReminder();
+    await pressByRole('switch', SWITCH_NAME);
+    await findHeading('Every day at');
+    resumeWithPermission(false);
+    await screen.findByText(/Notifications are off for Kudojar/);
+  });
+
+  test('the switch is off', () => {
+    expect(screen.getByRole('switch')).not.toBeChecked();
+  });
+
+  test('Settings lists the reminder as off', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Reminder, Off')).toBeOnTheScreen();
+  });
+
+  test('granting it again restores the reminder', async () => {
+    resumeWithPermission(true);
+
+    expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
+  });
+});

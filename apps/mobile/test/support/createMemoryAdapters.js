@@ -59,6 +59,7 @@ export function createMemoryAdapters({ files, secureStorage }) {
       ScannerView: jest.fn(() => null),
     },
     reminders: {
+      hasPermission: jest.fn(async () => true),
       requestPermission: jest.fn(async () => PERMISSION_GRANTED),
       scheduleDaily: jest.fn(async () => {}),
       cancel: jest.fn(async () => {}),

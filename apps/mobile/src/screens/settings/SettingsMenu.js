@@ -5,9 +5,9 @@ import { useLocaleSettings } from '../../hooks/useLocaleSettings';
 import { selectActiveCards, selectActiveRewards } from '../../store/selectors/catalog';
 import { selectActiveChildren } from '../../store/selectors/children';
 import { selectActiveDevices, selectFamily } from '../../store/selectors/family';
-import { selectReminder } from '../../store/selectors/reminder';
 import { formatTimeOfDay } from '../../utils/reminderTime';
 import { AboutRow, SettingsRow } from './SettingsRow';
+import { useSavedReminder } from './useSavedReminder';
 
 export function SettingsMenu() {
   const { timeFormat } = useLocaleSettings();
@@ -16,7 +16,7 @@ export function SettingsMenu() {
   const childCount = useAppStore(state => selectActiveChildren(state).length);
   const deviceCount = useAppStore(state => selectActiveDevices(state).length);
   const hasRecoveryCode = useAppStore(state => selectFamily(state)?.hasRecoveryCode);
-  const reminder = useAppStore(selectReminder);
+  const { reminder } = useSavedReminder();
 
   return (
     <>

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
-import { selectReminder } from '../../store/selectors/reminder';
+import { useSavedReminder } from './useSavedReminder';
 
 // It shows on the lock screen, so it holds nothing that the family has entered.
 export const REMINDER_CONTENT = {
@@ -17,7 +16,7 @@ export const REMINDER_CONTENT = {
 export function useReminder() {
   const { preferences, platformAdapters } = useServices();
   const { reminders } = platformAdapters;
-  const savedReminder = useAppStore(selectReminder);
+  const { reminder: savedReminder, isBlocked, refreshPermission } = useSavedReminder();
 
   async function applyChange({ reminder, needsPermission }) {
     if (needsPermission && !(await reminders.requestPermission()).granted) {
@@ -28,6 +27,7 @@ export function useReminder() {
     } else {
       await reminders.cancel();
     }
+    await refreshPermission();
     await preferences.update({ reminder });
     return { isPermissionDenied: false };
   }
@@ -35,11 +35,12 @@ export function useReminder() {
   // Mutations of one scope run in order, so the last of several quick changes is the one scheduled.
   const change = useMutation({ mutationFn: applyChange, scope: { id: 'reminder' } });
   const reminder = change.isPending ? change.variables.reminder : savedReminder;
+  const wasRequestDenied = Boolean(change.data?.isPermissionDenied);
 
   return {
     reminder,
     canSetTime: reminder.isEnabled && savedReminder.isEnabled,
-    isPermissionDenied: change.data?.isPermissionDenied ?? false,
+    isPermissionDenied: !reminder.isEnabled && (isBlocked || wasRequestDenied),
     error: change.error,
     setEnabled: isEnabled =>
       change.mutate({ reminder: { ...reminder, isEnabled }, needsPermission: isEnabled }),
