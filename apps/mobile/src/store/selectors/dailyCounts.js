@@ -9,18 +9,21 @@ import {
 import { isItemForChild } from '../../utils/childItems';
 import { selectSelectableChildren } from './children';
 
-function getExistingEntries(table) {
-  return Object.values(table).filter(entry => entry.status !== 'deleted');
+const selectCorrections = state => state.data.corrections;
+
+function getCountedEntries(table, corrections) {
+  return Object.values(table).filter(entry => entry.status !== 'deleted' && !corrections[entry.id]);
 }
 
-const selectDailyCounts = createSelector([state => state.data.entries], entries =>
-  countDailyEntries(getExistingEntries(entries))
+const selectDailyCounts = createSelector(
+  [state => state.data.entries, selectCorrections],
+  (entries, corrections) => countDailyEntries(getCountedEntries(entries, corrections))
 );
 
 /**
  * @param {import('../createAppStore').AppState} state
  * @param {{cardId: string, childId: string, day: string}} scope `day` must be today.
- * @returns {number} The entries from every device, settled or not.
+ * @returns {number} The entries from every device, settled or not, apart from reversed ones.
  */
 export function selectDailyCount(state, scope) {
   return selectDailyCounts(state)[getDailyCountKey(scope)] ?? 0;
@@ -36,10 +39,15 @@ export function selectEligibleChildren(state, card, day) {
 
 /** The ids of entries beyond a daily limit. Older settled entries count once their month loads. */
 export const selectOverLimitEntryIds = createSelector(
-  [state => state.data.entries, state => state.loadedMonths, state => state.data.cards],
-  (recentEntries, loadedMonths, cards) => {
+  [
+    state => state.data.entries,
+    state => state.loadedMonths,
+    state => state.data.cards,
+    selectCorrections,
+  ],
+  (recentEntries, loadedMonths, cards, corrections) => {
     const monthTables = Object.values(loadedMonths).map(month => month.entries);
-    const entries = getExistingEntries(Object.assign({}, ...monthTables, recentEntries));
-    return findOverLimitEntryIds(entries, cards);
+    const entries = Object.assign({}, ...monthTables, recentEntries);
+    return findOverLimitEntryIds(getCountedEntries(entries, corrections), cards);
   }
 );

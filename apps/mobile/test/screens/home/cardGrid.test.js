@@ -1,8 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { REPEAT_TAP_WINDOW_MS } from '../../../src/config/gestures';
+import { UNDO_WINDOW_MS } from '../../../src/config/limits';
+import { settleLog } from '../../support/createTestFamily';
 import {
   advanceTime,
+  createHomeFamily,
   getLogRowNames,
   queryCardTile,
   renderHome,
@@ -12,7 +15,7 @@ import {
   TIDY_ROOM,
   WEDNESDAY_EVENING,
 } from '../../support/home';
-import { pressButton } from '../../support/renderApp';
+import { pressButton, renderApp } from '../../support/renderApp';
 
 const DAY_MS = 24 * 60 * 60_000;
 const THURSDAY = 4;
@@ -60,7 +63,15 @@ describe('a card at its daily limit', () => {
     await advanceTime(REPEAT_TAP_WINDOW_MS);
   });
 
-  test('explains why a further tap is not logged', async () => {
+  test('keeps Undo on offer after a further tap', async () => {
+    await tapCard('Tidy room');
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
+  });
+
+  test('explains why a later tap is not logged', async () => {
+    await advanceTime(UNDO_WINDOW_MS);
+
     await tapCard('Tidy room');
 
     expect(screen.getByText('Tidy room is done for today')).toBeVisible();
@@ -78,6 +89,17 @@ describe('a card at its daily limit', () => {
 
     expect(queryCardTile('Tidy room')).toHaveAccessibleName('Tidy room, +10');
   });
+});
+
+test('a reversed entry does not count toward the daily limit', async () => {
+  const { device, logCard } = await createHomeFamily({ cards: [{ ...TIDY_ROOM, dailyLimit: 1 }] });
+  const entryId = await logCard();
+  await settleLog(device);
+  await device.services.ledger.correctEntry({ entryId, reason: 'Not tidy yet' });
+
+  await renderApp(device);
+
+  expect(queryCardTile('Tidy room')).toHaveAccessibleName('Tidy room, +10');
 });
 
 describe('a card for another weekday', () => {

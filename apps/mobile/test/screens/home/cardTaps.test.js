@@ -49,6 +49,16 @@ describe('a tap', () => {
     expect(getLogRowNames()).toHaveLength(expectedCount);
   });
 
+  test('repeated after 100 ms counts once when a slow render delays its handler', async () => {
+    await renderHome();
+    fireEvent.press(queryCardTile('Tidy room'), { nativeEvent: { timestamp: 0 } });
+    await advanceTime(1000);
+
+    fireEvent.press(queryCardTile('Tidy room'), { nativeEvent: { timestamp: 100 } });
+
+    expect(getLogRowNames()).toHaveLength(1);
+  });
+
   test('counts at once after a tap on another card', async () => {
     await renderHome();
 

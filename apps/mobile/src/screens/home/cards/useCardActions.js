@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
-import { useRef } from 'react';
 
 import { REPEAT_TAP_WINDOW_MS } from '../../../config/gestures';
+import { UNDO_WINDOW_MS } from '../../../config/limits';
+import { useCooldown } from '../../../hooks/useCooldown';
 import { useLogCard } from '../../../hooks/useLogCard';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
@@ -12,29 +13,35 @@ export const LIMIT_LABELS = { deposit: 'done for today', fee: "at today's limit"
 
 /**
  * @param {{card: object, childId: string, isAtLimit: boolean}} options
- * @returns {{logEntry: () => void, captureEvidence: () => void}} A tile's tap and long-press.
+ * @returns {{logEntry: (event: object) => void, captureEvidence: () => void}} A tile's tap and
+ *   long-press.
  */
 export function useCardActions({ card, childId, isAtLimit }) {
   const navigation = useNavigation();
-  const { clock, preferences } = useServices();
+  const { preferences } = useServices();
   const { showToast } = useToast();
   const logCard = useLogCard();
-  const lastLoggedAt = useRef(0);
+  const repeatTapWindow = useCooldown(REPEAT_TAP_WINDOW_MS);
+  const undoWindow = useCooldown(UNDO_WINDOW_MS);
 
   function showLimitToast() {
+    // It would replace the Undo toast of the tap that reached the limit.
+    if (undoWindow.isActive()) {
+      return;
+    }
     showToast({ icon: card.icon, message: `${card.title} is ${LIMIT_LABELS[card.kind]}` });
   }
 
-  function logEntry() {
-    // The absolute value keeps the card working after the clock is set back.
-    if (Math.abs(clock.now() - lastLoggedAt.current) < REPEAT_TAP_WINDOW_MS) {
+  function logEntry(event) {
+    if (repeatTapWindow.isActive(event)) {
       return;
     }
     if (isAtLimit) {
       showLimitToast();
       return;
     }
-    lastLoggedAt.current = clock.now();
+    repeatTapWindow.start(event);
+    undoWindow.start();
     logCard({ card, childId });
   }
 
