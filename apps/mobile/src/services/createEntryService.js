@@ -1,5 +1,4 @@
-import moment from 'moment';
-
+import { getBackdatedTimestamp } from '../utils/backdating';
 import { getLocalDay, getUtcOffsetMinutes } from '../utils/dates';
 import { getSignedPoints } from '../utils/points';
 
@@ -22,10 +21,9 @@ export function createEntryService({ store, platformAdapters, clock, sync }) {
     };
   }
 
-  /** An earlier day has no known time; noon exists on every day, also when the clocks change. */
   function getTimestampOnDay(day) {
     const now = clock.now();
-    return !day || day === getLocalDay(now) ? now : moment(day).hour(12).valueOf();
+    return !day || day === getLocalDay(now) ? now : getBackdatedTimestamp(day);
   }
 
   return {

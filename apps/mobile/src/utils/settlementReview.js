@@ -1,5 +1,7 @@
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 
+import { isBackdated } from './backdating';
 import { getEntryDay } from './dates';
 import { formatNumber, sumPoints } from './points';
 
@@ -42,8 +44,10 @@ export function groupRepeatedEntries(entries) {
  * @returns {string[]} What the parent should check, with a count if it applies only to some.
  */
 export function getReviewFlags(entries, overLimitEntryIds) {
+  const [backdatedEntries, tappedEntries] = partition(entries, isBackdated);
   const flags = [
-    { label: 'Arrived late', count: entries.filter(isLateArrival).length },
+    { label: 'Added afterwards', count: backdatedEntries.length },
+    { label: 'Arrived late', count: tappedEntries.filter(isLateArrival).length },
     {
       label: 'Over daily limit',
       count: entries.filter(entry => overLimitEntryIds.has(entry.id)).length,

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import {
+  advanceTime,
   createHomeFamily,
   logCards,
   openSettlementSheet,
@@ -77,6 +78,14 @@ describe('three taps of one card', () => {
     expect(await screen.findByRole('button', { name: 'Settle +20' })).toBeVisible();
   });
 
+  test('lose only one to a double tap on Remove', async () => {
+    await pressButton('Remove one Tidy room');
+    await pressButton('Remove one Tidy room');
+
+    await advanceTime(1000);
+    expect(screen.getByText('Tidy room ×2')).toBeVisible();
+  });
+
   test('expand so that any of them can be removed', async () => {
     await pressButton(/^Tidy room ×3/);
 
@@ -119,6 +128,18 @@ test('marks an entry that arrived late', async () => {
   await renderReview(family.device);
 
   expect(screen.getByText('Arrived late')).toBeVisible();
+});
+
+test("marks a parent's forgotten card as added afterwards instead of late", async () => {
+  const { device, child, cards } = await createHomeFamily();
+  const entry = { ...cards[0], sourceId: cards[0].id, childId: child.id, day: '2027-01-11' };
+  await device.services.entries.addEntry(entry);
+  await device.syncNow();
+
+  await renderReview(device);
+
+  expect(screen.getByText('Added afterwards')).toBeVisible();
+  expect(screen.queryByText('Arrived late')).toBeNull();
 });
 
 test('flags a late tap beyond the limit of a day that was settled long ago', async () => {

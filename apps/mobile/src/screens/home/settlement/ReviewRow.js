@@ -65,7 +65,7 @@ export function ReviewRow({
               label={`${isGroup ? 'Remove one' : 'Remove'} ${entry.titleSnapshot}`}
               size={20}
               color="textMuted"
-              onPress={() => onRemove(entry)}
+              onPress={event => onRemove(entry, event)}
             />
           }
           {...groupProps}

@@ -6,6 +6,8 @@ import { spacing } from '../../../../styles';
 import { Button } from '../../../components/common/Button';
 import { RepeatTapGuard } from '../../../components/common/RepeatTapGuard';
 import { Sheet } from '../../../components/common/Sheet';
+import { REPEAT_TAP_WINDOW_MS } from '../../../config/gestures';
+import { useCooldown } from '../../../hooks/useCooldown';
 import { DeleteEvidenceSheet } from '../DeleteEvidenceSheet';
 import { EmptySettlement } from './EmptySettlement';
 import { ReviewActions, SettlementReview } from './SettlementReview';
@@ -17,6 +19,7 @@ import { useSettlement } from './useSettlement';
 export function SettlementSheet({ onSuccess, onHidden }) {
   const [isVisible, setIsVisible] = useState(true);
   const [evidenceEntryId, setEvidenceEntryId] = useState(null);
+  const repeatTapWindow = useCooldown(REPEAT_TAP_WINDOW_MS);
   const recoverySuggestion = useRecoverySuggestion();
 
   const settlement = useSettlement({
@@ -35,7 +38,12 @@ export function SettlementSheet({ onSuccess, onHidden }) {
     }
   }
 
-  function requestRemoval(entry) {
+  function requestRemoval(entry, event) {
+    // A removal moves the next entry's button under the finger.
+    if (repeatTapWindow.isActive(event)) {
+      return;
+    }
+    repeatTapWindow.start(event);
     if (entry.mediaId) {
       setEvidenceEntryId(entry.id);
     } else {
