@@ -149,3 +149,13 @@ test('adds a card again that was deleted while it was being edited', async () =>
   expect(screen.getByText(/was deleted on another device/)).toBeOnTheScreen();
   expect(await saveCard(device)).toMatchObject([{ title: TITLE }]);
 });
+
+test('keeps points that changed elsewhere while the title was being edited', async () => {
+  const { device, cards } = await renderSetting('Cards', { cards: [{ title: TITLE, points: 10 }] });
+  await pressRow(TITLE);
+  await fillField('Title', 'Tidy bedroom');
+
+  await act(() => device.services.catalog.saveCard({ id: cards[0].id, points: 20 }));
+
+  expect(await saveCard(device)).toMatchObject([{ title: 'Tidy bedroom', points: 20 }]);
+});

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { MAX_CHILD_COUNT } from '../../src/config/limits';
 import { selectActiveChildren } from '../../src/store/selectors/children';
@@ -45,6 +45,20 @@ test('does not offer to archive the last active child', async () => {
 
   await findHeading('Edit child');
   expect(screen.queryByText('Archive Mia')).not.toBeOnTheScreen();
+});
+
+test('keeps a colour that changed elsewhere while the name was being edited', async () => {
+  const { device, child } = await renderSetting('Children', { children: [{ name: 'Mia' }] });
+  await pressRow('Mia');
+  await fillField('Name', 'Amelia');
+  await act(() => device.services.children.saveChild({ id: child.id, color: 'mint' }));
+
+  await pressButton('Save child');
+
+  await findHeading('Children');
+  expect(selectActiveChildren(device.getState())).toMatchObject([
+    { name: 'Amelia', color: 'mint' },
+  ]);
 });
 
 test('restores an archived child', async () => {

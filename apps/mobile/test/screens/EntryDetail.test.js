@@ -132,6 +132,16 @@ describe('an unsettled entry', () => {
     expect(getEntry().status).toBe('today');
   });
 
+  test('withdraws the deletion question when it is settled meanwhile', async () => {
+    const { device } = await openUnsettledEntry();
+    await pressButton('Delete entry');
+    const question = await screen.findByText('Delete “Tidy room”?');
+
+    await act(() => settleLog(device));
+
+    await waitFor(() => expect(question).not.toBeOnTheScreen());
+  });
+
   test('says so when it is undone while open', async () => {
     const { device, entryId } = await openUnsettledEntry();
 

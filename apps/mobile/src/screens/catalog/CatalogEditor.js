@@ -7,6 +7,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useEditorWrite } from '../../hooks/useEditorWrite';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { getChangedFields } from '../../utils/changedFields';
 import { ItemActions } from './ItemActions';
 
 /** The editor screen of a catalog `type`. Without `itemId` it creates an item. */
@@ -21,8 +22,11 @@ export function CatalogEditor({ type, itemId, renderFields }) {
   const [hasRequestedDelete, setHasRequestedDelete] = useState(false);
   const isDeletedElsewhere = itemId !== undefined && !item && !hasRequestedDelete;
 
-  const saveDraft = (values, fields) =>
-    saveItem({ id: item?.id, ...type.parseFormValues(values), ...fields });
+  function saveDraft(values, fields) {
+    const initialFields = item ? type.parseFormValues(formState.defaultValues) : {};
+    const changedFields = getChangedFields(type.parseFormValues(values), initialFields);
+    return saveItem({ id: item?.id, ...changedFields, ...fields });
+  }
 
   async function toggleArchived(values) {
     await saveDraft(values, { archived: !item.archived });

@@ -14,6 +14,7 @@ import { useEditorWrite } from '../../hooks/useEditorWrite';
 import { useServices } from '../../hooks/useServices';
 import { createStylesHook } from '../../hooks/useTheme';
 import { selectAllChildren, selectHasSiblings } from '../../store/selectors/children';
+import { getChangedFields } from '../../utils/changedFields';
 import { createChildNameRules, suggestAvatar } from '../../utils/childForms';
 import { normalizeText } from '../../utils/text';
 import { ArchiveChildRow } from './ArchiveChildRow';
@@ -38,9 +39,11 @@ export function ChildEditorScreen({ route }) {
   const { writeAndClose, isSaved, error } = useEditorWrite();
 
   async function saveDraft({ firstChildName, name, ...avatar }, fields) {
+    const initialFields = child ? formState.defaultValues : {};
+    const changedFields = getChangedFields({ name: normalizeText(name), ...avatar }, initialFields);
     await Promise.all([
       unnamedChild && saveChild({ id: unnamedChild.id, name: normalizeText(firstChildName) }),
-      saveChild({ id: child?.id, name: normalizeText(name), ...avatar, ...fields }),
+      saveChild({ id: child?.id, ...changedFields, ...fields }),
     ]);
   }
 

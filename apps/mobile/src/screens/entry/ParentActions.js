@@ -45,7 +45,13 @@ export function ParentActions({ entry }) {
   }
 
   function getSheetProps(actionId) {
-    return { entry, isVisible: openActionId === actionId, onClose: () => setOpenActionId(null) };
+    // Another device can settle or correct the entry while a sheet is open.
+    const isAvailable = actions.some(action => action.id === actionId);
+    return {
+      entry,
+      isVisible: isAvailable && openActionId === actionId,
+      onClose: () => setOpenActionId(null),
+    };
   }
 
   return (
