@@ -1,3 +1,4 @@
+import { isItemForChild } from './childItems';
 import { getMissingPoints } from './points';
 
 /**
@@ -14,4 +15,22 @@ export function getRewardStatus(reward, { balance, unsettledNet }) {
     isAffordable: missingPoints === 0,
     isCoveredAfterSettlement: missingPoints > 0 && unsettledNet >= missingPoints,
   };
+}
+
+/**
+ * @param {{archived: boolean, deleted: boolean, childIds: string[]}} reward
+ * @param {string} childId
+ * @returns {boolean}
+ */
+export function isRewardOnOffer(reward, childId) {
+  return !reward.archived && !reward.deleted && isItemForChild(reward, childId);
+}
+
+/**
+ * @param {{deviceId: string, childId: string}} request
+ * @param {{id: string, childId: string | null} | null} device
+ * @returns {boolean} Whether `device` sent `request`, or is assigned to the child who asked.
+ */
+export function isOwnRequest(request, device) {
+  return device?.id === request.deviceId || device?.childId === request.childId;
 }

@@ -5,6 +5,7 @@ import { selectGoalReward } from '../../src/store/selectors/goals';
 import {
   selectAnsweredRequests,
   selectPendingRequests,
+  selectRequestBadgeCount,
 } from '../../src/store/selectors/rewardRequests';
 import { buildChild, buildDevice, buildReward, buildRewardRequest } from '../support/rowFactories';
 
@@ -48,6 +49,7 @@ describe('selectPendingRequests', () => {
   test.each([
     ['an answered request', { request: { status: 'approved' } }],
     ['a request for an archived reward', { reward: { archived: true } }],
+    ['a request for a reward that is now only for a sibling', { reward: { childIds: ['leo'] } }],
     ["an archived child's request", { child: { archived: true } }],
     ["a request on a sibling's own device", { device: { childId: 'leo' } }],
     ['a request for an unknown reward', { request: { rewardId: 'unknown' } }],
@@ -56,19 +58,40 @@ describe('selectPendingRequests', () => {
   });
 });
 
-describe('selectAnsweredRequests', () => {
-  test.each(['approved', 'declined'])("includes this device's %s request", status => {
-    expect(selectAnsweredRequests(buildState({ request: { status } }))).toHaveLength(1);
+describe('answers', () => {
+  const resolvedAt = new Date(2027, 0, 13, 18).toISOString();
+  const ownRequest = { status: 'declined', resolvedAt };
+  const phoneRequest = { ...ownRequest, deviceId: 'phone' };
+  const ANSWER_DAY = '2027-01-13';
+  const NEXT_DAY = '2027-01-14';
+
+  test.each([
+    ["this device's declined request", { request: ownRequest }],
+    ["this device's approved request", { request: { ...ownRequest, status: 'approved' } }],
+    ["a request of this device's child", { request: phoneRequest, device: { childId: 'maya' } }],
+  ])('still include %s on the next day', (description, overrides) => {
+    expect(selectAnsweredRequests(buildState(overrides), NEXT_DAY)).toHaveLength(1);
+  });
+
+  test("include another device's request only on the day of the answer", () => {
+    const state = buildState({ request: phoneRequest });
+
+    expect(selectAnsweredRequests(state, ANSWER_DAY)).toHaveLength(1);
+    expect(selectAnsweredRequests(state, NEXT_DAY)).toEqual([]);
+  });
+
+  test("add no badge for another device's request", () => {
+    expect(selectRequestBadgeCount(buildState({ request: phoneRequest }))).toBe(0);
   });
 
   test.each([
-    ['a cancelled request', { request: { status: 'cancelled' } }],
-    ["another device's request", { request: { status: 'declined', deviceId: 'phone' } }],
+    ['a cancelled request', { request: { ...ownRequest, status: 'cancelled' } }],
+    ["a request on a sibling's own device", { request: phoneRequest, device: { childId: 'leo' } }],
     [
       'a dismissed answer',
-      { request: { status: 'declined' }, preferences: { dismissedRequestIds: ['request'] } },
+      { request: ownRequest, preferences: { dismissedRequestIds: ['request'] } },
     ],
-  ])('omits %s', (description, overrides) => {
-    expect(selectAnsweredRequests(buildState(overrides))).toEqual([]);
+  ])('omit %s', (description, overrides) => {
+    expect(selectAnsweredRequests(buildState(overrides), ANSWER_DAY)).toEqual([]);
   });
 });

@@ -6,15 +6,14 @@ import { InlineMessage } from '../../components/common/InlineMessage';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectCurrentDevice } from '../../store/selectors/family';
 import { formatCount, formatMissingPoints, getMissingPoints } from '../../utils/points';
+import { isOwnRequest } from '../../utils/rewards';
 import { RequestPanel } from './RequestPanel';
-import { useRequestActions } from './useRequestActions';
 
-export function PendingRequest({ request, onApprove }) {
+export function PendingRequest({ request, onApprove, onDecline, onCancel }) {
   const { child, reward } = request;
-  const { cancelRequest, declineRequest } = useRequestActions();
   const device = useAppStore(selectCurrentDevice);
   // Cancelling needs no PIN, so a sibling's device does not offer it.
-  const canCancel = device?.id === request.deviceId || device?.childId === child.id;
+  const canCancel = isOwnRequest(request, device);
   const missingPoints = getMissingPoints(reward, child.balance);
   const messageParts = [child.name, formatCount(reward.cost, 'point')];
 
@@ -24,7 +23,7 @@ export function PendingRequest({ request, onApprove }) {
       aria-label={`Cancel request for ${reward.title}`}
       variant="text"
       isCompact
-      onPress={() => cancelRequest(request.id)}
+      onPress={onCancel}
     />
   );
 
@@ -41,7 +40,7 @@ export function PendingRequest({ request, onApprove }) {
           aria-label={`Decline ${reward.title}`}
           variant="secondary"
           isCompact
-          onPress={() => declineRequest(request.id)}
+          onPress={onDecline}
           style={styles.action}
         />
         <Button

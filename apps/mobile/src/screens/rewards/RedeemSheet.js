@@ -4,7 +4,9 @@ import { Button } from '../../components/common/Button';
 import { PinSheet } from '../../components/parentMode/PinSheet';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { AppError } from '../../services/AppError';
 import { selectPendingRequest } from '../../store/selectors/rewardRequests';
+import { isRewardOnOffer } from '../../utils/rewards';
 import { RedemptionSummary } from './RedemptionSummary';
 import { useRequestActions } from './useRequestActions';
 
@@ -32,8 +34,9 @@ export function RedeemSheet({ child: initialChild, reward: initialReward, onFini
       await ledger.redeem({ childId: child.id, reward, pin, requestId });
     } catch (error) {
       setSubmittedChild(null);
-      setReward(store.getState().data.rewards[reward.id] ?? reward);
-      throw error;
+      const currentReward = store.getState().data.rewards[reward.id] ?? reward;
+      setReward(currentReward);
+      throw isRewardOnOffer(currentReward, child.id) ? error : new AppError('reward_not_found');
     }
     if (requestId) {
       // The celebration is the answer on this device.

@@ -10,6 +10,7 @@ import { GoalPanel } from './GoalPanel';
 import { PendingRequest } from './PendingRequest';
 import { RequestAnswer } from './RequestAnswer';
 import { RewardRow } from './RewardRow';
+import { useRequestActions } from './useRequestActions';
 
 const CELL_MARGIN = spacing.md / 2;
 const FULL_WIDTH_TYPES = ['heading', 'goal'];
@@ -17,6 +18,7 @@ const FULL_WIDTH_TYPES = ['heading', 'goal'];
 /** `items` comes from `createListItems`. A tablet shows them in two columns. */
 export function RewardsList({ items, savings, onPressReward, onApprove, onCelebrate }) {
   const { isTablet, hasLargeText, gutter } = useLayout();
+  const { cancelRequest, declineRequest } = useRequestActions();
   const columnCount = isTablet && !hasLargeText ? 2 : 1;
 
   // The keys stop a recycled cell from carrying a button's pending state to another request.
@@ -27,7 +29,15 @@ export function RewardsList({ items, savings, onPressReward, onApprove, onCelebr
       case 'answer':
         return <RequestAnswer key={row.id} request={row} onCelebrate={() => onCelebrate(row)} />;
       case 'request':
-        return <PendingRequest key={row.id} request={row} onApprove={() => onApprove(row)} />;
+        return (
+          <PendingRequest
+            key={row.id}
+            request={row}
+            onApprove={() => onApprove(row)}
+            onDecline={() => declineRequest(row)}
+            onCancel={() => cancelRequest(row)}
+          />
+        );
       case 'goal':
         return <GoalPanel reward={row} savings={savings} onPress={() => onPressReward(row)} />;
       default:

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ChildSwitcher } from '../../components/ChildSwitcher';
 import { TabScreen } from '../../components/TabScreen';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useToday } from '../../hooks/useClock';
 import { selectChildRewards } from '../../store/selectors/catalog';
 import { selectSelectedChild } from '../../store/selectors/children';
 import { selectUnsettledNet } from '../../store/selectors/entries';
@@ -26,7 +27,8 @@ export function RewardsScreen() {
   const goal = useAppStore(selectGoalReward);
   const unsettledNet = useAppStore(state => selectUnsettledNet(state, child.id));
   const pendingRequests = useAppStore(selectPendingRequests);
-  const answeredRequests = useAppStore(selectAnsweredRequests);
+  const today = useToday();
+  const answeredRequests = useAppStore(state => selectAnsweredRequests(state, today));
   const [redemption, setRedemption] = useState(null);
   const [celebration, setCelebration] = useState(null);
   const [goalChoice, setGoalChoice] = useState(null);

@@ -1,7 +1,10 @@
 import { createSelector } from 'reselect';
 
+import { getLocalDay } from '../../utils/dates';
+import { isOwnRequest, isRewardOnOffer } from '../../utils/rewards';
 import { compareStrings } from '../../utils/sorting';
 import { selectSelectableChildren } from './children';
+import { selectCurrentDevice } from './family';
 
 const ANSWERED_STATUSES = ['approved', 'declined'];
 
@@ -26,25 +29,40 @@ export const selectPendingRequests = createSelector(
   (requests, children) =>
     requests.filter(
       ({ status, child, reward }) =>
-        status === 'pending' && children.includes(child) && !reward.archived && !reward.deleted
+        status === 'pending' && children.includes(child) && isRewardOnOffer(reward, child.id)
     )
 );
 
-/** This device's own requests whose answer has not been dismissed. */
+const selectUndismissedAnswers = createSelector(
+  [selectRequests, selectSelectableChildren, state => state.preferences.dismissedRequestIds],
+  (requests, children, dismissedRequestIds = []) =>
+    requests.filter(
+      ({ id, status, child }) =>
+        ANSWERED_STATUSES.includes(status) &&
+        children.includes(child) &&
+        !dismissedRequestIds.includes(id)
+    )
+);
+
+/**
+ * The answers to show on `today`. An own request's stays until it is dismissed. The child may look
+ * on any shared device, so the others show it too, but only on the day that it was given.
+ */
 export const selectAnsweredRequests = createSelector(
-  [selectRequests, state => state.deviceId, state => state.preferences.dismissedRequestIds],
-  (requests, deviceId, dismissedRequestIds = []) =>
+  [selectUndismissedAnswers, selectCurrentDevice, (state, today) => today],
+  (requests, device, today) =>
     requests.filter(
       request =>
-        request.deviceId === deviceId &&
-        ANSWERED_STATUSES.includes(request.status) &&
-        !dismissedRequestIds.includes(request.id)
+        isOwnRequest(request, device) || getLocalDay(Date.parse(request.resolvedAt)) === today
     )
 );
 
-/** The number of requests and answers that wait for someone on this device. */
-export const selectRequestBadgeCount = state =>
-  selectPendingRequests(state).length + selectAnsweredRequests(state).length;
+/** The number of requests, and of answers to own requests, that wait on this device. */
+export function selectRequestBadgeCount(state) {
+  const device = selectCurrentDevice(state);
+  const answers = selectUndismissedAnswers(state).filter(request => isOwnRequest(request, device));
+  return selectPendingRequests(state).length + answers.length;
+}
 
 /**
  * @param {import('../createAppStore').AppState} state

@@ -13,9 +13,9 @@ let feeCard;
 
 const getBalance = () => tablet.getState().data.children[childId].balance;
 
-async function changeCost(cost) {
+async function changeReward(fields) {
   await act(async () => {
-    await parentDevice.services.catalog.saveReward({ ...reward, cost });
+    await parentDevice.services.catalog.saveReward({ ...reward, ...fields });
     await parentDevice.syncNow();
     await tablet.syncNow();
   });
@@ -88,10 +88,18 @@ test('names the missing points when another device has spent the balance', async
 });
 
 test('refuses a cost that changed while the prompt was open, and shows the new one', async () => {
-  await changeCost(35);
+  await changeReward({ cost: 35 });
 
   await enterPin();
 
   expect(await screen.findByText(/This reward has just changed/)).toBeOnTheScreen();
   expect(screen.getByText('Balance 40 → 5')).toBeOnTheScreen();
+});
+
+test('does not suggest a retry for a reward that was archived while the prompt was open', async () => {
+  await changeReward({ archived: true });
+
+  await enterPin();
+
+  expect(await screen.findByText('That reward is no longer there.')).toBeOnTheScreen();
 });

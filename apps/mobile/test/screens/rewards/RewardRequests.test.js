@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { selectPendingRequests } from '../../../src/store/selectors/rewardRequests';
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
 import { enterPin, openTab, pressButton, renderApp } from '../../support/renderApp';
 
@@ -10,6 +11,7 @@ let tablet;
 let childId;
 let rewards;
 let requestId;
+let joinDevice;
 
 async function openRewards(device) {
   await device.syncNow();
@@ -31,7 +33,8 @@ beforeEach(async () => {
   parentDevice = family.device;
   childId = family.child.id;
   rewards = family.rewards;
-  tablet = await family.joinDevice();
+  joinDevice = family.joinDevice;
+  tablet = await joinDevice();
   requestId = await tablet.services.rewardRequests.createRequest({
     childId,
     rewardId: rewards[0].id,
@@ -88,6 +91,34 @@ test('clears the badge once the child has read the answer', async () => {
   await pressButton('Got it');
 
   expect(await screen.findByRole('tab', { name: /^Rewards/ })).toHaveAccessibleName('Rewards');
+});
+
+test('shows the answer on a shared device that did not ask', async () => {
+  await redeemAsParent(rewards[0]);
+
+  await openRewards(await joinDevice());
+
+  expect(await screen.findByText("It's a yes, Maya!")).toBeOnTheScreen();
+});
+
+test('does not repeat a decline to the parent who gave it', async () => {
+  await openRewards(parentDevice);
+
+  await pressButton('Decline Tablet time');
+
+  await screen.findByRole('tab', { name: 'Rewards' });
+  expect(screen.queryByText(/Not this time/)).not.toBeOnTheScreen();
+});
+
+test('declines one of two requests on a double tap', async () => {
+  await tablet.services.rewardRequests.createRequest({ childId, rewardId: rewards[1].id });
+  await tablet.syncNow();
+  await openRewards(parentDevice);
+
+  await pressButton('Decline Tablet time');
+  await pressButton('Decline Ice cream');
+
+  expect(selectPendingRequests(parentDevice.getState())).toHaveLength(1);
 });
 
 test('disables Approve once the balance no longer covers the reward', async () => {
