@@ -13,7 +13,7 @@ import { NEW_PIN_DEFAULTS, NewPinFields } from './NewPinFields';
 const isCodeError = error => error?.code === 'recovery_code_invalid';
 
 /** A screen that passes `{recoveryCode, pin}` to `mutation`, a `useSubmission` result. */
-export function RecoveryForm({ title, heading, message, submitLabel, mutation }) {
+export function RecoveryForm({ title, heading, message, submitLabel, mutation, children }) {
   const form = useForm({ defaultValues: { recoveryCode: '', ...NEW_PIN_DEFAULTS } });
 
   function showCodeError(error) {
@@ -54,6 +54,7 @@ export function RecoveryForm({ title, heading, message, submitLabel, mutation })
         onSubmitEditing={() => form.setFocus('pin')}
       />
       <NewPinFields form={form} />
+      {children}
       <DiscardChangesGuard hasChanges={form.formState.isDirty} />
     </Screen>
   );

@@ -21,6 +21,22 @@ export function createSessionLifecycle(dependencies) {
     () => platformAdapters.sharing.removeSharedFiles(),
   ]);
 
+  store.subscribe(state => {
+    if (state.isParentMode && state.preferences.canStartOver) {
+      preferences.update({ canStartOver: false });
+    }
+  });
+
+  /**
+   * The iOS keychain outlives an uninstall, and leaving a family needs its PIN. So after a
+   * reinstall, and until parent mode next starts, the device can start over without the PIN.
+   */
+  async function detectReinstall() {
+    if (await jsonFiles.isEmpty()) {
+      await preferences.update({ canStartOver: true });
+    }
+  }
+
   async function openFamily(credentials, hashedPin) {
     await Promise.all([parentMode.start(), preferences.load()]);
     if (hashedPin) {
@@ -46,6 +62,7 @@ export function createSessionLifecycle(dependencies) {
     try {
       const credentials = await savedCredentials.read();
       if (credentials) {
+        await detectReinstall();
         await openFamily(credentials);
       } else {
         await clearFamilyData();

@@ -75,6 +75,7 @@ export function createJsonFiles(files) {
     /** `value` is an object that the caller does not modify afterwards. */
     write: (fileName, value) => runTask(() => writeFile(fileName, value)),
     remove: fileName => runTask(() => removeFiles([getTemporaryName(fileName), fileName])),
+    isEmpty: () => runTask(async () => (await files.list()).length === 0),
     removeAll: () => runTask(async () => removeFiles(await files.list())),
   };
 }

@@ -29,6 +29,53 @@ test('lists what is still possible when the family has no recovery code', async 
   expect(screen.queryByLabelText('Recovery code')).not.toBeOnTheScreen();
 });
 
+test('lists what is still possible when the recovery code is lost', async () => {
+  await device.services.recovery.createRecoveryCode(TEST_PIN);
+  await renderForgotPin();
+
+  await pressButton("I can't find the code");
+
+  expect(await findHeading('What you can do')).toBeOnTheScreen();
+});
+
+test('offers no Start over after an ordinary restart', async () => {
+  await device.restart();
+
+  await renderForgotPin();
+
+  await findHeading('What you can do');
+  expect(screen.queryByRole('button', { name: 'Start over' })).not.toBeOnTheScreen();
+});
+
+describe('after a reinstall that kept the keychain', () => {
+  beforeEach(async () => {
+    await device.services.session.stop();
+    device.storage.files.clear();
+    await device.restart();
+    await device.waitForState(state => state.status === 'ready');
+  });
+
+  test('Start over leads to Welcome, also after a further restart', async () => {
+    await device.restart();
+    await renderForgotPin();
+
+    await pressButton('Start over');
+    await pressButton('Erase and start over');
+
+    expect(await screen.findByRole('button', { name: 'Create family' })).toBeOnTheScreen();
+  });
+
+  test('entering the PIN withdraws Start over', async () => {
+    await device.services.parentMode.unlock(TEST_PIN);
+    await device.services.parentMode.lock();
+
+    await renderForgotPin();
+
+    await findHeading('What you can do');
+    expect(screen.queryByRole('button', { name: 'Start over' })).not.toBeOnTheScreen();
+  });
+});
+
 describe('with a recovery code', () => {
   let recoveryCode;
 
