@@ -30,6 +30,9 @@ export function InviteDetails({ url, remainingMinutes, onRenew }) {
         message="On the other device, open Kudojar, tap Join family and scan this code."
       />
       <InviteQrPanel url={url} remainingMinutes={remainingMinutes} />
+      <AppText selectable variant="caption" color="textMuted" align="center">
+        {url}
+      </AppText>
       <JoinedDeviceMessage />
       <View style={styles.actions}>
         <Button label="Share link" icon="share-outline" onPress={share.submit} />

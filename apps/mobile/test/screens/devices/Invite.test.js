@@ -37,6 +37,10 @@ test('shows the time left on the current invite', () => {
   expect(screen.getByText('Expires in 2 min')).toBeOnTheScreen();
 });
 
+test('shows the link', () => {
+  expect(screen.getByText(invite.url)).toBeOnTheScreen();
+});
+
 test('shares the link', async () => {
   await pressButton('Share link');
 
