@@ -100,6 +100,17 @@ test('a press on the backdrop calls onClose', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test('the backdrop ignores the second half of the double tap that opened the sheet', async () => {
+  const onClose = jest.fn();
+  await updateSheets({ lower: { isVisible: false } });
+  screen.rerender(<SheetPair lower={{ onClose }} />);
+  await advanceTime(100);
+
+  fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
+
+  expect(onClose).not.toHaveBeenCalled();
+});
+
 test('screen readers skip the backdrop', () => {
   const backdrop = screen.getByTestId('sheet-backdrop', { includeHiddenElements: true });
 

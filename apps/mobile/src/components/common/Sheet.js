@@ -6,6 +6,7 @@ import { durations } from '../../../styles';
 import { useLayout } from '../../hooks/useLayout';
 import { useSheetPresentation } from '../../hooks/useSheetPresentation';
 import { createStylesHook } from '../../hooks/useTheme';
+import { RepeatTapGuard } from './RepeatTapGuard';
 import { SheetPanel } from './SheetPanel';
 
 // react-native-modal replaces a duration of 0 with its default.
@@ -30,14 +31,16 @@ export function Sheet({ isVisible, onClose, onShown, onHidden, ...panelProps }) 
 
   // The library's own backdrop is an unlabelled element that takes the screen reader's first focus.
   const backdrop = (
-    <Pressable
-      testID="sheet-backdrop"
-      aria-hidden
-      accessible={false}
-      tabIndex={-1}
-      onPress={onClose}
-      style={styles.backdrop}
-    />
+    <RepeatTapGuard style={styles.backdrop}>
+      <Pressable
+        testID="sheet-backdrop"
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={styles.backdropButton}
+      />
+    </RepeatTapGuard>
   );
 
   return (
@@ -70,4 +73,5 @@ export function Sheet({ isVisible, onClose, onShown, onHidden, ...panelProps }) 
 const useStyles = createStylesHook(colors => ({
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  backdropButton: { flex: 1 },
 }));
