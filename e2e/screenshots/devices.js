@@ -98,7 +98,7 @@ test('A refused change', async () => {
 
 test('Invalid credentials', async () => {
   await family.sendRequest('POST', '/family/delete', { familyName: family.name });
-  await getButton(page, 'Retry').waitFor();
+  await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'invalid-credentials');
 
   await getButton(page, 'Start over').click();

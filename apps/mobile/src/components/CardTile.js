@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import { entryKindColors, radii, spacing } from '../../styles';
+import { entryKindColors, maxFontScales, radii, spacing } from '../../styles';
 import { useTheme } from '../hooks/useTheme';
 import { getSignedPoints } from '../utils/points';
 import { AppText } from './common/AppText';
@@ -31,6 +31,7 @@ export function CardTile({ card, isLarge = false, isInactive = false, style }) {
             kind={card.kind}
             variant={isLarge ? 'title' : 'titleSmall'}
             weight="black"
+            maxFontSizeMultiplier={maxFontScales.control}
           />
         </View>
         <AppText

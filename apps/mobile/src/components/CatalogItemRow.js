@@ -18,22 +18,28 @@ export function CatalogItemRow({ item, subtitle, indicator, ...props }) {
   const amountLabel = isReward
     ? formatCount(item.cost, 'point')
     : formatSignedPoints(getSignedPoints(item));
+  const amount = isReward ? (
+    <Cost cost={item.cost} />
+  ) : (
+    <PointsText points={getSignedPoints(item)} />
+  );
 
   return (
     <ListRow
       aria-label={[item.title, amountLabel, subtitle].filter(Boolean).join(', ')}
       title={item.title}
       subtitle={subtitle}
-      // Large text needs the icon's width for the title.
-      leading={!hasLargeText && <ItemIcon icon={item.icon} kind={kind} />}
+      leading={<ItemIcon icon={item.icon} kind={kind} />}
       trailing={
         <View style={styles.trailing}>
-          {isReward ? <Cost cost={item.cost} /> : <PointsText points={getSignedPoints(item)} />}
+          {!hasLargeText && amount}
           {indicator}
         </View>
       }
       {...props}
-    />
+    >
+      {hasLargeText && amount}
+    </ListRow>
   );
 }
 

@@ -1,10 +1,11 @@
 import * as Haptics from 'expo-haptics';
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import sumBy from 'lodash/sumBy';
+import { useState } from 'react';
+import { View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../styles';
+import { maxFontScales, radii, sizes, spacing } from '../../styles';
 import { useAppStore } from '../hooks/useAppStore';
+import { useLayout } from '../hooks/useLayout';
 import { useServices } from '../hooks/useServices';
 import { createStylesHook } from '../hooks/useTheme';
 import { selectSelectableChildren, selectSelectedChild } from '../store/selectors/children';
@@ -13,16 +14,40 @@ import { ChildAvatar } from './ChildAvatar';
 import { AppText } from './common/AppText';
 import { PressableScale } from './common/PressableScale';
 
-const PREVIOUS_OPTION_VISIBLE_WIDTH = 64;
+const PILL_WIDTH_WITHOUT_NAME = 70;
+const CHARACTER_WIDTH = 11;
+const MAX_RESERVED_CHARACTER_COUNT = 9;
+const MIN_TILE_WIDTH = 56;
 
-/** Renders nothing unless this device can choose between two or more children. */
+function estimatePillWidth(child, fontScale) {
+  const characterCount = Math.min(getChildName(child).length, MAX_RESERVED_CHARACTER_COUNT);
+  const nameScale = Math.min(fontScale, maxFontScales.compact);
+  return PILL_WIDTH_WITHOUT_NAME + characterCount * CHARACTER_WIDTH * nameScale;
+}
+
+/** Spreads the tiles evenly over the fewest rows. */
+function getTileStyle(childCount, rowWidth) {
+  const rowCount = Math.ceil(childCount / Math.floor(rowWidth / MIN_TILE_WIDTH));
+  const columnCount = Math.ceil(childCount / rowCount);
+  return { width: Math.floor((rowWidth + spacing.xs) / columnCount) - spacing.xs };
+}
+
+/**
+ * Renders nothing unless this device can choose between two or more children. Every child stays on
+ * screen: when the pills do not fit in one row, each name moves below its avatar.
+ */
 export function ChildSwitcher({ style }) {
   const styles = useStyles();
   const { preferences } = useServices();
-  const scrollViewRef = useRef(null);
+  const { width, gutter, fontScale } = useLayout();
+  const [measuredWidth, setMeasuredWidth] = useState(0);
   const children = useAppStore(selectSelectableChildren);
   const selectedChild = useAppStore(selectSelectedChild);
   if (children.length < 2) return null;
+
+  const rowWidth = measuredWidth || width - 2 * gutter;
+  const isStacked = sumBy(children, child => estimatePillWidth(child, fontScale)) > rowWidth;
+  const tileStyle = getTileStyle(children.length, rowWidth);
 
   function selectChild(child) {
     Haptics.selectionAsync();
@@ -30,41 +55,28 @@ export function ChildSwitcher({ style }) {
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
+    <View
       role="radiogroup"
       aria-label="Child"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.scroll, style]}
-      contentContainerStyle={styles.row}
+      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
+      style={[styles.row, isStacked && styles.stackedRow, style]}
     >
       {children.map(child => (
         <ChildOption
           key={child.id}
           child={child}
+          style={isStacked ? tileStyle : { flex: estimatePillWidth(child, fontScale) }}
+          isStacked={isStacked}
           isSelected={child.id === selectedChild.id}
-          scrollViewRef={scrollViewRef}
           onPress={() => selectChild(child)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
-/** Scrolls itself into view while it is selected, also when another screen made the choice. */
-function ChildOption({ child, isSelected, scrollViewRef, onPress }) {
+function ChildOption({ child, isStacked, isSelected, onPress, style }) {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
-  const [offsetX, setOffsetX] = useState(0);
-
-  useEffect(() => {
-    if (isSelected) {
-      const x = Math.max(0, offsetX - PREVIOUS_OPTION_VISIBLE_WIDTH);
-      scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
-    }
-  }, [isMotionReduced, isSelected, offsetX, scrollViewRef]);
 
   return (
     <PressableScale
@@ -72,14 +84,20 @@ function ChildOption({ child, isSelected, scrollViewRef, onPress }) {
       aria-label={getChildName(child)}
       aria-checked={isSelected}
       onPress={onPress}
-      onLayout={event => setOffsetX(event.nativeEvent.layout.x)}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[
+        styles.option,
+        style,
+        isStacked ? styles.tile : styles.pill,
+        isSelected && styles.selected,
+      ]}
     >
-      <ChildAvatar child={child} />
+      <ChildAvatar child={child} size={isStacked ? 34 : 40} />
       <AppText
-        variant="titleSmall"
+        variant={isStacked ? 'detail' : 'titleSmall'}
+        weight="bold"
         color={isSelected ? 'onInverse' : 'text'}
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.compact}
         style={styles.name}
       >
         {getChildName(child)}
@@ -89,19 +107,21 @@ function ChildOption({ child, isSelected, scrollViewRef, onPress }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  scroll: { flexGrow: 0, flexShrink: 0 },
-  row: { flexGrow: 1, gap: spacing.sm },
-  option: {
-    flexGrow: 1,
-    minHeight: sizes.control,
+  row: { flexDirection: 'row', gap: spacing.sm },
+  stackedRow: { flexWrap: 'wrap', gap: spacing.xs },
+  option: { minHeight: sizes.control, alignItems: 'center', backgroundColor: colors.surface },
+  pill: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingLeft: 6,
-    paddingRight: spacing.sm,
+    gap: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
   },
-  name: { maxWidth: 140 },
+  tile: {
+    paddingTop: 6,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: 2,
+    borderRadius: radii.card,
+  },
+  name: { flexShrink: 1 },
   selected: { backgroundColor: colors.inverseSurface },
 }));

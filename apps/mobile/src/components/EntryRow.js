@@ -30,12 +30,13 @@ export function EntryRow({
       subtitle={subtitle}
       leading={!hasLargeText && <ItemIcon icon={entry.iconSnapshot} kind={entry.kind} />}
       trailing={
-        <View style={styles.trailing}>
+        <View style={hasLargeText ? styles.stackedTrailing : styles.trailing}>
           {entry.mediaId && <EvidenceThumbnail entry={entry} />}
           <PointsText
             points={entry.points}
             kind={entry.kind}
-            style={isCorrected && styles.corrected}
+            align="right"
+            style={[styles.points, isCorrected && styles.corrected]}
           />
         </View>
       }
@@ -46,5 +47,8 @@ export function EntryRow({
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedTrailing: { alignItems: 'flex-end', gap: spacing.xs },
+  // Lines up the thumbnails of rows with one and two digits.
+  points: { minWidth: 32 },
   corrected: { textDecorationLine: 'line-through' },
 });

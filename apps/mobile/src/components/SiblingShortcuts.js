@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { radii, sizes, spacing } from '../../styles';
+import { maxFontScales, radii, sizes, spacing } from '../../styles';
 import { useAppStore } from '../hooks/useAppStore';
 import { useToday } from '../hooks/useClock';
 import { createStylesHook } from '../hooks/useTheme';
@@ -27,7 +27,12 @@ export function SiblingShortcuts({ card, loggedChildIds, onSelect }) {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
     >
-      <AppText aria-hidden variant="detail" color="onInverse">
+      <AppText
+        aria-hidden
+        variant="detail"
+        color="onInverse"
+        maxFontSizeMultiplier={maxFontScales.compact}
+      >
         Also for
       </AppText>
       {siblings.map(child => (
@@ -38,7 +43,12 @@ export function SiblingShortcuts({ card, loggedChildIds, onSelect }) {
           style={styles.shortcut}
         >
           <ChildAvatar child={child} size={32} />
-          <AppText variant="detail" weight="bold" color="onInverse">
+          <AppText
+            variant="detail"
+            weight="bold"
+            color="onInverse"
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             {getChildName(child)}
           </AppText>
         </PressableScale>

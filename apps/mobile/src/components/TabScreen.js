@@ -7,6 +7,10 @@ import { AppText } from './common/AppText';
 import { ScreenBackground } from './common/ScreenBackground';
 import { OfflineBanner } from './sync/OfflineBanner';
 
+// The title shares its line with the header actions.
+const MIN_TITLE_SCALE = 0.75;
+const MAX_TITLE_SCALE = 1.1;
+
 /**
  * The frame of a tab: a large title, `headerActions`, the offline banner and a scrolling column.
  * With `isScrollable={false}` the children fill the screen and bring their own list and gutters.
@@ -19,7 +23,15 @@ export function TabScreen({ title, headerActions, isScrollable = true, children 
     <ScreenBackground>
       <View style={{ paddingHorizontal: gutter }}>
         <View style={styles.header}>
-          <AppText role="heading" variant="titleLarge" numberOfLines={1} style={styles.title}>
+          <AppText
+            role="heading"
+            variant="titleLarge"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={MIN_TITLE_SCALE}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {headerActions}

@@ -27,6 +27,7 @@ import { ReminderScreen } from '../screens/settings/ReminderScreen';
 import { StarterPackScreen } from '../screens/starter/StarterPackScreen';
 import { InsightsScreen } from '../screens/statement/InsightsScreen';
 import { TabNavigator } from './TabNavigator';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createNativeStackNavigator();
 
@@ -36,10 +37,12 @@ function renderParentModeGate({ children }) {
 
 /** Toasts and the PIN prompt live here, so they go when the device leaves the family. */
 export function FamilyNavigator() {
+  const screenOptions = useStackScreenOptions();
+
   return (
     <ToastProvider>
       <ParentModeProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={screenOptions}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="EvidenceCapture" component={EvidenceCaptureScreen} />
           <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />

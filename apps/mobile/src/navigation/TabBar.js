@@ -1,6 +1,6 @@
 import { Platform, View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../styles';
+import { maxFontScales, radii, sizes, spacing } from '../../styles';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { PressableScale } from '../components/common/PressableScale';
@@ -72,7 +72,7 @@ function Tab({ name, badgeCount, isSelected, onPress }) {
         variant="caption"
         weight={isSelected ? 'bold' : 'medium'}
         color={color}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontScales.compact}
       >
         {name}
       </AppText>

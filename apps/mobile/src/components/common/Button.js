@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../../styles';
+import { maxFontScales, radii, sizes, spacing } from '../../../styles';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -61,6 +61,7 @@ export function Button({
           weight="bold"
           color={color}
           align="center"
+          maxFontSizeMultiplier={maxFontScales.control}
           style={styles.label}
         >
           {label}

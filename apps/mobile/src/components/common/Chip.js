@@ -1,4 +1,4 @@
-import { radii, sizes, spacing } from '../../../styles';
+import { maxFontScales, radii, sizes, spacing } from '../../../styles';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -33,7 +33,7 @@ export function Chip({
           weight="medium"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={maxFontScales.control}
           style={styles.label}
         >
           {label}

@@ -4,13 +4,18 @@ import { sizes, spacing } from '../../../styles';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 
-/** An empty, error, locked or success state. `children` are the buttons for the next step. */
-export function EmptyState({ icon, illustration, title, message, children }) {
+/**
+ * An empty, error, locked or success state. `children` are the buttons for the next step.
+ * `isOnSurface` is for one inside a panel or a sheet.
+ */
+export function EmptyState({ icon, illustration, title, message, isOnSurface = false, children }) {
   return (
     <View style={styles.container}>
-      {illustration ?? <IconBadge name={icon} size={72} />}
+      {illustration ?? (
+        <IconBadge name={icon} size={72} tint={isOnSurface ? 'primaryTint' : 'surface'} />
+      )}
       <View style={styles.text}>
-        <AppText role="heading" variant="titleSmall" align="center">
+        <AppText role="heading" variant={isOnSurface ? 'titleSmall' : 'title'} align="center">
           {title}
         </AppText>
         {message && (
@@ -34,8 +39,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.base,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xs,
   },
-  text: { alignSelf: 'stretch', gap: spacing.xs },
+  text: {
+    alignSelf: 'stretch',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   actions: { alignSelf: 'stretch', gap: spacing.md },
 });

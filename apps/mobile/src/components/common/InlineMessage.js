@@ -7,9 +7,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const VARIANTS = {
-  info: { icon: 'information-circle', color: 'link', tint: 'primaryTint' },
-  success: { icon: 'checkmark-circle', color: 'deposit', tint: 'depositTint' },
-  error: { icon: 'alert-circle', color: 'fee', tint: 'feeTint' },
+  info: { icon: 'information-circle', color: 'link', tint: 'primaryTint', edge: 'primaryEdge' },
+  success: { icon: 'checkmark-circle', color: 'deposit', tint: 'depositTint', edge: 'depositEdge' },
+  error: { icon: 'alert-circle', color: 'fee', tint: 'feeTint', edge: 'feeEdge' },
 };
 
 /** Renders nothing without a `message`. An error is also announced to screen readers. */
@@ -19,9 +19,9 @@ export function InlineMessage({ message, variant = 'info', icon }) {
   useAnnouncement(isError ? message : null);
   if (!message) return null;
 
-  const { icon: defaultIcon, color, tint } = VARIANTS[variant];
+  const { icon: defaultIcon, color, tint, edge } = VARIANTS[variant];
   return (
-    <View style={[styles.container, { backgroundColor: colors[tint] }]}>
+    <View style={[styles.container, { backgroundColor: colors[tint], borderColor: colors[edge] }]}>
       <Icon name={icon ?? defaultIcon} size={20} color={color} />
       <AppText
         role={isError ? 'alert' : undefined}
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
+    borderWidth: 1,
     borderRadius: radii.field,
   },
   message: { flex: 1 },

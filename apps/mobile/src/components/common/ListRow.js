@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { spacing } from '../../../styles';
+import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -8,7 +9,7 @@ import { Icon } from './Icon';
 /**
  * With `onPress` the row is a button, and shows a chevron unless `trailing` is given.
  * `accessory` holds controls of their own, which a screen reader cannot reach inside a button.
- * `children` go below the subtitle.
+ * `children` go below the subtitle, and so does `value` with large text.
  */
 export function ListRow({
   title,
@@ -22,6 +23,12 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
+  const valueText = value !== undefined && (
+    <AppText variant="detail" color="textMuted" style={!hasLargeText && styles.value}>
+      {value}
+    </AppText>
+  );
   const mainStyle = [styles.main, accessory && styles.beforeAccessory];
 
   const content = (
@@ -34,13 +41,10 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {hasLargeText && valueText}
         {children}
       </View>
-      {value !== undefined && (
-        <AppText variant="detail" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!hasLargeText && valueText}
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </>
   );
@@ -79,6 +83,6 @@ const useStyles = createStylesHook(colors => ({
   },
   beforeAccessory: { paddingRight: spacing.xs },
   pressed: { backgroundColor: colors.surfaceMuted },
-  labels: { flex: 1 },
-  value: { maxWidth: '55%' },
+  labels: { flex: 1, paddingVertical: 2 },
+  value: { maxWidth: '55%', textAlign: 'right' },
 }));

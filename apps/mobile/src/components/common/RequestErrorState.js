@@ -2,19 +2,18 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { IconBadge } from './IconBadge';
 
 /** Fills a screen whose request failed. Offline, "Needs connection" replaces `title`. */
 export function RequestErrorState({ error, title, offlineMessage, onRetry }) {
   const errorMessage = getErrorMessage(error);
-  const { icon, ...text } =
+  const content =
     error.code === 'offline'
       ? { icon: 'cloud-offline', title: errorMessage, message: offlineMessage }
       : { icon: 'alert-circle', title, message: errorMessage };
   useAnnouncement(errorMessage);
 
   return (
-    <EmptyState illustration={<IconBadge name={icon} size={72} tint="surface" />} {...text}>
+    <EmptyState {...content}>
       <Button label="Try again" onPress={onRetry} />
     </EmptyState>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../../styles';
+import { maxFontScales, sizes, spacing } from '../../../styles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -21,6 +21,7 @@ export function StackHeader({ title, action, onBack }) {
         variant="titleSmall"
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={maxFontScales.compact}
         style={styles.title}
       >
         {title}

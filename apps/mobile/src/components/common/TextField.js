@@ -1,5 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../../styles';
+import { useLayout } from '../../hooks/useLayout';
 import { getTextLength } from '../../utils/text';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -8,14 +10,23 @@ import { SectionLabel } from './SectionLabel';
 
 /** `characterLimit` shows a counter and never cuts pasted text; validation reports the excess. */
 export function TextField({ label, value, errorMessage, characterLimit, ...props }) {
+  const { hasLargeText } = useLayout();
+  const isCounterInLabel = hasLargeText || props.multiline;
+  const counter = characterLimit && <CharacterCounter text={value} limit={characterLimit} />;
+
   return (
     <View>
-      <SectionLabel aria-hidden>{label}</SectionLabel>
+      <View style={styles.labelRow}>
+        <SectionLabel aria-hidden style={styles.label}>
+          {label}
+        </SectionLabel>
+        {isCounterInLabel && counter}
+      </View>
       <FramedInput
         aria-label={label}
         value={value}
         isInvalid={Boolean(errorMessage)}
-        trailing={characterLimit && <CharacterCounter text={value} limit={characterLimit} />}
+        trailing={!isCounterInLabel && counter}
         {...props}
       />
       <FieldError message={errorMessage} />
@@ -32,3 +43,8 @@ function CharacterCounter({ text, limit }) {
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  labelRow: { flexDirection: 'row', alignItems: 'baseline', paddingRight: spacing.xs },
+  label: { flex: 1 },
+});

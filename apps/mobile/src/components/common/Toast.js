@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations, radii, sizes, spacing } from '../../../styles';
+import { durations, maxFontScales, radii, sizes, spacing } from '../../../styles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/useTheme';
 import { ItemGlyph } from '../ItemIcon';
@@ -39,12 +39,20 @@ export function Toast({ message, icon, action, footer, durationMs, onDismiss }) 
         <Content>
           <View style={styles.row}>
             {icon && <ItemGlyph icon={icon} size={20} color="onInverse" />}
-            <AppText color="onInverse" style={styles.message}>
+            <AppText
+              color="onInverse"
+              maxFontSizeMultiplier={maxFontScales.control}
+              style={styles.message}
+            >
               {message}
             </AppText>
             {action && (
               <PressableScale onPress={handleActionPress} style={styles.action}>
-                <AppText weight="bold" color="inverseLink">
+                <AppText
+                  weight="bold"
+                  color="inverseLink"
+                  maxFontSizeMultiplier={maxFontScales.compact}
+                >
                   {action.label}
                 </AppText>
               </PressableScale>

@@ -21,7 +21,12 @@ export function IconLibraryList({ sections, query, selectedIcon, onSelect }) {
 
   if (matches?.length === 0) {
     return (
-      <EmptyState icon="search" title="Nothing found" message="Try one simple word, like “book”." />
+      <EmptyState
+        isOnSurface
+        icon="search"
+        title="Nothing found"
+        message="Try one simple word, like “book”."
+      />
     );
   }
 

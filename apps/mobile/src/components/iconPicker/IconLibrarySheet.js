@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { spacing } from '../../../styles';
+import { maxFontScales, spacing } from '../../../styles';
 import { createStylesHook } from '../../hooks/useTheme';
 import { BUILT_IN_SECTIONS, loadEmojiSections } from '../../utils/iconLibrary';
 import { AppText } from '../common/AppText';
@@ -33,7 +33,12 @@ export function IconLibrarySheet({
   const header = (
     <>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="title" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={maxFontScales.compact}
+          style={styles.title}
+        >
           {TITLE}
         </AppText>
         <IconButton icon="close" label="Close" onPress={onClose} />
@@ -77,7 +82,7 @@ function EmojiList(props) {
   if (!isError) return <LoadingState message="Loading emoji…" />;
 
   return (
-    <EmptyState icon="alert-circle" title="Couldn't load the emoji">
+    <EmptyState isOnSurface icon="alert-circle" title="Couldn't load the emoji">
       <Button label="Try again" variant="secondary" onPress={refetch} />
     </EmptyState>
   );

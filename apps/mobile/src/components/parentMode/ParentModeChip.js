@@ -1,12 +1,18 @@
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRemainingSeconds } from '../../hooks/useClock';
+import { useLayout } from '../../hooks/useLayout';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 import { useServices } from '../../hooks/useServices';
 import { formatMinutesAndSeconds } from '../../utils/durations';
 import { Chip } from '../common/Chip';
 
-/** Unlocks parent mode, or shows its time left and locks it. `isCompact` drops the word "Parent". */
-export function ParentModeChip({ isCompact = false }) {
+/**
+ * Unlocks parent mode, or shows its time left and locks it. It drops the word "Parent" when the
+ * title needs the room, or beside another chip (`hasAdjacentChip`).
+ */
+export function ParentModeChip({ hasAdjacentChip = false }) {
+  const { isNarrow, hasLargeText } = useLayout();
+  const isCompact = hasAdjacentChip || isNarrow || hasLargeText;
   const isParentMode = useAppStore(state => state.isParentMode);
   const requireParentMode = useRequireParentMode();
   if (isParentMode) return <UnlockedChip isCompact={isCompact} />;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radii, spacing } from '../../../styles';
+import { maxFontScales, radii, spacing } from '../../../styles';
 import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -44,7 +44,7 @@ export function PinKeypad({ disabled, onDigit, onBackspace, onCancel }) {
       ))}
       <View style={styles.row}>
         <PressableScale onPress={onCancel} style={keyStyle}>
-          <AppText weight="medium" color="link" maxFontSizeMultiplier={1.5}>
+          <AppText weight="medium" color="link" maxFontSizeMultiplier={maxFontScales.control}>
             Cancel
           </AppText>
         </PressableScale>

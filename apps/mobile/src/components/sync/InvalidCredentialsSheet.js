@@ -23,7 +23,7 @@ export function InvalidCredentialsSheet({ isVisible, onClose }) {
   const footer = (
     <>
       <ErrorMessage error={retry.error} />
-      <Button label="Retry" isLoading={retry.isPending} onPress={retry.mutate} />
+      <Button label="Try again" isLoading={retry.isPending} onPress={retry.mutate} />
       <Button label="Start over" variant="secondary" onPress={() => setIsConfirming(true)} />
       <Button label="Not now" variant="text" onPress={onClose} />
     </>

@@ -3,6 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { maxFontScales } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
@@ -63,7 +64,7 @@ export function CatalogSorter({ type, items, onDone }) {
         variant="detail"
         color="textMuted"
         align="center"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontScales.compact}
         style={columnStyle}
       >
         {isDraggable ? 'Drag a handle, or tap' : 'Tap'} a {type.noun} and use the buttons.

@@ -6,11 +6,13 @@ import { radii, sizes, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { ItemIcon } from '../../components/ItemIcon';
+import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { getItemKind } from '../../utils/catalogItems';
 
 export const SortableRow = memo(function SortableRow({ item, hasHandle, isSelected, onSelect }) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
 
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
@@ -23,7 +25,11 @@ export const SortableRow = memo(function SortableRow({ item, hasHandle, isSelect
         style={({ pressed }) => [styles.main, pressed && styles.pressed]}
       >
         <ItemIcon icon={item.icon} kind={getItemKind(item)} size={36} />
-        <AppText weight={isSelected ? 'bold' : 'medium'} numberOfLines={1} style={styles.title}>
+        <AppText
+          weight={isSelected ? 'bold' : 'medium'}
+          numberOfLines={hasLargeText ? 2 : 1}
+          style={styles.title}
+        >
           {item.title}
         </AppText>
       </Pressable>

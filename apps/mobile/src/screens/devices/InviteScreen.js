@@ -4,7 +4,6 @@ import { Button } from '../../components/common/Button';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorMessage } from '../../components/common/ErrorMessage';
-import { IconBadge } from '../../components/common/IconBadge';
 import { LoadingState } from '../../components/common/LoadingState';
 import { RequestErrorState } from '../../components/common/RequestErrorState';
 import { Screen } from '../../components/common/Screen';
@@ -50,7 +49,7 @@ function LoadedInvite({ invite, renewal }) {
   if (remainingMinutes === 0) {
     return (
       <EmptyState
-        illustration={<IconBadge name="time" size={72} tint="surface" />}
+        icon="time"
         title="This invite has expired"
         message="Each invite works for 24 hours."
       >

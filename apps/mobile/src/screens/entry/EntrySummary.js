@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { entryKindColors, radii, spacing } from '../../../styles';
+import { entryKindColors, maxFontScales, radii, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { Panel } from '../../components/common/Panel';
@@ -60,7 +60,13 @@ function StatusPill({ entry }) {
   return (
     <View style={[styles.pill, { backgroundColor: colors[tint] }]}>
       <Icon name={icon} size={16} color={color} />
-      <AppText variant="detail" weight="medium" color={color} style={styles.pillLabel}>
+      <AppText
+        variant="detail"
+        weight="medium"
+        color={color}
+        maxFontSizeMultiplier={maxFontScales.control}
+        style={styles.pillLabel}
+      >
         {label}
       </AppText>
     </View>

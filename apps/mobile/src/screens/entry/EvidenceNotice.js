@@ -8,7 +8,7 @@ import { IconBadge } from '../../components/common/IconBadge';
 export function EvidenceNotice({ icon, ...props }) {
   return (
     <View style={styles.container}>
-      <EmptyState illustration={<IconBadge name={icon} size={56} />} {...props} />
+      <EmptyState isOnSurface illustration={<IconBadge name={icon} size={56} />} {...props} />
     </View>
   );
 }

@@ -45,7 +45,7 @@ export function PhoneHome({ title, child, listRef, onSettle, onShowBalance }) {
   const headerActions = (
     <>
       {isBalanceInHeader && <HeaderBalance child={child} onPress={onShowBalance} />}
-      <ParentModeChip isCompact={isBalanceInHeader} />
+      <ParentModeChip hasAdjacentChip={isBalanceInHeader} />
     </>
   );
 

@@ -49,7 +49,7 @@ export function CreateFamilyScreen() {
         name="name"
         rules={NAME_RULES}
         label="Family name"
-        placeholder="For example, The Parkers"
+        placeholder="e.g. The Parkers"
         characterLimit={MAX_FAMILY_NAME_LENGTH}
         autoCapitalize="words"
         autoComplete="off"

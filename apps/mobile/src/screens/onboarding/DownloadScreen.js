@@ -25,7 +25,7 @@ export function DownloadScreen() {
       <EmptyState
         illustration={<JarBadge size={160} fillRatio={progress} />}
         title={errorCode ? 'Download paused' : "Fetching your family's jar…"}
-        message="It's safe to close the app. Kudojar will finish next time you open it."
+        message="If you close the app, this carries on next time."
       >
         <ProgressBar label="Download progress" progress={progress} />
         <AppText aria-hidden variant="detail" weight="medium" color="textMuted" align="center">

@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorMessage } from '../../components/common/ErrorMessage';
-import { IconBadge } from '../../components/common/IconBadge';
 import { LoadingState } from '../../components/common/LoadingState';
 import { RequestErrorState } from '../../components/common/RequestErrorState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -42,7 +41,7 @@ export function InviteConfirmation({ code, onCancel }) {
   if (inviteError) {
     return (
       <EmptyState
-        illustration={<IconBadge name="qr-code" size={72} tint="surface" />}
+        icon="qr-code"
         title="You'll need another invite"
         message={getErrorMessage(inviteError)}
       >

@@ -72,6 +72,7 @@ function CameraDeniedPanel({ permission }) {
   return (
     <Panel>
       <EmptyState
+        isOnSurface
         illustration={!isShort && <IconBadge name="camera" size={72} />}
         title="Camera access is off"
         message="Kudojar needs the camera to scan an invite. You can paste the invite link below instead."

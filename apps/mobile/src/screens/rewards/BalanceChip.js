@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../../styles';
+import { maxFontScales, radii, sizes, spacing } from '../../../styles';
 import { Coin } from '../../components/Coin';
 import { AppText } from '../../components/common/AppText';
 import { useLayout } from '../../hooks/useLayout';
@@ -15,7 +15,7 @@ export function BalanceChip({ balance }) {
   return (
     <View accessible role="group" aria-label={`${label} saved`} style={styles.chip}>
       <Coin size={22} />
-      <AppText variant="detail" weight="bold" maxFontSizeMultiplier={1.3}>
+      <AppText variant="detail" weight="bold" maxFontSizeMultiplier={maxFontScales.compact}>
         {hasLargeText ? formatNumber(balance) : label}
       </AppText>
     </View>

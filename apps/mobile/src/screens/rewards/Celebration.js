@@ -67,7 +67,13 @@ export function Celebration({ child, reward, onClose }) {
             </View>
           </View>
           <View style={styles.text}>
-            <AppText variant="display" color="onPrimary" align="center">
+            <AppText
+              variant="display"
+              numberOfLines={3}
+              adjustsFontSizeToFit
+              color="onPrimary"
+              align="center"
+            >
               {reward.title}
             </AppText>
             <AppText variant="title" weight="medium" color="onPrimary" align="center">
@@ -84,7 +90,13 @@ const useStyles = createStylesHook(colors => ({
   background: { flex: 1 },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
   landscape: { flexDirection: 'row' },
-  illustration: { width: 320, height: 320, alignItems: 'center', justifyContent: 'center' },
+  illustration: {
+    flexShrink: 1,
+    width: 320,
+    height: 320,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   disc: {
     width: 152,
     height: 152,

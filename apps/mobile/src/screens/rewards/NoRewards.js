@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { IconBadge } from '../../components/common/IconBadge';
+import { JarWithItems } from '../../components/JarWithItems';
+import { STARTER_PACKS } from '../../config/starterPacks';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 
 export function NoRewards() {
@@ -17,7 +18,7 @@ export function NoRewards() {
 
   return (
     <EmptyState
-      illustration={<IconBadge name="gift" size={96} color="redemption" tint="redemptionTint" />}
+      illustration={<JarWithItems items={STARTER_PACKS[1].rewards} />}
       title="No rewards yet."
       message="Add something worth saving for, like a film night or a trip to the zoo."
     >

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../../styles';
+import { maxFontScales, radii, sizes, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { PrimaryGradient } from '../../components/common/PrimaryGradient';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -12,7 +12,12 @@ export function RedeemTag({ isOnPrimary = false, style }) {
   return (
     <View style={[styles.tag, isOnPrimary && styles.onPrimary, style]}>
       {!isOnPrimary && <PrimaryGradient borderRadius={radii.button} />}
-      <AppText variant="detail" weight="bold" color={isOnPrimary ? 'primary' : 'onPrimary'}>
+      <AppText
+        variant="detail"
+        weight="bold"
+        maxFontSizeMultiplier={maxFontScales.control}
+        color={isOnPrimary ? 'primary' : 'onPrimary'}
+      >
         Redeem
       </AppText>
     </View>

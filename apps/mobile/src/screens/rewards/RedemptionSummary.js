@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../styles';
+import { maxFontScales, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { InlineMessage } from '../../components/common/InlineMessage';
 import { ItemIcon } from '../../components/ItemIcon';
@@ -35,12 +35,16 @@ export function RedemptionSummary({ child, reward }) {
         )}
         <View style={styles.details}>
           <View style={styles.row}>
-            <AppText variant={variant} numberOfLines={3} style={styles.details}>
+            <AppText variant={variant} numberOfLines={2} style={styles.details}>
               {reward.title}
             </AppText>
             <PointsText points={-reward.cost} kind="redemption" variant={variant} />
           </View>
-          <AppText variant={isShort ? 'detail' : 'body'} color="textMuted">
+          <AppText
+            variant={isShort ? 'detail' : 'body'}
+            color="textMuted"
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             {balanceName} {formatNumber(child.balance)} → {balanceAfter}
           </AppText>
         </View>
@@ -51,7 +55,12 @@ export function RedemptionSummary({ child, reward }) {
           message={`${formatSignedPoints(unsettledFees)} in fees still to settle`}
         />
       )}
-      <AppText role="heading" weight="medium" align="center">
+      <AppText
+        role="heading"
+        weight="medium"
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.compact}
+      >
         Enter parent PIN to redeem
       </AppText>
     </View>

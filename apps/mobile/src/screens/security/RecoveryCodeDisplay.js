@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radii, spacing } from '../../../styles';
+import { maxFontScales, radii, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { CopyButton } from '../../components/common/CopyButton';
 import { DiscardChangesGuard } from '../../components/common/DiscardChangesGuard';
@@ -26,7 +26,11 @@ export function RecoveryCodeDisplay({ code }) {
             aria-label={`Group ${index + 1}: ${[...group].join(' ')}`}
             style={styles.group}
           >
-            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={maxFontScales.compact}
+            >
               {index + 1}.
             </AppText>
             <AppText variant="title" align="center" maxFontSizeMultiplier={1.2} style={styles.code}>

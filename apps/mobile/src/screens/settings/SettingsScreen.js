@@ -6,7 +6,6 @@ import { LockedState } from '../../components/parentMode/LockedState';
 import { ParentModeChip } from '../../components/parentMode/ParentModeChip';
 import { TabScreen } from '../../components/TabScreen';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useLayout } from '../../hooks/useLayout';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 import { SettingsMenu } from './SettingsMenu';
 import { AboutRow } from './SettingsRow';
@@ -14,7 +13,6 @@ import { AboutRow } from './SettingsRow';
 const PIN_REASON = 'to open Settings';
 
 export function SettingsScreen({ route }) {
-  const { hasLargeText } = useLayout();
   const requireParentMode = useRequireParentMode();
   const isParentMode = useAppStore(state => state.isParentMode);
   const isSelectedTab = useNavigationState(state => state.routes[state.index].key === route.key);
@@ -25,7 +23,7 @@ export function SettingsScreen({ route }) {
   }, [isSelectedTab, requireParentMode]);
 
   return (
-    <TabScreen title="Settings" headerActions={<ParentModeChip isCompact={hasLargeText} />}>
+    <TabScreen title="Settings" headerActions={<ParentModeChip />}>
       {isParentMode ? (
         <SettingsMenu />
       ) : (

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
-import { radii, spacing } from '../../../styles';
+import { maxFontScales, radii, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { PressableScale } from '../../components/common/PressableScale';
@@ -33,7 +33,7 @@ export function AgeGroupPicker({ selectedPack, onSelect }) {
             <AppText
               variant="titleSmall"
               color={isSelected ? 'link' : 'text'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maxFontScales.compact}
             >
               {pack.ageRange}
             </AppText>

@@ -3,7 +3,7 @@ import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
-import { spacing } from '../../../styles';
+import { maxFontScales, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { Panel } from '../../components/common/Panel';
@@ -63,6 +63,7 @@ function WeekdayRow({ firstDay }) {
           variant="caption"
           color="textMuted"
           align="center"
+          maxFontSizeMultiplier={maxFontScales.compact}
           style={styles.weekday}
         >
           {name[0]}

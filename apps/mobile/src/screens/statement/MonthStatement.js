@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../styles';
 import { ChildSwitcher } from '../../components/ChildSwitcher';
-import { AppText } from '../../components/common/AppText';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Panel } from '../../components/common/Panel';
 import { VirtualList } from '../../components/common/VirtualList';
@@ -79,11 +78,7 @@ export const MonthStatement = memo(function MonthStatement({ month, onChangeMont
               />
             </>
           }
-          ListEmptyComponent={
-            <Panel>
-              <EmptyDay {...loadState} />
-            </Panel>
-          }
+          ListEmptyComponent={<EmptyDay {...loadState} />}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
         />
@@ -95,12 +90,23 @@ export const MonthStatement = memo(function MonthStatement({ month, onChangeMont
 function EmptyDay({ isLoaded, isError, retry }) {
   if (isLoaded) {
     return (
-      <AppText color="textMuted" align="center">
-        Nothing settled on this day.
-      </AppText>
+      <ListGroup>
+        <ListRow
+          leading={<IconBadge name="calendar-clear" size={42} />}
+          title="Nothing settled on this day."
+        />
+      </ListGroup>
     );
   }
-  return isError ? <HistoryError onRetry={retry} /> : <LoadingState message="Opening the month…" />;
+  return (
+    <Panel>
+      {isError ? (
+        <HistoryError isOnSurface onRetry={retry} />
+      ) : (
+        <LoadingState message="Opening the month…" />
+      )}
+    </Panel>
+  );
 }
 
 const styles = StyleSheet.create({

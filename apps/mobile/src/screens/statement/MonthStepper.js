@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../../styles';
+import { maxFontScales, sizes, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
@@ -51,7 +51,7 @@ export function MonthStepper({ month, onChange }) {
         <AppText
           variant="titleSmall"
           align="center"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={maxFontScales.compact}
           style={styles.title}
         >
           {title}

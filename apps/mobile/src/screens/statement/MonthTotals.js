@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { spacing } from '../../../styles';
+import { maxFontScales, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Panel } from '../../components/common/Panel';
 import { PointsText } from '../../components/PointsText';
@@ -48,7 +48,12 @@ function Total({ label, kind, points, style, ...textProps }) {
     >
       <View style={styles.legend}>
         {kind && <KindDot kind={kind} />}
-        <AppText variant="caption" color="textMuted" style={styles.label}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={maxFontScales.control}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

@@ -17,7 +17,7 @@ export const StatementRow = memo(function StatementRow({ entry, isFirst, isLast 
   const subtitleParts = [
     formatEntryTime(entry, timeFormat),
     isCorrected ? correctedNote : KIND_NOTES[entry.kind],
-    entry.note,
+    entry.note && `“${entry.note}”`,
   ];
 
   function openDetail() {

@@ -119,7 +119,7 @@ describe('after a correction', () => {
   });
 
   test('lists the correction with its reason', async () => {
-    expect(await findButton(/^Shouting, \+5, .*Correction · It was Leo$/)).toBeOnTheScreen();
+    expect(await findButton(/^Shouting, \+5, .*Correction · “It was Leo”$/)).toBeOnTheScreen();
   });
 
   test('marks the original as reversed', async () => {

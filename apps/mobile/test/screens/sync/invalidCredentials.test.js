@@ -23,16 +23,16 @@ test("keeps the family's data and the waiting change", async () => {
   await waitFor(() => expect(getLogRowNames()).toHaveLength(1));
 });
 
-test('Retry says so when the server still refuses', async () => {
-  await pressButton('Retry');
+test('Try again says so when the server still refuses', async () => {
+  await pressButton('Try again');
 
   expect(await screen.findByText("The server doesn't recognise this device.")).toBeOnTheScreen();
 });
 
-test('Retry sends the waiting change once the server accepts the device', async () => {
+test('Try again sends the waiting change once the server accepts the device', async () => {
   device.network.removeInterceptors();
 
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
   expect(Object.values(device.server.getFamilyData().entries)).toHaveLength(1);

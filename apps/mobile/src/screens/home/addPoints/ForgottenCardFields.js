@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { CatalogItemRow } from '../../../components/CatalogItemRow';
 import { Chip } from '../../../components/common/Chip';
 import { ChipGroup } from '../../../components/common/ChipGroup';
-import { Icon } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
+import { SelectionMark } from '../../../components/common/SelectionMark';
 import { addDays } from '../../../utils/dates';
 
 const SELECTABLE_DAY_COUNT = 7;
@@ -57,19 +57,11 @@ function CardField({ control, cards, selectedCardId }) {
             item={card}
             role="radio"
             aria-checked={card.id === selectedCardId}
-            indicator={<RadioMark isSelected={card.id === selectedCardId} />}
+            indicator={<SelectionMark isSelected={card.id === selectedCardId} />}
             onPress={() => onChange(card.id)}
           />
         ))}
       </ListGroup>
     </View>
-  );
-}
-
-function RadioMark({ isSelected }) {
-  return isSelected ? (
-    <Icon name="radio-button-on" size={24} color="link" />
-  ) : (
-    <Icon name="radio-button-off" size={24} color="outline" />
   );
 }

@@ -38,12 +38,14 @@ export function ModeField({ control }) {
             onPress={() => onChange(value)}
             style={[styles.option, !hasLargeText && styles.column, isSelected && styles.selected]}
           >
-            <IconBadge
-              name={isSelected ? icon : `${icon}-outline`}
-              color={isSelected ? 'onPrimary' : 'textMuted'}
-              tint={isSelected ? 'primary' : 'surfaceMuted'}
-            />
-            <AppText weight="bold" style={styles.label}>
+            {!hasLargeText && (
+              <IconBadge
+                name={isSelected ? icon : `${icon}-outline`}
+                color={isSelected ? 'onPrimary' : 'textMuted'}
+                tint={isSelected ? 'primary' : 'surfaceMuted'}
+              />
+            )}
+            <AppText weight="bold" style={!hasLargeText && styles.label}>
               {label}
             </AppText>
             <AppText variant="detail" color="textMuted">
@@ -63,10 +65,10 @@ const useStyles = createStylesHook(colors => ({
   option: {
     padding: spacing.md,
     borderWidth: 2,
-    borderColor: colors.surfaceDimmed,
+    borderColor: colors.surface,
     borderRadius: radii.card,
-    backgroundColor: colors.surfaceDimmed,
+    backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.surface },
+  selected: { borderColor: colors.link, backgroundColor: colors.primaryTint },
   label: { paddingTop: spacing.sm },
 }));

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../../../styles';
+import { maxFontScales, radii, sizes, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { useAnimatedNumber } from '../../../hooks/useAnimatedNumber';
@@ -28,7 +28,8 @@ const CHIP_WIDTH = 120;
 function usePanelLayout(balance) {
   const { fontScale } = useLayout();
   const contentWidth = useHomeLayout().balancePanelWidth - 2 * spacing.lg - spacing.md;
-  const balanceWidth = formatNumber(balance).length * DIGIT_WIDTH * fontScale;
+  const digitWidth = DIGIT_WIDTH * Math.min(fontScale, maxFontScales.balance);
+  const balanceWidth = formatNumber(balance).length * digitWidth;
 
   return {
     isCompact: balanceWidth + CHIP_WIDTH * fontScale + JAR_WIDTH > contentWidth,
@@ -89,6 +90,7 @@ function PanelTitle({ title, style, children }) {
         weight="medium"
         color="onPrimary"
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.compact}
         style={styles.fill}
       >
         {title}
@@ -109,7 +111,7 @@ function UnsettledChip({ net, onPress }) {
           weight="medium"
           color="onPrimary"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={maxFontScales.compact}
         >
           {formatSignedPoints(net)} to settle
         </AppText>

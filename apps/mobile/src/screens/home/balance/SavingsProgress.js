@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../../styles';
+import { maxFontScales, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { ItemGlyph } from '../../../components/ItemIcon';
@@ -27,6 +27,7 @@ export function SavingsProgress({ child }) {
           weight="medium"
           color="onPrimary"
           numberOfLines={3}
+          maxFontSizeMultiplier={maxFontScales.control}
           style={styles.message}
         >
           {message}

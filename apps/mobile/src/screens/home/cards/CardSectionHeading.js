@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../../../styles';
+import { maxFontScales, sizes, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { PressableScale } from '../../../components/common/PressableScale';
@@ -12,7 +12,11 @@ const LARGE_LABEL_PROPS = { variant: 'titleSmall', weight: 'bold', color: 'text'
 export function CardSectionHeading({ title, isLarge, hasAddPointsLink }) {
   return (
     <View style={styles.row}>
-      <SectionLabel style={styles.title} {...(isLarge && LARGE_LABEL_PROPS)}>
+      <SectionLabel
+        maxFontSizeMultiplier={maxFontScales.control}
+        style={styles.title}
+        {...(isLarge && LARGE_LABEL_PROPS)}
+      >
         {title}
       </SectionLabel>
       {hasAddPointsLink && <AddPointsLink />}
@@ -30,7 +34,12 @@ function AddPointsLink() {
       style={styles.link}
     >
       <Icon name="add-circle-outline" size={18} color="link" />
-      <AppText variant="detail" weight="medium" color="link" maxFontSizeMultiplier={1.5}>
+      <AppText
+        variant="detail"
+        weight="medium"
+        color="link"
+        maxFontSizeMultiplier={maxFontScales.control}
+      >
         Add points
       </AppText>
     </PressableScale>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { entryKindColors, radii, spacing } from '../../../../styles';
+import { entryKindColors, maxFontScales, radii, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { useTheme } from '../../../hooks/useTheme';
@@ -15,7 +15,12 @@ export function DailyCountBadge({ card, dailyCount, isAtLimit }) {
       {isAtLimit && card.kind === 'deposit' ? (
         <Icon name="checkmark-sharp" size={16} color="surface" />
       ) : (
-        <AppText variant="caption" weight="bold" color="surface" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="caption"
+          weight="bold"
+          color="surface"
+          maxFontSizeMultiplier={maxFontScales.compact}
+        >
           {card.dailyLimit ? `${dailyCount}/${card.dailyLimit}` : `×${dailyCount}`}
         </AppText>
       )}

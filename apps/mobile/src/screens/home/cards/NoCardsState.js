@@ -21,6 +21,7 @@ export function NoCardsState() {
   return (
     <EmptyGridPanel>
       <EmptyState
+        isOnSurface
         icon="albums"
         illustration={hasLargeText ? undefined : <ExampleCards />}
         title="No cards yet — add some in Settings."
@@ -44,7 +45,12 @@ export function NoCardsTodayState() {
 
   return (
     <EmptyGridPanel>
-      <EmptyState icon="sunny" title="A day off" message="Every card is set for other days.">
+      <EmptyState
+        isOnSurface
+        icon="sunny"
+        title="A day off"
+        message="Every card is set for other days."
+      >
         <Button
           label="Add points"
           variant="secondary"

@@ -15,6 +15,7 @@ export function ReviewHeading({ summary, hasChildHeadings }) {
   const { isNarrow, hasLargeText } = useLayout();
   const { net, childSummaries } = summary;
   const hasJar = !hasChildHeadings && !isNarrow && !hasLargeText;
+  const netText = <PointsText points={net} variant="titleLarge" />;
 
   return (
     <View style={styles.row}>
@@ -28,8 +29,9 @@ export function ReviewHeading({ summary, hasChildHeadings }) {
             ? childSummaries.map(formatChildNet).join(' · ')
             : formatBalanceChange(childSummaries[0])}
         </AppText>
+        {hasLargeText && netText}
       </View>
-      <PointsText points={net} variant="titleLarge" />
+      {!hasLargeText && netText}
     </View>
   );
 }
