@@ -11,8 +11,8 @@ const ROWS_PER_BATCH = 2000;
  * @returns {Promise<Uint8Array>} The .xlsx file.
  */
 export async function writeWorkbook({ settlements, children, reportProgress }) {
-  // SheetJS is large, so start-up does not evaluate it.
-  const { utils, writeXLSX } = await import('xlsx');
+  // Start-up does not evaluate SheetJS. Its mini build omits the legacy formats and code pages.
+  const { utils, writeXLSX } = await import('xlsx/dist/xlsx.mini.min.js');
   const { columns, createRow } = createRowBuilder(children);
   const entries = settlements.flatMap(settlement => settlement.entries.sort(compareByLoggedTime));
 
