@@ -4,7 +4,12 @@ import moment from 'moment';
 export const DAY_FORMAT = 'YYYY-MM-DD';
 export const MONTH_FORMAT = 'YYYY-MM';
 
+export const MS_PER_DAY = 86_400_000;
 const MS_PER_MINUTE = 60_000;
+const ISO_SUNDAY = 7;
+
+// The functions that run for every entry, card or day use `Date`: moment parses far more slowly.
+const formatUtcDay = date => date.toISOString().slice(0, DAY_FORMAT.length);
 
 /**
  * @param {{loggedAt: string, utcOffsetMinutes: number}} entry
@@ -19,7 +24,7 @@ export function getEntryWallClock({ loggedAt, utcOffsetMinutes }) {
  * @returns {string} The day where `entry` was logged, whatever this device's time zone.
  */
 export function getEntryDay(entry) {
-  return getEntryWallClock(entry).toISOString().slice(0, DAY_FORMAT.length);
+  return formatUtcDay(getEntryWallClock(entry));
 }
 
 /**
@@ -61,7 +66,7 @@ export function getUtcOffsetMinutes(timestamp) {
  * @returns {string}
  */
 export function addDays(day, dayCount) {
-  return moment.utc(day).add(dayCount, 'days').format(DAY_FORMAT);
+  return formatUtcDay(new Date(Date.parse(day) + dayCount * MS_PER_DAY));
 }
 
 /**
@@ -69,7 +74,7 @@ export function addDays(day, dayCount) {
  * @returns {number} 1 for Monday to 7 for Sunday.
  */
 export function getIsoWeekday(day) {
-  return moment.utc(day).isoWeekday();
+  return new Date(day).getUTCDay() || ISO_SUNDAY;
 }
 
 /**

@@ -1,8 +1,7 @@
 import { ENTRY_KIND_NAMES } from '../../config/entryKinds';
-import { getEntryWallClock } from '../../utils/dates';
+import { getEntryWallClock, MS_PER_DAY } from '../../utils/dates';
 import { getChildName } from '../../utils/text';
 
-const MS_PER_DAY = 86_400_000;
 const SECONDS_PER_DAY = 86_400;
 /** The spreadsheet date serial of 1970-01-01. */
 const UNIX_EPOCH_SERIAL = 25_569;

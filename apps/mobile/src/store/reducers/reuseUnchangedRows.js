@@ -19,11 +19,16 @@ function reuseTable(previousTable, nextTable) {
   if (previousTable === nextTable || !previousTable) {
     return nextTable;
   }
+  const keys = Object.keys(nextTable);
   const table = {};
-  for (const key of Object.keys(nextTable)) {
+  for (const key of keys) {
     table[key] = reuseRow(previousTable[key], nextTable[key]);
   }
-  return shallow(previousTable, table) ? previousTable : table;
+  // `shallow` would first copy both tables into Maps.
+  const isUnchanged =
+    keys.every(key => table[key] === previousTable[key]) &&
+    keys.length === Object.keys(previousTable).length;
+  return isUnchanged ? previousTable : table;
 }
 
 /**
