@@ -5,7 +5,7 @@ export function ChildNameField({ name = 'name', ...props }) {
   return (
     <FormTextField
       name={name}
-      placeholder="First name or nickname"
+      placeholder="Name or nickname"
       characterLimit={MAX_CHILD_NAME_LENGTH}
       autoCapitalize="words"
       autoComplete="off"

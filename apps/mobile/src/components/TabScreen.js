@@ -13,15 +13,23 @@ const MAX_TITLE_SCALE = 1.1;
 
 /**
  * The frame of a tab: a large title, `headerActions`, the offline banner and a scrolling column.
+ * On a tablet the column is centred, unless `isFullWidth` is set.
  * With `isScrollable={false}` the children fill the screen and bring their own list and gutters.
  */
-export function TabScreen({ title, headerActions, isScrollable = true, children }) {
+export function TabScreen({
+  title,
+  headerActions,
+  isFullWidth = false,
+  isScrollable = true,
+  children,
+}) {
   const { gutter } = useLayout();
   const columnStyle = useColumnStyle();
+  const gutterStyle = { paddingHorizontal: gutter };
 
   return (
     <ScreenBackground>
-      <View style={{ paddingHorizontal: gutter }}>
+      <View style={gutterStyle}>
         <View style={styles.header}>
           <AppText
             role="heading"
@@ -39,7 +47,11 @@ export function TabScreen({ title, headerActions, isScrollable = true, children 
         <OfflineBanner />
       </View>
       {isScrollable ? (
-        <ScrollView contentContainerStyle={[styles.content, columnStyle]}>{children}</ScrollView>
+        <ScrollView
+          contentContainerStyle={[styles.content, isFullWidth ? gutterStyle : columnStyle]}
+        >
+          {children}
+        </ScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}

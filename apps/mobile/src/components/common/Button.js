@@ -104,7 +104,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.button,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
-  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.divider },
+  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.controlBorder },
   danger: { backgroundColor: colors.fee },
   disabled: { opacity: 0.45 },
   content: {

@@ -41,7 +41,7 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderWidth: 1.5,
-    borderColor: colors.divider,
+    borderColor: colors.controlBorder,
     borderRadius: radii.field,
     backgroundColor: colors.surface,
   },

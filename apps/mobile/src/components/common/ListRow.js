@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 /**
  * With `onPress` the row is a button, and shows a chevron unless `trailing` is given.
  * `accessory` holds controls of their own, which a screen reader cannot reach inside a button.
- * `children` go below the subtitle, and so does `value` with large text.
+ * `children` go below the subtitle, and so does a string `value` with large text.
  */
 export function ListRow({
   title,
@@ -23,9 +23,9 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
-  const { hasLargeText } = useLayout();
+  const isValueStacked = useLayout().hasLargeText && typeof value === 'string';
   const valueText = value !== undefined && (
-    <AppText variant="detail" color="textMuted" style={!hasLargeText && styles.value}>
+    <AppText variant="detail" color="textMuted" style={!isValueStacked && styles.value}>
       {value}
     </AppText>
   );
@@ -41,10 +41,10 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
-        {hasLargeText && valueText}
+        {isValueStacked && valueText}
         {children}
       </View>
-      {!hasLargeText && valueText}
+      {!isValueStacked && valueText}
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </>
   );

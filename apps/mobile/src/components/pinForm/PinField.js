@@ -78,7 +78,7 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
-    borderColor: colors.divider,
+    borderColor: colors.controlBorder,
     borderRadius: radii.field,
     backgroundColor: colors.surface,
   },

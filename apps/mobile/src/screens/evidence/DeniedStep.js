@@ -24,7 +24,6 @@ export function DeniedStep({ card, entryId }) {
       >
         <Button
           label="Open device settings"
-          icon="settings-outline"
           variant="secondary"
           onPress={device.openSystemSettings}
         />

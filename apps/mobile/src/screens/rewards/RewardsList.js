@@ -13,13 +13,16 @@ import { RewardRow } from './RewardRow';
 import { useRequestActions } from './useRequestActions';
 
 const CELL_MARGIN = spacing.md / 2;
-const FULL_WIDTH_TYPES = ['heading', 'goal'];
+const MIN_COLUMN_WIDTH = 320;
+const MAX_GOAL_SPAN = 2;
 
-/** `items` comes from `createListItems`. A tablet shows them in two columns. */
+/** `items` comes from `createListItems`. A tablet shows them in columns. */
 export function RewardsList({ items, savings, onPressReward, onApprove, onCelebrate }) {
-  const { isTablet, hasLargeText, gutter } = useLayout();
+  const { width, fontScale, gutter } = useLayout();
   const { cancelRequest, declineRequest } = useRequestActions();
-  const columnCount = isTablet && !hasLargeText ? 2 : 1;
+  const columnWidth = MIN_COLUMN_WIDTH * Math.max(1, fontScale);
+  const columnCount = Math.max(1, Math.floor((width - 2 * gutter) / columnWidth));
+  const spansByType = { heading: columnCount, goal: Math.min(columnCount, MAX_GOAL_SPAN) };
 
   // The keys stop a recycled cell from carrying a button's pending state to another request.
   function renderContent({ type, row, title, hint }) {
@@ -46,7 +49,7 @@ export function RewardsList({ items, savings, onPressReward, onApprove, onCelebr
   }
 
   function setItemSpan(layout, item) {
-    layout.span = FULL_WIDTH_TYPES.includes(item.type) ? columnCount : 1;
+    layout.span = spansByType[item.type] ?? 1;
   }
 
   return (
@@ -84,7 +87,11 @@ function Heading({ title, hint }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs, paddingBottom: spacing.md },
-  switcher: { marginHorizontal: CELL_MARGIN, marginBottom: spacing.md },
+  switcher: {
+    maxWidth: sizes.sheetMaxWidth,
+    marginHorizontal: CELL_MARGIN,
+    marginBottom: spacing.md,
+  },
   cell: { flexGrow: 1, paddingHorizontal: CELL_MARGIN },
   spacedCell: { paddingBottom: spacing.md },
   heading: {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../../../styles';
+import { maxFontScales, radii, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { IconBadge } from '../../components/common/IconBadge';
@@ -14,7 +14,13 @@ export function NotificationPreview({ title, body }) {
       <PrimaryGradient borderRadius={radii.panel} />
       <View style={styles.heading}>
         <Icon name="moon" color="onPrimary" />
-        <AppText role="heading" variant="titleSmall" color="onPrimary" style={styles.text}>
+        <AppText
+          maxFontSizeMultiplier={maxFontScales.compact}
+          role="heading"
+          variant="titleSmall"
+          color="onPrimary"
+          style={styles.text}
+        >
           A nudge to settle the day
         </AppText>
       </View>
@@ -23,8 +29,10 @@ export function NotificationPreview({ title, body }) {
           <Jar width={24} fillRatio={0.8} />
         </IconBadge>
         <View style={styles.text}>
-          <AppText weight="bold">{title}</AppText>
-          <AppText variant="detail" color="textMuted">
+          <AppText maxFontSizeMultiplier={maxFontScales.compact} weight="bold">
+            {title}
+          </AppText>
+          <AppText maxFontSizeMultiplier={maxFontScales.compact} variant="detail" color="textMuted">
             {body}
           </AppText>
         </View>

@@ -1,6 +1,9 @@
-import { entryKindColors } from '../../../styles';
+import { StyleSheet, View } from 'react-native';
+
+import { entryKindColors, spacing } from '../../../styles';
 import { ListGroup } from '../../components/common/ListGroup';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocaleSettings } from '../../hooks/useLocaleSettings';
 import { selectActiveCards, selectActiveRewards } from '../../store/selectors/catalog';
 import { selectActiveChildren } from '../../store/selectors/children';
@@ -10,6 +13,8 @@ import { AboutRow, SettingsRow } from './SettingsRow';
 import { useSavedReminder } from './useSavedReminder';
 
 export function SettingsMenu() {
+  const { isTablet } = useLayout();
+  const columnStyle = [styles.groups, isTablet && styles.column];
   const { timeFormat } = useLocaleSettings();
   const cardCount = useAppStore(state => selectActiveCards(state).length);
   const rewardCount = useAppStore(state => selectActiveRewards(state).length);
@@ -19,60 +24,70 @@ export function SettingsMenu() {
   const { reminder } = useSavedReminder();
 
   return (
-    <>
-      <ListGroup title="Points">
-        <SettingsRow
-          icon="albums"
-          colors={entryKindColors.deposit}
-          title="Cards"
-          value={cardCount}
-          routeName="CardList"
-        />
-        <SettingsRow
-          icon="gift"
-          colors={entryKindColors.redemption}
-          title="Rewards"
-          value={rewardCount}
-          routeName="RewardList"
-        />
-        <SettingsRow icon="sparkles" title="Starter cards" routeName="StarterPack" />
-      </ListGroup>
-      <ListGroup title="Family">
-        <SettingsRow icon="happy" title="Children" value={childCount} routeName="ChildList" />
-        <SettingsRow
-          icon="phone-portrait"
-          title="Devices"
-          value={deviceCount}
-          routeName="DeviceList"
-        />
-        <SettingsRow icon="qr-code" title="Invite" routeName="Invite" />
-      </ListGroup>
-      <ListGroup title="Security">
-        <SettingsRow icon="keypad" title="Change PIN" routeName="ChangePin" />
-        <SettingsRow
-          icon="key"
-          title="Recovery code"
-          value={hasRecoveryCode ? 'Saved' : 'Not saved yet'}
-          routeName="RecoveryCode"
-        />
-      </ListGroup>
-      <ListGroup title="This device">
-        <SettingsRow
-          icon="notifications"
-          title="Reminder"
-          value={reminder.isEnabled ? formatTimeOfDay(reminder.time, timeFormat) : 'Off'}
-          routeName="Reminder"
-        />
-        <AboutRow />
-      </ListGroup>
-      <ListGroup>
-        <SettingsRow
-          icon="log-out"
-          colors={entryKindColors.fee}
-          title="Leave family"
-          routeName="LeaveFamily"
-        />
-      </ListGroup>
-    </>
+    <View style={isTablet ? styles.columns : styles.groups}>
+      <View style={columnStyle}>
+        <ListGroup title="Points">
+          <SettingsRow
+            icon="albums"
+            colors={entryKindColors.deposit}
+            title="Cards"
+            value={cardCount}
+            routeName="CardList"
+          />
+          <SettingsRow
+            icon="gift"
+            colors={entryKindColors.redemption}
+            title="Rewards"
+            value={rewardCount}
+            routeName="RewardList"
+          />
+          <SettingsRow icon="sparkles" title="Starter cards" routeName="StarterPack" />
+        </ListGroup>
+        <ListGroup title="Family">
+          <SettingsRow icon="happy" title="Children" value={childCount} routeName="ChildList" />
+          <SettingsRow
+            icon="phone-portrait"
+            title="Devices"
+            value={deviceCount}
+            routeName="DeviceList"
+          />
+          <SettingsRow icon="qr-code" title="Invite" routeName="Invite" />
+        </ListGroup>
+      </View>
+      <View style={columnStyle}>
+        <ListGroup title="Security">
+          <SettingsRow icon="keypad" title="Change PIN" routeName="ChangePin" />
+          <SettingsRow
+            icon="key"
+            title="Recovery code"
+            value={hasRecoveryCode ? 'Saved' : 'Not saved yet'}
+            routeName="RecoveryCode"
+          />
+        </ListGroup>
+        <ListGroup title="This device">
+          <SettingsRow
+            icon="notifications"
+            title="Reminder"
+            value={reminder.isEnabled ? formatTimeOfDay(reminder.time, timeFormat) : 'Off'}
+            routeName="Reminder"
+          />
+          <AboutRow />
+        </ListGroup>
+        <ListGroup>
+          <SettingsRow
+            icon="log-out"
+            colors={entryKindColors.fee}
+            title="Leave family"
+            routeName="LeaveFamily"
+          />
+        </ListGroup>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: spacing.xl },
+  column: { flex: 1 },
+  groups: { gap: spacing.base },
+});

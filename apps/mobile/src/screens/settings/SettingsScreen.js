@@ -23,7 +23,7 @@ export function SettingsScreen({ route }) {
   }, [isSelectedTab, requireParentMode]);
 
   return (
-    <TabScreen title="Settings" headerActions={<ParentModeChip />}>
+    <TabScreen title="Settings" isFullWidth={isParentMode} headerActions={<ParentModeChip />}>
       {isParentMode ? (
         <SettingsMenu />
       ) : (
