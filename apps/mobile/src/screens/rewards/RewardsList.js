@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../styles';
+import { sizes, spacing } from '../../../styles';
 import { ChildSwitcher } from '../../components/ChildSwitcher';
 import { AppText } from '../../components/common/AppText';
 import { SectionLabel } from '../../components/common/SectionLabel';
