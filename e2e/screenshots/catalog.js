@@ -72,4 +72,7 @@ test('rewards', async ({ seedFamily, openDevice }) => {
   await captureScreen(page, 'rewards');
   await getRow(page, 'Zoo trip').click();
   await captureScreen(page, 'reward-editor');
+  await page.getByLabel('Title').fill('Aquarium trip');
+  await goBack(page);
+  await captureScreen(page, 'discard-changes');
 });

@@ -25,6 +25,12 @@ test('one child', async ({ seedFamily, openDevice }) => {
   await enterPin(page, '99');
   await expect(page.getByText('Wrong PIN')).toBeVisible();
   await captureScreen(page, 'pin-incorrect');
+
+  for (const expectedText of [/3 tries/, /2 tries/, /1 try/, /Try again in/]) {
+    await enterPin(page, '9999');
+    await expect(page.getByText(expectedText)).toBeVisible();
+  }
+  await captureScreen(page, 'pin-locked');
 });
 
 test('three children', async ({ seedFamily, openDevice }) => {
@@ -47,6 +53,13 @@ test('three children', async ({ seedFamily, openDevice }) => {
       await getCardTile(page, 'Tidy room').click();
     },
   });
+});
+
+test('six children', async ({ seedFamily, openDevice }) => {
+  const names = ['Charlotte', 'Maximilian', 'Ava', 'Muhammad', 'Emma', 'Leo'];
+  const family = await seedFamily({ ...ONE_CHILD_FAMILY, children: names.map(name => ({ name })) });
+
+  await captureScreen(await openDevice({ family }), 'six-children');
 });
 
 test('negative balance', async ({ seedFamily, openDevice }) => {

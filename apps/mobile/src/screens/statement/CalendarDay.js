@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import { radii } from '../../../styles';
+import { maxFontScales, radii } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { useLayout } from '../../hooks/useLayout';
@@ -10,8 +10,6 @@ import { KindDot } from './KindDot';
 
 export const UNSETTLED_ICON = 'time';
 
-// Seven columns leave no room for larger text; the list below repeats the day at full size.
-const MAX_FONT_SCALE = 1.3;
 const LONG_NET_MINIMUM = 1000;
 
 /** The `dayComponent` of react-native-calendars; `marking` comes from `createMarkedDates`. */
@@ -40,7 +38,7 @@ export function CalendarDay({ date, marking, onPress }) {
         variant={isTablet ? 'body' : 'detail'}
         weight={isToday || isSelected ? 'bold' : 'medium'}
         color={isToday ? 'link' : dayColor}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.compact}
       >
         {date.day}
       </AppText>
@@ -56,7 +54,7 @@ export function CalendarDay({ date, marking, onPress }) {
           color="textMuted"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.compact}
           style={Math.abs(net) >= LONG_NET_MINIMUM && styles.longNet}
         >
           {formatSignedPoints(net)}
@@ -83,8 +81,8 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.surface,
   },
   // Shorter future weeks leave more of the day's entries on screen.
-  futureDay: { minHeight: 32 },
-  tabletDay: { minHeight: 66, gap: 3, paddingTop: 4 },
+  futureDay: { minHeight: 28 },
+  tabletDay: { minHeight: 62, gap: 3, paddingTop: 4 },
   highlighted: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   dots: { height: 8, flexDirection: 'row', alignItems: 'center', gap: 2 },

@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../../styles';
+import { maxFontScales, radii, sizes, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -22,7 +22,7 @@ export function ExportProgress({ progress }) {
       <View style={styles.panel}>
         <ActivityIndicator color={colors.inverseLink} />
         <View style={styles.details}>
-          <AppText weight="medium" color="onInverse">
+          <AppText weight="medium" color="onInverse" maxFontSizeMultiplier={maxFontScales.control}>
             {MESSAGE}
           </AppText>
           <ProgressBar

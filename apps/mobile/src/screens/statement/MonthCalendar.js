@@ -12,7 +12,7 @@ import { CalendarDay, UNSETTLED_ICON } from './CalendarDay';
 import { MonthStepper } from './MonthStepper';
 
 // The library reads its theme only on mount, so the theme holds no light or dark colour.
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 2 };
 
 export function MonthCalendar({ month, markedDates, onChangeMonth, onSelectDay }) {
   const { firstWeekdayIndex } = useLocaleSettings();

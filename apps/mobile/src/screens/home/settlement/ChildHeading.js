@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../../styles';
+import { maxFontScales, spacing } from '../../../../styles';
 import { ChildAvatar } from '../../../components/ChildAvatar';
 import { AppText } from '../../../components/common/AppText';
 import { PointsText } from '../../../components/PointsText';
@@ -21,8 +21,10 @@ export function ChildHeading({ child, net, isFirst }) {
     >
       <ChildAvatar child={child} />
       <View style={styles.labels}>
-        <AppText weight="bold">{name}</AppText>
-        <AppText variant="detail" color="textMuted">
+        <AppText weight="bold" numberOfLines={1}>
+          {name}
+        </AppText>
+        <AppText variant="detail" color="textMuted" maxFontSizeMultiplier={maxFontScales.compact}>
           {balanceChange}
         </AppText>
       </View>

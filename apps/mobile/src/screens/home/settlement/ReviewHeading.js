@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../../styles';
+import { maxFontScales, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { PointsText } from '../../../components/PointsText';
 import { useLayout } from '../../../hooks/useLayout';
@@ -21,7 +21,7 @@ export function ReviewHeading({ summary, hasChildHeadings }) {
     <View style={styles.row}>
       {hasJar && <SavingsJar child={childSummaries[0].child} unsettledNet={net} width={54} />}
       <View style={styles.labels}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={maxFontScales.compact}>
           {"Settle today's log?"}
         </AppText>
         <AppText color="textMuted" numberOfLines={2}>
