@@ -30,7 +30,7 @@ export function InviteDetails({ url, remainingMinutes, onRenew }) {
         message="On the other device, open Kudojar, tap Join family and scan this code."
       />
       <InviteQrPanel url={url} remainingMinutes={remainingMinutes} />
-      <AppText selectable variant="caption" color="textMuted" align="center">
+      <AppText variant="caption" color="textMuted" align="center" numberOfLines={1}>
         {url}
       </AppText>
       <JoinedDeviceMessage />
