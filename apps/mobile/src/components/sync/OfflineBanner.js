@@ -13,13 +13,17 @@ import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
 import { InvalidCredentialsSheet } from './InvalidCredentialsSheet';
 
-/** Shows while changes cannot reach the server. It brings its own bottom margin. */
+/** Shows while the device cannot sync. It brings its own bottom margin. */
 export function OfflineBanner() {
   const isOffline = useAppStore(state => state.isOffline);
   const hasInvalidCredentials = useAppStore(state => state.hasInvalidCredentials);
+  const hasStorageError = useAppStore(state => state.pullErrorCode === 'storage_failed');
 
   if (hasInvalidCredentials) {
     return <InvalidCredentialsBanner />;
+  }
+  if (hasStorageError) {
+    return <StorageErrorBanner />;
   }
   return isOffline ? <WaitingChangesBanner /> : null;
 }
@@ -35,6 +39,16 @@ function WaitingChangesBanner() {
   return (
     <View accessible style={styles.banner}>
       <BannerContent icon="cloud-offline" color="link" message={`Offline — ${detail}`} />
+    </View>
+  );
+}
+
+function StorageErrorBanner() {
+  const styles = useStyles();
+
+  return (
+    <View accessible style={[styles.banner, styles.error]}>
+      <BannerContent icon="alert-circle" color="fee" message="Not syncing — free up some space" />
     </View>
   );
 }

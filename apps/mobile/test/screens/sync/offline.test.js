@@ -41,6 +41,17 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('the banner says so when a full disk keeps a settlement from arriving', async () => {
+  await tapCard('Tidy room');
+  await waitForEmptyQueue();
+  await act(() => phone.syncNow());
+  tablet.storage.setDiskFull(true);
+
+  await act(() => settleLog(phone));
+
+  expect(await screen.findByText('Not syncing — free up some space')).toBeOnTheScreen();
+});
+
 test('the banner goes once the device is online again', async () => {
   await setOffline(tablet, true);
 
