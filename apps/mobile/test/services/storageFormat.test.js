@@ -2,8 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { selectAllChildren, selectSelectedChild } from '../../src/store/selectors/children';
+import { selectReminder } from '../../src/store/selectors/reminder';
 import { createTestDevice } from '../support/createTestDevice';
 import { createTestFamily, getLogIds, settleLog, TEST_PIN } from '../support/createTestFamily';
+import { captureEvidence, createFamilyWithCard } from '../support/evidence';
 
 // What a device of format version 1 holds. Never edit it: add a directory for each later version.
 const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures/deviceStorageV1');
@@ -11,6 +13,14 @@ const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures/deviceStorageV1');
 const readFixture = (...segments) =>
   readFileSync(path.join(FIXTURE_DIRECTORY, ...segments), 'utf8');
 const readStoredFile = (device, fileName) => JSON.parse(device.storage.files.get(fileName));
+
+const MEDIA_FILE_NAMES = JSON.parse(readFixture('mediaFileNames.json'));
+
+/** The names of the stored files and secure values, with one name for all month files. */
+function getStoredNames({ storage }) {
+  const names = [...storage.files.keys(), ...storage.secureValues.keys()];
+  return new Set(names.map(name => name.replace(/\d{4}-\d\d/, 'YYYY-MM')));
+}
 
 async function startFixtureDevice() {
   const device = createTestDevice();
@@ -20,12 +30,25 @@ async function startFixtureDevice() {
   for (const [key, value] of Object.entries(JSON.parse(readFixture('secureValues.json')))) {
     device.storage.secureValues.set(key, value);
   }
+  for (const fileName of MEDIA_FILE_NAMES) {
+    device.storedMediaFiles.set(fileName, Buffer.from(fileName));
+  }
   device.setOffline(true);
   await device.services.session.start();
   return device;
 }
 
 describe('storage of format version 1', () => {
+  test('has every file and secure value that the app writes', async () => {
+    const family = await createFamilyWithCard({ balance: 10 });
+    const { preferences, parentMode } = family.device.services;
+    await captureEvidence(family);
+    await preferences.update({ selectedChildId: family.child.id });
+    await Promise.allSettled([parentMode.unlock('0000')]);
+
+    expect(getStoredNames(await startFixtureDevice())).toEqual(getStoredNames(family.device));
+  });
+
   test('gives the balances', async () => {
     const device = await startFixtureDevice();
 
@@ -66,6 +89,29 @@ describe('storage of format version 1', () => {
     const { uploads } = await device.waitForState(state => Object.keys(state.uploads).length > 0);
 
     expect(Object.values(uploads)).toMatchObject([{ type: 'photo' }]);
+  });
+
+  test('gives the capture in progress', async () => {
+    const { media } = (await startFixtureDevice()).services;
+
+    expect(await media.recoverDraft()).toMatchObject({ evidence: { type: 'video' } });
+  });
+
+  test('keeps the files of the upload and the capture', async () => {
+    const device = await startFixtureDevice();
+
+    await device.services.media.recoverDraft();
+
+    expect([...device.storedMediaFiles.keys()]).toEqual(MEDIA_FILE_NAMES);
+  });
+
+  test('gives the reminder', async () => {
+    const device = await startFixtureDevice();
+
+    expect(selectReminder(device.getState())).toEqual({
+      isEnabled: true,
+      time: { hour: 19, minute: 30 },
+    });
   });
 
   test('unlocks offline', async () => {
