@@ -15,7 +15,7 @@ export async function findMedia(transaction, id) {
 export async function findMediaFiles(connection, familyId, id) {
   const [media] = await connection.query(
     `SELECT type, size_bytes AS "sizeBytes", content_type AS "contentType",
-       upload_state = 'uploaded' AS "hasContent",
+       upload_state = 'uploaded' AS "hasContent", upload_state = 'failed' AS "hasFailed",
        thumbnail_size_bytes IS NOT NULL AS "hasThumbnail",
        (SELECT device_id FROM entries WHERE family_id = $1 AND id = media.entry_id) AS "deviceId"
      FROM media WHERE family_id = $1 AND id = $2 AND type IS NOT NULL`,

@@ -5,6 +5,9 @@ import { createFamily, enterPin, NEW_FAMILY, NEW_PIN } from '../support/families
 
 const RECOVERY = { recoveryCode: 'A'.repeat(24), deviceLabel: 'Phone', ...NEW_PIN };
 
+// One test sends 1,200 requests in sequence.
+jest.setTimeout(10 * 60_000);
+
 const storage = setUpStorage();
 let api;
 
