@@ -5,9 +5,9 @@ import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { getCorrectionWording } from '../../utils/correctionWording';
 import { formatCount } from '../../utils/points';
 import { normalizeText } from '../../utils/text';
-import { getCorrectionWording } from './correctionWording';
 import { NoteField } from './NoteField';
 
 function describeConsequence({ points }) {

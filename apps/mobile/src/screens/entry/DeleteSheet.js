@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
-import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
 import { formatSignedPoints } from '../../utils/points';
 
 export function DeleteSheet({ entry, isVisible, onClose }) {
   const navigation = useNavigation();
-  const { entries } = useServices();
-  const { showToast, showErrorToast } = useToast();
+  const deleteEntry = useDeleteEntry();
   const requireParentMode = useRequireParentMode();
   const [isConfirmed, setIsConfirmed] = useState(false);
   const points = formatSignedPoints(entry.points);
@@ -27,8 +25,7 @@ export function DeleteSheet({ entry, isVisible, onClose }) {
     if (!isConfirmed || !(await requireParentMode('to delete this entry'))) return;
 
     navigation.goBack();
-    showToast({ icon: entry.iconSnapshot, message: `${entry.titleSnapshot} deleted` });
-    await entries.deleteEntry(entry.id).catch(showErrorToast);
+    deleteEntry(entry);
   }
 
   return (

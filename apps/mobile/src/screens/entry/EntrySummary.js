@@ -9,7 +9,7 @@ import { PointsText } from '../../components/PointsText';
 import { ENTRY_KIND_NAMES } from '../../config/entryKinds';
 import { useAppStore } from '../../hooks/useAppStore';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
-import { getCorrectionWording } from './correctionWording';
+import { getCorrectionWording } from '../../utils/correctionWording';
 
 const STATUSES = {
   today: { label: 'Waiting to be settled', icon: 'time', color: 'link', tint: 'primaryTint' },

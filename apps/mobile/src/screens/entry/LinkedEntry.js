@@ -9,9 +9,9 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
 import { findSettledEntry } from '../../services/findSettledEntry';
+import { getCorrectionWording } from '../../utils/correctionWording';
 import { formatRelativeDay, getEntryDay, getEntryMonth } from '../../utils/dates';
 import { formatSignedPoints } from '../../utils/points';
-import { getCorrectionWording } from './correctionWording';
 
 /** Links a correction to its original, and a corrected entry to its correction. */
 export function LinkedEntry({ entry }) {

@@ -1,20 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { JarWithItems } from '../../components/JarWithItems';
 import { STARTER_PACKS } from '../../config/starterPacks';
-import { useRequireParentMode } from '../../hooks/useRequireParentMode';
+import { useOpenParentScreen } from '../../hooks/useOpenParentScreen';
+
+const PIN_REASON = 'to add rewards';
 
 export function NoRewards() {
-  const navigation = useNavigation();
-  const requireParentMode = useRequireParentMode();
-
-  async function openParentScreen(routeName) {
-    if (await requireParentMode('to add rewards')) {
-      navigation.navigate(routeName);
-    }
-  }
+  const openParentScreen = useOpenParentScreen();
 
   return (
     <EmptyState
@@ -25,12 +18,12 @@ export function NoRewards() {
       <Button
         label="Choose starter rewards"
         icon="sparkles"
-        onPress={() => openParentScreen('StarterPack')}
+        onPress={() => openParentScreen('StarterPack', PIN_REASON)}
       />
       <Button
         label="Add a reward"
         variant="secondary"
-        onPress={() => openParentScreen('RewardEditor')}
+        onPress={() => openParentScreen('RewardEditor', PIN_REASON)}
       />
     </EmptyState>
   );

@@ -5,6 +5,7 @@ import { ListCell } from '../../components/common/ListCell';
 import { EntryRow } from '../../components/EntryRow';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocaleSettings } from '../../hooks/useLocaleSettings';
+import { getCorrectionWording } from '../../utils/correctionWording';
 import { formatEntryTime, getEntryMonth } from '../../utils/dates';
 
 const KIND_NOTES = { redemption: 'Redeemed', correction: 'Correction' };
@@ -13,10 +14,9 @@ export const StatementRow = memo(function StatementRow({ entry, isFirst, isLast 
   const navigation = useNavigation();
   const { timeFormat } = useLocaleSettings();
   const isCorrected = useAppStore(state => entry.id in state.data.corrections);
-  const correctedNote = entry.kind === 'redemption' ? 'Refunded' : 'Reversed';
   const subtitleParts = [
     formatEntryTime(entry, timeFormat),
-    isCorrected ? correctedNote : KIND_NOTES[entry.kind],
+    isCorrected ? getCorrectionWording(entry).outcome : KIND_NOTES[entry.kind],
     entry.note && `“${entry.note}”`,
   ];
 

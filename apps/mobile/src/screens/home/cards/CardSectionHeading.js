@@ -5,7 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { SectionLabel } from '../../../components/common/SectionLabel';
-import { useOpenParentScreen } from '../useOpenParentScreen';
+import { useOpenParentScreen } from '../../../hooks/useOpenParentScreen';
 
 const LARGE_LABEL_PROPS = { variant: 'titleSmall', weight: 'bold', color: 'text' };
 

@@ -6,7 +6,7 @@ import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Panel } from '../../../components/common/Panel';
 import { useLayout } from '../../../hooks/useLayout';
-import { useOpenParentScreen } from '../useOpenParentScreen';
+import { useOpenParentScreen } from '../../../hooks/useOpenParentScreen';
 
 const EXAMPLE_CARDS = [
   { title: 'Brush teeth', kind: 'deposit', points: 5, icon: '🪥', rotate: '-8deg', offsetY: 8 },

@@ -1,8 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { EntryRow } from '../../../components/EntryRow';
-import { useServices } from '../../../hooks/useServices';
-import { useToast } from '../../../hooks/useToast';
+import { useDeleteEntry } from '../../../hooks/useDeleteEntry';
 import { DeleteEvidenceSheet } from '../DeleteEvidenceSheet';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -10,8 +9,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 /** An `EntryRow` that a swipe, or its screen reader action, deletes. */
 export function DeletableEntryRow({ entry, onPress, ...rowProps }) {
-  const { entries } = useServices();
-  const { showToast, showErrorToast } = useToast();
+  const deleteEntry = useDeleteEntry();
   const [isConfirming, setIsConfirming] = useState(false);
   const isSwiping = useRef(false);
 
@@ -26,12 +24,7 @@ export function DeletableEntryRow({ entry, onPress, ...rowProps }) {
     }
   }
 
-  function deleteEntry() {
-    showToast({ icon: entry.iconSnapshot, message: `${entry.titleSnapshot} deleted` });
-    entries.deleteEntry(entry.id).catch(showErrorToast);
-  }
-
-  const requestDeletion = entry.mediaId ? () => setIsConfirming(true) : deleteEntry;
+  const requestDeletion = () => (entry.mediaId ? setIsConfirming(true) : deleteEntry(entry));
 
   return (
     <>
@@ -47,7 +40,7 @@ export function DeletableEntryRow({ entry, onPress, ...rowProps }) {
       {entry.mediaId && (
         <DeleteEvidenceSheet
           isVisible={isConfirming}
-          onConfirm={deleteEntry}
+          onConfirm={() => deleteEntry(entry)}
           onClose={() => setIsConfirming(false)}
         />
       )}

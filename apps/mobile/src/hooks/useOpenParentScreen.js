@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useRequireParentMode } from '../../hooks/useRequireParentMode';
+import { useRequireParentMode } from './useRequireParentMode';
 
 /**
  * @returns {(routeName: string, reason: string) => void} Asks for the PIN before it navigates, so
- *   that a child who cancels is still on Home.
+ *   that a child who cancels stays on the current screen.
  */
 export function useOpenParentScreen() {
   const navigation = useNavigation();
