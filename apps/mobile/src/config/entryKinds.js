@@ -1,4 +1,4 @@
-/** The names that the user sees, keyed by `Entry.kind`. */
+/** The names that the user sees, keyed by `Entry.kind`, in display order. */
 export const ENTRY_KIND_NAMES = {
   deposit: 'Deposit',
   fee: 'Fee',

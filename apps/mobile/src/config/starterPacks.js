@@ -1,4 +1,4 @@
-const SCHOOL_DAYS = [1, 2, 3, 4, 5];
+import { SCHOOL_WEEKDAYS } from '../utils/weekdays';
 
 function createDeposit(icon, title, points, schedule) {
   return { icon, title, points, kind: 'deposit', dailyLimit: 1, weekdays: [], ...schedule };
@@ -18,8 +18,8 @@ const BRUSH_TEETH = createDeposit('🪥', 'Brush teeth', 5, { dailyLimit: 2 });
 const BE_KIND = createDeposit('💛', 'Be kind', 5, { dailyLimit: 3 });
 const TIDY_ROOM = createDeposit('🧹', 'Tidy room', 10);
 const MAKE_BED = createDeposit('🛏️', 'Make the bed', 5);
-const WAKE_UP = createDeposit('⏰', 'Wake up on time', 10, { weekdays: SCHOOL_DAYS });
-const HOMEWORK = createDeposit('📝', 'Finish homework', 15, { weekdays: SCHOOL_DAYS });
+const WAKE_UP = createDeposit('⏰', 'Wake up on time', 10, { weekdays: SCHOOL_WEEKDAYS });
+const HOMEWORK = createDeposit('📝', 'Finish homework', 15, { weekdays: SCHOOL_WEEKDAYS });
 const UNKIND_WORDS = createFee('💬', 'Unkind words', 5, { dailyLimit: 2 });
 const TOO_MUCH_SCREEN = createFee('📵', 'Too much screen', 10, { dailyLimit: 1 });
 const ICE_CREAM = createReward('🍦', 'Ice cream', 80);
@@ -58,7 +58,7 @@ export const STARTER_PACKS = [
       TIDY_ROOM,
       createDeposit('🍽️', 'Set the table', 5),
       BE_KIND,
-      createDeposit('🎒', 'Ready for school', 10, { weekdays: SCHOOL_DAYS }),
+      createDeposit('🎒', 'Ready for school', 10, { weekdays: SCHOOL_WEEKDAYS }),
       createFee('📢', 'Shouting', 5, { dailyLimit: 2 }),
       createFee('🦉', 'Late to bed', 5, { dailyLimit: 1 }),
     ],

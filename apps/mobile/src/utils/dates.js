@@ -5,7 +5,8 @@ export const DAY_FORMAT = 'YYYY-MM-DD';
 export const MONTH_FORMAT = 'YYYY-MM';
 
 export const MS_PER_DAY = 86_400_000;
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
+export const DAYS_PER_WEEK = 7;
 const ISO_SUNDAY = 7;
 
 // The functions that run for every entry, card or day use `Date`: moment parses far more slowly.

@@ -1,8 +1,8 @@
-import { normalizeText } from './text';
+import { isSameText } from './text';
 
 // iOS keyboards type curly quotes where Android keyboards type straight ones.
-function getComparisonKey(text) {
-  return normalizeText(text).toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+function normalizeQuotes(text) {
+  return text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 }
 
 /**
@@ -11,5 +11,5 @@ function getComparisonKey(text) {
  * @returns {boolean} Whether they are equal apart from case, spacing and the style of quotes.
  */
 export function matchesFamilyName(text, familyName) {
-  return getComparisonKey(text) === getComparisonKey(familyName);
+  return isSameText(normalizeQuotes(text), normalizeQuotes(familyName));
 }

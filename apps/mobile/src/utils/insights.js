@@ -1,10 +1,16 @@
-import { addDays, getEntryDay, getIsoWeekday, getMonthOfDay, MONTH_FORMAT } from './dates';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getEntryDay,
+  getIsoWeekday,
+  getMonthOfDay,
+  MONTH_FORMAT,
+} from './dates';
 import { addMonths, getLastDayOfMonth } from './months';
 import { compareByLoggedTime, getTotals } from './statement';
 
 /** @typedef {import('./statement').Entry & {day: string}} HabitEntry */
 
-const DAYS_PER_WEEK = 7;
 const WEEK_COUNT = 6;
 const MAX_RANKED_COUNT = 5;
 const HABIT_KINDS = ['deposit', 'fee'];

@@ -1,6 +1,5 @@
 import { INVITE_LIFETIME_MS } from '../config/limits';
-
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from './dates';
 
 /**
  * The server returns only usable invites. When this device's clock puts `expiresAt` outside the

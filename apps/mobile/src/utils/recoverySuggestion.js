@@ -1,4 +1,6 @@
-const SUGGESTION_INTERVAL_MS = 7 * 24 * 60 * 60_000;
+import { DAYS_PER_WEEK, MS_PER_DAY } from './dates';
+
+const SUGGESTION_INTERVAL_MS = DAYS_PER_WEEK * MS_PER_DAY;
 
 /**
  * @param {{hasRecoveryCode: boolean, lastSuggestedAt?: number, now: number}} options Times are

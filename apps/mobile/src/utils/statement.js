@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 
+import { ENTRY_KIND_NAMES } from '../config/entryKinds';
 import { getEntryDay, getMonthOfDay } from './dates';
 import { sumPoints } from './points';
 import { compareStrings } from './sorting';
@@ -11,7 +12,7 @@ import { compareStrings } from './sorting';
  * @typedef {Record<Entry['kind'] | 'net', number>} Totals
  */
 
-const ENTRY_KINDS = ['deposit', 'fee', 'redemption', 'correction'];
+const ENTRY_KINDS = Object.keys(ENTRY_KIND_NAMES);
 
 /**
  * @param {Entry} first

@@ -1,9 +1,10 @@
 import moment from 'moment';
 
+import { DAYS_PER_WEEK } from './dates';
+
 // A weekday is an ISO number: 1 for Monday to 7 for Sunday.
 export const SCHOOL_WEEKDAYS = [1, 2, 3, 4, 5];
 
-const DAYS_PER_WEEK = 7;
 const SCHEDULE_NAMES = { '': 'Every day', '1,2,3,4,5': 'Mon–Fri', '6,7': 'Weekends' };
 
 /**

@@ -1,10 +1,8 @@
 import { useLayout } from '../../hooks/useLayout';
 
-const NARROW_PHONE_WIDTH = 360;
-
 /** @returns {number} How many touch targets fit in a row of the icon picker. */
 export function useIconColumnCount() {
-  const { width, isTablet } = useLayout();
+  const { isTablet, isNarrow } = useLayout();
   if (isTablet) return 9;
-  return width < NARROW_PHONE_WIDTH ? 6 : 7;
+  return isNarrow ? 6 : 7;
 }

@@ -5,6 +5,7 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useClock';
 import { selectChildCards } from '../../../store/selectors/catalog';
 import { isCardScheduled } from '../../../utils/cardLimits';
+import { groupItemsByKind } from '../../../utils/catalogItems';
 import { useHomeLayout } from '../useHomeLayout';
 import { CardRow } from './CardRow';
 import { CardSectionHeading } from './CardSectionHeading';
@@ -12,21 +13,15 @@ import { EvidenceHint } from './EvidenceHint';
 import { NoCardsState, NoCardsTodayState } from './NoCardsState';
 import { UnscheduledCardsNote } from './UnscheduledCardsNote';
 
-const SECTION_TITLES = { deposit: 'Deposits', fee: 'Fees' };
-
 function createSectionItems(cards, rowProps) {
-  const sections = Object.entries(SECTION_TITLES)
-    .map(([kind, title]) => ({ title, cards: cards.filter(card => card.kind === kind) }))
-    .filter(section => section.cards.length > 0);
-
-  return sections.flatMap(({ title, cards: sectionCards }, sectionIndex) => [
+  return groupItemsByKind(cards).flatMap(({ title, items }, sectionIndex) => [
     {
       type: 'cardHeading',
       id: title,
       Component: CardSectionHeading,
       props: { title, isLarge: rowProps.isLarge, hasAddPointsLink: sectionIndex === 0 },
     },
-    ...chunk(sectionCards, rowProps.columnCount).map((rowCards, rowIndex) => ({
+    ...chunk(items, rowProps.columnCount).map((rowCards, rowIndex) => ({
       type: 'cardRow',
       id: `${title}:${rowIndex}`,
       Component: CardRow,
