@@ -1,5 +1,4 @@
 import * as Haptics from 'expo-haptics';
-import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
@@ -8,6 +7,7 @@ import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { Panel } from '../../components/common/Panel';
 import { useLocaleSettings } from '../../hooks/useLocaleSettings';
+import { formatWeekday, getOrderedWeekdays } from '../../utils/weekdays';
 import { CalendarDay, UNSETTLED_ICON } from './CalendarDay';
 import { MonthStepper } from './MonthStepper';
 
@@ -53,20 +53,18 @@ export function MonthCalendar({ month, markedDates, onChangeMonth, onSelectDay }
 }
 
 function WeekdayRow({ firstDay }) {
-  const names = moment.weekdays();
-
   return (
     <View aria-hidden style={styles.weekdays}>
-      {[...names.slice(firstDay), ...names.slice(0, firstDay)].map(name => (
+      {getOrderedWeekdays(firstDay).map(weekday => (
         <AppText
-          key={name}
+          key={weekday}
           variant="caption"
           color="textMuted"
           align="center"
           maxFontSizeMultiplier={maxFontScales.compact}
           style={styles.weekday}
         >
-          {name[0]}
+          {formatWeekday(weekday, 'dd')[0]}
         </AppText>
       ))}
     </View>
