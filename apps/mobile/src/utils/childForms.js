@@ -1,14 +1,15 @@
+import countBy from 'lodash/countBy';
+import minBy from 'lodash/minBy';
+
 import { MAX_CHILD_NAME_LENGTH } from '../config/limits';
 import { CHILD_EMOJI } from '../config/suggestedEmoji';
 import { childColors } from '../../styles';
 import { isSameText } from './text';
 import { createTextRules } from './validation';
 
-function findLeastUsed(candidates, usedValues) {
-  const counts = candidates.map(
-    candidate => usedValues.filter(value => value === candidate).length
-  );
-  return candidates[counts.indexOf(Math.min(...counts))];
+function findLeastUsedValue(candidates, usedValues) {
+  const counts = countBy(usedValues);
+  return minBy(candidates, candidate => counts[candidate] ?? 0);
 }
 
 /**
@@ -17,11 +18,11 @@ function findLeastUsed(candidates, usedValues) {
  */
 export function suggestAvatar(siblings) {
   return {
-    icon: findLeastUsed(
+    icon: findLeastUsedValue(
       CHILD_EMOJI.map(option => option.icon),
       siblings.map(child => child.icon)
     ),
-    color: findLeastUsed(
+    color: findLeastUsedValue(
       Object.keys(childColors),
       siblings.map(child => child.color)
     ),

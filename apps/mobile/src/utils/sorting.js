@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 /**
  * Compares by code unit, which orders ISO 8601 UTC timestamps chronologically.
  *
@@ -17,7 +19,5 @@ export function compareStrings(first, second) {
  * @returns {object[]} The rows by `sortOrder`; the id breaks a tie, so that all devices agree.
  */
 export function getSortedRows(table) {
-  return Object.values(table).sort(
-    (first, second) => first.sortOrder - second.sortOrder || compareStrings(first.id, second.id)
-  );
+  return sortBy(Object.values(table), ['sortOrder', 'id']);
 }

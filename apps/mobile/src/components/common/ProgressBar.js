@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -8,7 +9,7 @@ import { PrimaryGradient } from './PrimaryGradient';
 /** `progress` is clamped to 0–1. Without a `color` token the bar is the amber gradient. */
 export function ProgressBar({ label, progress, color, trackColor = 'divider' }) {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = Math.round(clamp(progress, 0, 1) * 100);
   const animatedStyle = useAnimatedStyle(() => ({
     width: withTiming(`${percent}%`, { duration: durations.slow }),
   }));

@@ -1,10 +1,10 @@
+import xor from 'lodash/xor';
 import { useController } from 'react-hook-form';
 
 import { Chip } from '../../components/common/Chip';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectAllChildren } from '../../store/selectors/children';
-import { toggleValue } from '../../utils/selection';
 import { getChildName } from '../../utils/text';
 
 /** The field `childIds`, where empty means everyone. Renders nothing for an only child. */
@@ -34,7 +34,7 @@ export function ChildIdsField({ control }) {
           label={getChildName(child)}
           icon={child.archived ? 'archive' : undefined}
           isSelected={value.includes(child.id)}
-          onPress={() => onChange(toggleValue(value, child.id))}
+          onPress={() => onChange(xor(value, [child.id]))}
         />
       ))}
     </ChipGroup>

@@ -1,10 +1,10 @@
+import xor from 'lodash/xor';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../styles';
 import { Chip } from '../../components/common/Chip';
 import { useLocaleSettings } from '../../hooks/useLocaleSettings';
-import { toggleValue } from '../../utils/selection';
 import { formatWeekday, getOrderedWeekdays } from '../../utils/weekdays';
 
 export function WeekdaysField({ control }) {
@@ -15,7 +15,7 @@ export function WeekdaysField({ control }) {
 
   // The last day stays selected, because a card stores an empty list as "every day".
   function toggleWeekday(weekday) {
-    const weekdays = toggleValue(value, weekday);
+    const weekdays = xor(value, [weekday]);
     if (weekdays.length > 0) onChange(weekdays);
   }
 

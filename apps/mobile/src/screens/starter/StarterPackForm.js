@@ -1,3 +1,4 @@
+import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -14,7 +15,6 @@ import { STARTER_PACKS } from '../../config/starterPacks';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectAllChildren } from '../../store/selectors/children';
 import { createChildNameRules } from '../../utils/childForms';
-import { toggleValue } from '../../utils/selection';
 import { formatItemCounts, isOfferAvailable } from '../../utils/starterPack';
 import { AgeGroupPicker } from './AgeGroupPicker';
 import { OfferChecklist } from './OfferChecklist';
@@ -51,7 +51,7 @@ export function StarterPackForm({ initialChildId, onAdded }) {
 
   const limitMessage = cards.limitMessage ?? rewards.limitMessage;
   const countsText = formatItemCounts(cards.acceptedItems.length, rewards.acceptedItems.length);
-  const toggleTitle = title => setExcludedTitles(titles => toggleValue(titles, title));
+  const toggleTitle = title => setExcludedTitles(titles => xor(titles, [title]));
 
   const footer = (
     <>

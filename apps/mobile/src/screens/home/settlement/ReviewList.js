@@ -1,3 +1,4 @@
+import xor from 'lodash/xor';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,6 @@ import { spacing } from '../../../../styles';
 import { VirtualList } from '../../../components/common/VirtualList';
 import { useToday } from '../../../hooks/useClock';
 import { useLocaleSettings } from '../../../hooks/useLocaleSettings';
-import { toggleValue } from '../../../utils/selection';
 import { groupRepeatedEntries } from '../../../utils/settlementReview';
 import { createDayItems } from '../createDayItems';
 import { LIST_ITEM_PROPS } from '../listItems';
@@ -30,7 +30,7 @@ export function ReviewList({ childSummaries, hasChildHeadings, header, onRemove 
 
   function createGroupItems(groupId, entries) {
     const isExpanded = entries.length > 1 && expandedGroupIds.includes(groupId);
-    const onToggle = () => setExpandedGroupIds(groupIds => toggleValue(groupIds, groupId));
+    const onToggle = () => setExpandedGroupIds(groupIds => xor(groupIds, [groupId]));
     const nestedEntries = isExpanded ? entries : [];
     return [
       createRowItem(groupId, { entries, isExpanded, onToggle }),
