@@ -2,6 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { createContext, useContext, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+// By default FlashList scrolls a newly inserted first row out of view.
+const SCROLL_ANCHORING = { disabled: true };
+
 const ItemCountRefContext = createContext(null);
 
 /**
@@ -17,7 +20,12 @@ export function VirtualList({ data, ...props }) {
 
   return (
     <ItemCountRefContext value={itemCountRef}>
-      <FlashList data={data} CellRendererComponent={Cell} {...props} />
+      <FlashList
+        data={data}
+        CellRendererComponent={Cell}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        {...props}
+      />
     </ItemCountRefContext>
   );
 }

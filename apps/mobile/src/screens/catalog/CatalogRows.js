@@ -58,7 +58,6 @@ export function CatalogRows({ type, items }) {
         ListEmptyComponent={
           <EmptyState icon="search" title="Nothing found" message="Try another word." />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ ...columnStyle, paddingBottom: spacing.base }}

@@ -74,7 +74,6 @@ export function SelectableList({ sections, selectedId, onSelect }) {
       data={sections.flatMap(section => section.items)}
       keyExtractor={item => item.id}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...styles.content, ...columnStyle }}
     />
   );

@@ -11,6 +11,4 @@ export const LIST_ITEM_PROPS = {
   renderItem: ({ item: { Component, props } }) => <Component {...props} />,
   keyExtractor: ({ type, id = '' }) => `${type}:${id}`,
   getItemType: item => item.type,
-  // By default FlashList scrolls a newly inserted first row out of view.
-  maintainVisibleContentPosition: { disabled: true },
 };

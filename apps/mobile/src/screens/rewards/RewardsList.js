@@ -66,7 +66,6 @@ export function RewardsList({ items, savings, onPressReward, onApprove, onCelebr
         </View>
       )}
       ListHeaderComponent={<ChildSwitcher style={styles.switcher} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter - CELL_MARGIN }]}
     />
   );

@@ -79,7 +79,6 @@ export const MonthStatement = memo(function MonthStatement({ month, onChangeMont
             </>
           }
           ListEmptyComponent={<EmptyDay {...loadState} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
         />
       </View>
