@@ -12,7 +12,7 @@ import { FONT_ASSETS } from './config/fonts';
 import { ServicesContext } from './context/ServicesContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { useAppStore } from './hooks/useAppStore';
-import { useInviteLink } from './hooks/useInviteLinks';
+import { useInviteLink } from './hooks/useInviteLink';
 import { AppNavigator } from './navigation/AppNavigator';
 import { FatalErrorScreen } from './screens/error/FatalErrorScreen';
 import { createAppServices } from './services/createAppServices';

@@ -2,8 +2,9 @@ import { Image } from 'expo-image';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { radii, sizes } from '../../styles';
-import { useEvidence, useMediaSource } from '../hooks/useEvidence';
+import { useEvidence } from '../hooks/useEvidence';
 import { useMediaLoadState } from '../hooks/useMediaLoadState';
+import { useMediaSource } from '../hooks/useMediaSource';
 import { useServices } from '../hooks/useServices';
 import { createStylesHook } from '../hooks/useTheme';
 import { getMediaName, isEvidenceViewable } from '../utils/evidence';

@@ -1,9 +1,6 @@
-import { useMemo } from 'react';
-
 import { selectEntryMedia } from '../store/selectors/entries';
 import { getEvidenceStatus } from '../utils/evidence';
 import { useAppStore } from './useAppStore';
-import { useServices } from './useServices';
 
 /**
  * @param {{mediaId: string}} entry
@@ -20,23 +17,4 @@ export function useEvidence(entry) {
     progress: upload?.progress ?? null,
     errorCode: upload?.errorCode ?? null,
   };
-}
-
-/**
- * @param {string} mediaId
- * @param {'content' | 'thumbnail'} variant
- * @returns {{uri: string, headers?: object}} The file on this device until it has been uploaded,
- *   and the server's from then on.
- */
-export function useMediaSource(mediaId, variant) {
-  const { api, platformAdapters } = useServices();
-  const fileName = useAppStore(state => state.uploads[mediaId]?.fileNames[variant]);
-
-  return useMemo(
-    () =>
-      fileName
-        ? { uri: platformAdapters.mediaFiles.getUri(fileName) }
-        : api.getMediaSource(mediaId, variant),
-    [api, fileName, mediaId, platformAdapters, variant]
-  );
 }

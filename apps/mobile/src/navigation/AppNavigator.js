@@ -7,12 +7,12 @@ import { useMemo, useState } from 'react';
 
 import { SyncNotices } from '../components/sync/SyncNotices';
 import { useAppStore } from '../hooks/useAppStore';
-import { useCaptureRecovery } from '../hooks/useCaptureRecovery';
-import { useInviteNavigation } from '../hooks/useInviteLinks';
 import { useTheme } from '../hooks/useTheme';
 import { DownloadScreen } from '../screens/onboarding/DownloadScreen';
 import { FamilyNavigator } from './FamilyNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
+import { useCaptureRecovery } from './useCaptureRecovery';
+import { useInviteNavigation } from './useInviteNavigation';
 
 const CONTENT_BY_STATUS = {
   no_family: OnboardingNavigator,

@@ -7,9 +7,9 @@ import { spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { MediaButton, MediaScreen } from '../../components/MediaScreen';
-import { useMediaSource } from '../../hooks/useEvidence';
 import { useLayout } from '../../hooks/useLayout';
 import { useMediaLoadState } from '../../hooks/useMediaLoadState';
+import { useMediaSource } from '../../hooks/useMediaSource';
 import { useTheme } from '../../hooks/useTheme';
 
 const ZOOM_FACTOR = 2;
