@@ -10,8 +10,10 @@ import { REPEAT_TAP_WINDOW_MS } from '../../../config/gestures';
 import { useCooldown } from '../../../hooks/useCooldown';
 import { DeleteEvidenceSheet } from '../DeleteEvidenceSheet';
 import { EmptySettlement } from './EmptySettlement';
-import { ReviewActions, SettlementReview } from './SettlementReview';
-import { SettlementSuccess, SuccessActions } from './SettlementSuccess';
+import { ReviewActions } from './ReviewActions';
+import { SettlementReview } from './SettlementReview';
+import { SettlementSuccess } from './SettlementSuccess';
+import { SuccessActions } from './SuccessActions';
 import { useRecoverySuggestion } from './useRecoverySuggestion';
 import { useSettlement } from './useSettlement';
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../../../styles';
-import { Button } from '../../../components/common/Button';
 import { IconBadge } from '../../../components/common/IconBadge';
 import { ListRow } from '../../../components/common/ListRow';
 import { PrimaryGradient } from '../../../components/common/PrimaryGradient';
@@ -10,7 +9,6 @@ import { SheetHeading } from '../../../components/common/SheetHeading';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLayout } from '../../../hooks/useLayout';
-import { useServices } from '../../../hooks/useServices';
 import { createStylesHook } from '../../../hooks/useTheme';
 import { selectHasSiblings } from '../../../store/selectors/children';
 import { formatCount } from '../../../utils/points';
@@ -59,22 +57,6 @@ export function SettlementSuccess({ summary, hasRecoverySuggestion, onClose }) {
           />
         </View>
       )}
-    </>
-  );
-}
-
-export function SuccessActions({ onClose }) {
-  const { parentMode } = useServices();
-
-  function lockAndClose() {
-    parentMode.lock();
-    onClose();
-  }
-
-  return (
-    <>
-      <Button label="Lock now" icon="lock-closed" onPress={lockAndClose} />
-      <Button label="Done" variant="text" onPress={onClose} />
     </>
   );
 }

@@ -68,7 +68,7 @@ export function useSettlement({ onSuccess }) {
     onError: error => error.code === 'log_changed' && showNewEntries(),
   });
 
-  async function confirm() {
+  async function confirmSettlement() {
     if (await requireParentMode(SETTLEMENT_PIN_REASON)) {
       removal.reset();
       request.mutate(summary);
@@ -91,7 +91,7 @@ export function useSettlement({ onSuccess }) {
     isPending: request.isPending,
     emptyLogCode,
     error: request.error ?? removal.error,
-    confirm,
+    confirmSettlement,
     removeEntry,
     showNewEntries,
   };
