@@ -11,8 +11,9 @@ import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { groupItemsByKind, moveItem } from '../../utils/catalogItems';
+import { DraggableList } from './DraggableList';
 import { MoveButtons } from './MoveButtons';
-import { DraggableList, SelectableList } from './ReorderLists';
+import { SelectableList } from './SelectableList';
 
 // A sortable grid mounts every row with its own gesture, which is too slow for a longer list.
 const MAX_DRAGGABLE_ITEM_COUNT = 60;

@@ -6,7 +6,6 @@ import Sortable from 'react-native-sortables';
 
 import { durations, spacing } from '../../../styles';
 import { SectionLabel } from '../../components/common/SectionLabel';
-import { VirtualList } from '../../components/common/VirtualList';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { SortableRow } from './SortableRow';
 
@@ -56,31 +55,7 @@ export function DraggableList({ sections, selectedId, onSelect, onReorder }) {
   );
 }
 
-export function SelectableList({ sections, selectedId, onSelect }) {
-  const columnStyle = useColumnStyle();
-
-  function renderItem({ item }) {
-    const heading = sections.find(section => section.items[0] === item)?.title;
-    return (
-      <View style={styles.row}>
-        {heading && <SectionLabel style={styles.heading}>{heading}</SectionLabel>}
-        <SortableRow item={item} isSelected={item.id === selectedId} onSelect={onSelect} />
-      </View>
-    );
-  }
-
-  return (
-    <VirtualList
-      data={sections.flatMap(section => section.items)}
-      keyExtractor={item => item.id}
-      renderItem={renderItem}
-      contentContainerStyle={{ ...styles.content, ...columnStyle }}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.base },
   heading: { paddingTop: spacing.base },
-  row: { paddingBottom: spacing.sm },
 });
