@@ -22,7 +22,7 @@ export function getRewardStatus(reward, { balance, unsettledNet }) {
  * @param {string} childId
  * @returns {boolean}
  */
-export function isRewardOnOffer(reward, childId) {
+export function isRewardAvailable(reward, childId) {
   return !reward.archived && !reward.deleted && isItemForChild(reward, childId);
 }
 

@@ -13,7 +13,7 @@ import { formatCount } from '../../utils/points';
 import { getRewardStatus } from '../../utils/rewards';
 import { describeReward } from './describeReward';
 import { RedeemTag } from './RedeemTag';
-import { SavingsProgress } from './SavingsProgress';
+import { RewardProgress } from './RewardProgress';
 
 export function GoalPanel({ reward, savings, onPress }) {
   const { colors } = useTheme();
@@ -49,7 +49,7 @@ export function GoalPanel({ reward, savings, onPress }) {
           {status.isAffordable ? (
             <RedeemTag isOnPrimary />
           ) : (
-            <SavingsProgress reward={reward} savings={savings} isOnPrimary />
+            <RewardProgress reward={reward} savings={savings} isOnPrimary />
           )}
         </View>
         {!hasLargeText && (

@@ -6,7 +6,7 @@ import { SheetHeading } from '../../components/common/SheetHeading';
 import { ItemIcon } from '../../components/ItemIcon';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import { SavingsProgress } from './SavingsProgress';
+import { RewardProgress } from './RewardProgress';
 
 function getMessage(reward, goal) {
   if (!goal) {
@@ -49,7 +49,7 @@ export function GoalSheet({ childId, reward, goal, savings, isVisible, onClose }
         title={reward.title}
         message={getMessage(reward, goal)}
       />
-      <SavingsProgress reward={reward} savings={savings} />
+      <RewardProgress reward={reward} savings={savings} />
     </Sheet>
   );
 }

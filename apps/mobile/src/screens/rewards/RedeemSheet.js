@@ -6,7 +6,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { AppError } from '../../services/AppError';
 import { selectPendingRequest } from '../../store/selectors/rewardRequests';
-import { isRewardOnOffer } from '../../utils/rewards';
+import { isRewardAvailable } from '../../utils/rewards';
 import { RedemptionSummary } from './RedemptionSummary';
 import { useRequestActions } from './useRequestActions';
 
@@ -36,7 +36,7 @@ export function RedeemSheet({ child: initialChild, reward: initialReward, onFini
       setSubmittedChild(null);
       const currentReward = store.getState().data.rewards[reward.id] ?? reward;
       setReward(currentReward);
-      throw isRewardOnOffer(currentReward, child.id) ? error : new AppError('reward_not_found');
+      throw isRewardAvailable(currentReward, child.id) ? error : new AppError('reward_not_found');
     }
     if (requestId) {
       // The celebration is the answer on this device.

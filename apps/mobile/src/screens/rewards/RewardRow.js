@@ -11,7 +11,7 @@ import { formatCount } from '../../utils/points';
 import { getRewardStatus } from '../../utils/rewards';
 import { describeReward } from './describeReward';
 import { RedeemTag } from './RedeemTag';
-import { SavingsProgress } from './SavingsProgress';
+import { RewardProgress } from './RewardProgress';
 
 const ICON_SIZE = 56;
 
@@ -74,7 +74,7 @@ function UnaffordableContent({ reward, savings }) {
             {formatCount(reward.cost, 'point')}
           </AppText>
         </View>
-        <SavingsProgress reward={reward} savings={savings} />
+        <RewardProgress reward={reward} savings={savings} />
       </View>
     </>
   );

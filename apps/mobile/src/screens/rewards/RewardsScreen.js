@@ -17,7 +17,7 @@ import { BalanceChip } from './BalanceChip';
 import { Celebration } from './Celebration';
 import { createListItems } from './createListItems';
 import { GoalSheet } from './GoalSheet';
-import { NoRewards } from './NoRewards';
+import { NoRewardsState } from './NoRewardsState';
 import { RedeemSheet } from './RedeemSheet';
 import { RewardsList } from './RewardsList';
 
@@ -61,7 +61,7 @@ export function RewardsScreen() {
         {isEmpty ? (
           <>
             <ChildSwitcher />
-            <NoRewards />
+            <NoRewardsState />
           </>
         ) : (
           <RewardsList

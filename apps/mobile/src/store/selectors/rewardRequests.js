@@ -1,7 +1,7 @@
 import { createSelector } from 'reselect';
 
 import { getLocalDay } from '../../utils/dates';
-import { isOwnRequest, isRewardOnOffer } from '../../utils/rewards';
+import { isOwnRequest, isRewardAvailable } from '../../utils/rewards';
 import { compareStrings } from '../../utils/sorting';
 import { selectSelectableChildren } from './children';
 import { selectCurrentDevice } from './family';
@@ -29,7 +29,7 @@ export const selectPendingRequests = createSelector(
   (requests, children) =>
     requests.filter(
       ({ status, child, reward }) =>
-        status === 'pending' && children.includes(child) && isRewardOnOffer(reward, child.id)
+        status === 'pending' && children.includes(child) && isRewardAvailable(reward, child.id)
     )
 );
 

@@ -16,7 +16,7 @@ const PRIMARY_COLORS = {
 };
 
 /** The progress toward an unaffordable reward. `isOnPrimary` is for the amber panel. */
-export function SavingsProgress({ reward, savings, isOnPrimary = false }) {
+export function RewardProgress({ reward, savings, isOnPrimary = false }) {
   const { missingPoints, isCoveredAfterSettlement } = getRewardStatus(reward, savings);
   const colors = isOnPrimary ? PRIMARY_COLORS : SURFACE_COLORS;
 

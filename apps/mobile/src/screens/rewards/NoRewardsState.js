@@ -6,7 +6,7 @@ import { useOpenParentScreen } from '../../hooks/useOpenParentScreen';
 
 const PIN_REASON = 'to add rewards';
 
-export function NoRewards() {
+export function NoRewardsState() {
   const openParentScreen = useOpenParentScreen();
 
   return (
