@@ -12,8 +12,8 @@ import { NEW_PIN_DEFAULTS, NewPinFields } from './NewPinFields';
 
 const isCodeError = error => error?.code === 'recovery_code_invalid';
 
-/** A screen that passes `{recoveryCode, pin}` to `mutation`, a `useSubmission` result. */
-export function RecoveryForm({ title, heading, message, submitLabel, mutation, children }) {
+/** A screen that passes `{recoveryCode, pin}` to `submission`, a `useSubmission` result. */
+export function RecoveryForm({ title, heading, message, submitLabel, submission, children }) {
   const form = useForm({ defaultValues: { recoveryCode: '', ...NEW_PIN_DEFAULTS } });
 
   function showCodeError(error) {
@@ -23,7 +23,7 @@ export function RecoveryForm({ title, heading, message, submitLabel, mutation, c
   }
 
   const submitForm = form.handleSubmit(({ recoveryCode, pin }) =>
-    mutation.submit(
+    submission.submit(
       { recoveryCode: parseRecoveryCode(recoveryCode), pin },
       { onError: showCodeError }
     )
@@ -31,7 +31,7 @@ export function RecoveryForm({ title, heading, message, submitLabel, mutation, c
 
   const footer = (
     <>
-      {!isCodeError(mutation.error) && <ErrorMessage error={mutation.error} />}
+      {!isCodeError(submission.error) && <ErrorMessage error={submission.error} />}
       <Button label={submitLabel} onPress={submitForm} />
     </>
   );

@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { Button } from '../common/Button';
 import { ErrorMessage } from '../common/ErrorMessage';
 import { IconBadge } from '../common/IconBadge';
@@ -15,7 +15,7 @@ const TITLE = "This device can't sync";
 export function InvalidCredentialsSheet({ isVisible, onClose }) {
   const { sync } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const retry = useMutation({
+  const retry = useSubmission({
     mutationFn: () => sync.refresh(),
     onSuccess: () => sync.retryNow(),
   });
@@ -23,7 +23,7 @@ export function InvalidCredentialsSheet({ isVisible, onClose }) {
   const footer = (
     <>
       <ErrorMessage error={retry.error} />
-      <Button label="Try again" isLoading={retry.isPending} onPress={retry.mutate} />
+      <Button label="Try again" onPress={retry.submit} />
       <Button label="Start over" variant="secondary" onPress={() => setIsConfirming(true)} />
       <Button label="Not now" variant="text" onPress={onClose} />
     </>

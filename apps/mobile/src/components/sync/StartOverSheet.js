@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { selectWaitingChangeCount } from '../../store/selectors/sync';
 import { formatCount } from '../../utils/points';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -10,7 +9,7 @@ import { InlineMessage } from '../common/InlineMessage';
 /** Confirms a wipe of this device that the server is not told about. */
 export function StartOverSheet({ isVisible, onClose }) {
   const { session } = useServices();
-  const wipe = useMutation({ mutationFn: () => session.startOver() });
+  const wipe = useSubmission({ mutationFn: () => session.startOver() });
 
   return (
     <ConfirmSheet
@@ -20,9 +19,8 @@ export function StartOverSheet({ isVisible, onClose }) {
       title="Start over on this device?"
       message="Your family's data is erased from this device. To get back in, you'll need an invite or a recovery code."
       confirmLabel="Erase and start over"
-      isLoading={wipe.isPending}
       error={wipe.error}
-      onConfirm={wipe.mutate}
+      onConfirm={wipe.submit}
       onClose={onClose}
     >
       <UnsentChangesWarning />

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { useToast } from '../../hooks/useToast';
 import { getCorrectionWording } from '../../utils/correctionWording';
 import { formatCount } from '../../utils/points';
@@ -22,7 +22,7 @@ export function CorrectionSheet({ entry, isVisible, onClose }) {
   const requireParentMode = useRequireParentMode();
   const { verb, outcome, exampleReason } = getCorrectionWording(entry);
   const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
-  const correction = useMutation({
+  const correction = useSubmission({
     mutationFn: reason => ledger.correctEntry({ entryId: entry.id, reason: normalizeText(reason) }),
     onSuccess() {
       onClose();
@@ -31,7 +31,7 @@ export function CorrectionSheet({ entry, isVisible, onClose }) {
   });
 
   const correctEntry = handleSubmit(async ({ reason }) => {
-    if (await requireParentMode('to correct this entry')) correction.mutate(reason);
+    if (await requireParentMode('to correct this entry')) await correction.submit(reason);
   });
 
   return (

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { normalizeText } from '../../utils/text';
 import { NoteField } from './NoteField';
 
@@ -11,13 +11,13 @@ export function NoteSheet({ entry, isVisible, onClose }) {
   const { entries } = useServices();
   const requireParentMode = useRequireParentMode();
   const { control, handleSubmit, setFocus } = useForm({ values: { note: entry.note ?? '' } });
-  const annotation = useMutation({
+  const annotation = useSubmission({
     mutationFn: note => entries.annotateEntry(entry.id, normalizeText(note)),
     onSuccess: onClose,
   });
 
   const saveNote = handleSubmit(async ({ note }) => {
-    if (await requireParentMode('to save the note')) annotation.mutate(note);
+    if (await requireParentMode('to save the note')) await annotation.submit(note);
   });
 
   return (

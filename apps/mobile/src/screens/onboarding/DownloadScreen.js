@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { AppText } from '../../components/common/AppText';
@@ -10,6 +9,7 @@ import { Screen } from '../../components/common/Screen';
 import { StartOverSheet } from '../../components/sync/StartOverSheet';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { useSubmission } from '../../hooks/useSubmission';
 import { JarBadge } from './JarBadge';
 
 /** Shown outside any navigator, from the moment credentials exist until the first pull ends. */
@@ -18,7 +18,7 @@ export function DownloadScreen() {
   const progress = useAppStore(state => state.downloadProgress);
   const errorCode = useAppStore(state => state.pullErrorCode);
   const [isStartOverVisible, setIsStartOverVisible] = useState(false);
-  const retry = useMutation({ mutationFn: () => sync.refresh() });
+  const retry = useSubmission({ mutationFn: () => sync.refresh() });
 
   return (
     <Screen>
@@ -34,7 +34,7 @@ export function DownloadScreen() {
         {errorCode && (
           <>
             <ErrorMessage error={{ code: errorCode }} />
-            <Button label="Try again" isLoading={retry.isPending} onPress={retry.mutate} />
+            <Button label="Try again" onPress={retry.submit} />
             <Button label="Start over" variant="text" onPress={() => setIsStartOverVisible(true)} />
           </>
         )}

@@ -4,7 +4,7 @@ import { useSubmission } from '../../hooks/useSubmission';
 
 export function RecoverFamilyScreen() {
   const { recovery, preferences } = useServices();
-  const mutation = useSubmission({
+  const submission = useSubmission({
     mutationFn: values => recovery.recoverFamily(values),
     // Persisted, so that `LostDeviceSheet` still opens after an interrupted download.
     onSuccess: () => preferences.update({ isLostDevicePromptPending: true }),
@@ -16,7 +16,7 @@ export function RecoverFamilyScreen() {
       heading="Bring your family back"
       message="Enter the recovery code you wrote down, and choose a new parent PIN."
       submitLabel="Recover family"
-      mutation={mutation}
+      submission={submission}
     />
   );
 }

@@ -32,7 +32,7 @@ export function ForgotPinScreen({ navigation }) {
       heading="Set a new PIN"
       message="Enter the recovery code you wrote down. Your points and history stay as they are."
       submitLabel="Save new PIN"
-      mutation={pinReset}
+      submission={pinReset}
     >
       <Button label="I can't find the code" variant="text" onPress={() => setIsCodeLost(true)} />
     </RecoveryForm>
