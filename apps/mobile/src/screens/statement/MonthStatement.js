@@ -86,7 +86,7 @@ export const MonthStatement = memo(function MonthStatement({ month, onChangeMont
   );
 });
 
-function EmptyDay({ isLoaded, isError, retry }) {
+function EmptyDay({ isLoaded, isError, retryLoad }) {
   if (isLoaded) {
     return (
       <ListGroup>
@@ -100,7 +100,7 @@ function EmptyDay({ isLoaded, isError, retry }) {
   return (
     <Panel>
       {isError ? (
-        <HistoryError isOnSurface onRetry={retry} />
+        <HistoryError isOnSurface onRetry={retryLoad} />
       ) : (
         <LoadingState message="Opening the month…" />
       )}

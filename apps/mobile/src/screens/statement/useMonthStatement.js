@@ -9,17 +9,17 @@ import { selectMonthStatement } from '../../store/selectors/statement';
  *
  * @param {string} month
  * @returns {{totals: object, days: object, isLoaded: boolean, isError: boolean,
- *   retry: () => Promise<unknown>}} `totals` and `days` are the selected child's.
+ *   retryLoad: () => Promise<unknown>}} `totals` and `days` are the selected child's.
  */
 export function useMonthStatement(month) {
   const { history } = useServices();
   const isLoaded = useAppStore(state => month in state.loadedMonths);
   const statement = useAppStore(state => selectMonthStatement(state, month));
   const { isError, refetch } = useQuery({
-    queryKey: ['statement-month', month],
+    queryKey: ['statementMonth', month],
     queryFn: () => history.loadMonth(month),
     enabled: !isLoaded,
   });
 
-  return { ...statement, isLoaded, isError, retry: refetch };
+  return { ...statement, isLoaded, isError, retryLoad: refetch };
 }
