@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { test } from '@playwright/test';
 
-import { FONT_SCALE_EVENT_TYPE } from '../../apps/mobile/dev/fontScaleEvent.js';
 import { OUTPUT_DIRECTORY } from '../../scripts/lib/paths.js';
+import { setFontScale } from './fontScale.js';
 import { VIEWPORTS } from './viewports.js';
 
 // Longer than the longest transition.
@@ -42,10 +42,7 @@ async function applyVariant(page, { viewport, colorScheme, fontScale }, previous
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   if (fontScale !== previousVariant.fontScale) {
-    await page.evaluate(
-      ([type, detail]) => window.dispatchEvent(new CustomEvent(type, { detail })),
-      [FONT_SCALE_EVENT_TYPE, fontScale]
-    );
+    await setFontScale(page, fontScale);
   }
 }
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../../styles';
+import { maxFontScales, radii, sizes, spacing } from '../../../styles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -80,7 +80,7 @@ function BannerContent({ icon, color, message }) {
         variant="detail"
         weight="medium"
         color={color}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={maxFontScales.compact}
         style={styles.message}
       >
         {message}
@@ -98,9 +98,15 @@ const useStyles = createStylesHook(colors => ({
     marginBottom: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.primaryEdge,
     borderRadius: radii.field,
     backgroundColor: colors.primaryTint,
   },
-  error: { minHeight: sizes.touchTarget, backgroundColor: colors.surface },
+  error: {
+    minHeight: sizes.touchTarget,
+    borderColor: colors.feeEdge,
+    backgroundColor: colors.surface,
+  },
   message: { flexShrink: 1 },
 }));
