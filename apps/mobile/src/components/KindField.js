@@ -8,11 +8,11 @@ const KIND_OPTIONS = [
   { value: 'fee', label: 'Fee', ...entryKindColors.fee },
 ];
 
-/** A react-hook-form field whose value is 'deposit' or 'fee'. */
-export function KindField({ control, name = 'kind' }) {
+/** The react-hook-form field `kind`, whose value is 'deposit' or 'fee'. */
+export function KindField({ control }) {
   const {
     field: { value, onChange },
-  } = useController({ control, name });
+  } = useController({ control, name: 'kind' });
 
   return <SegmentedControl label="Type" options={KIND_OPTIONS} value={value} onChange={onChange} />;
 }

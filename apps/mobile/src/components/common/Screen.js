@@ -23,7 +23,7 @@ const FIELD_CLEARANCE = 48;
  * `isScrollable={false}` the children fill the screen and bring their own list, gutters
  * (`useColumnStyle`) and, without a footer, bottom inset.
  */
-export function Screen({ title, headerAction, onBack, footer, isScrollable = true, children }) {
+export function Screen({ title, headerAction, footer, isScrollable = true, children }) {
   const styles = useStyles();
   const columnStyle = useColumnStyle();
   const { bottom } = useSafeAreaInsets();
@@ -34,7 +34,7 @@ export function Screen({ title, headerAction, onBack, footer, isScrollable = tru
 
   return (
     <ScreenBackground>
-      {title && <StackHeader title={title} action={headerAction} onBack={onBack} />}
+      {title && <StackHeader title={title} action={headerAction} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={FIELD_CLEARANCE + (isFooterSticky ? footerHeight : 0)}

@@ -5,17 +5,12 @@ import { maxFontScales, sizes, spacing } from '../../../styles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-export function StackHeader({ title, action, onBack }) {
+export function StackHeader({ title, action }) {
   const navigation = useNavigation();
 
   return (
     <View style={styles.header}>
-      <IconButton
-        icon="chevron-back"
-        label="Back"
-        size={24}
-        onPress={onBack ?? (() => navigation.goBack())}
-      />
+      <IconButton icon="chevron-back" label="Back" size={24} onPress={() => navigation.goBack()} />
       <AppText
         role="heading"
         variant="titleSmall"
