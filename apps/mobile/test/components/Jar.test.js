@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { Jar } from '../../src/components/Jar';
-import { advanceTime } from '../support/home';
+import { advanceTime } from '../support/time';
 
 function countCoins() {
   const coins = screen.getAllByTestId('jar-coin', { includeHiddenElements: true });

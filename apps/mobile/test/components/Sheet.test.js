@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform, Text } from 'react-native';
 
 import { Sheet } from '../../src/components/common/Sheet';
-import { advanceTime } from '../support/home';
+import { advanceTime } from '../support/time';
 
 const finishAnimations = () => advanceTime(1000);
 const getSheetNames = () => screen.queryAllByText(/sheet$/).map(text => text.props.children);

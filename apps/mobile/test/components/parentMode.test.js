@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import {
-  advanceTime,
-  createHomeFamily,
-  renderHome,
-  skipTime,
-  WEDNESDAY_EVENING,
-} from '../support/home';
+import { restartApp } from '../support/deviceEvents';
+import { createHomeFamily, renderHome } from '../support/home';
+import { findButton } from '../support/queries';
 import { enterPin, fillField, pressButton, renderApp } from '../support/renderApp';
+import { advanceTime, skipTime, WEDNESDAY_EVENING } from '../support/time';
 
 const PROMPT_TITLE = 'Enter parent PIN';
 
@@ -38,7 +35,7 @@ describe('the PIN prompt', () => {
   test('starts parent mode and its countdown on the correct PIN', async () => {
     await enterPin();
 
-    const chip = await screen.findByRole('button', { name: 'Lock parent mode' });
+    const chip = await findButton('Lock parent mode');
     expect(chip).toHaveTextContent(/Parent · (5:00|4:59)/);
   });
 
@@ -54,14 +51,12 @@ describe('the PIN prompt', () => {
     await pressButton('Delete digit');
     await enterPin('234');
 
-    expect(await screen.findByRole('button', { name: 'Lock parent mode' })).toBeVisible();
+    expect(await findButton('Lock parent mode')).toBeVisible();
   });
 
   test('locks with a countdown on the fifth wrong try, even across a restart', async () => {
     await enterWrongPins(4);
-    screen.unmount();
-    await device.restart();
-    await renderApp(device);
+    await restartApp(device);
     await pressButton('Unlock parent mode');
 
     await enterWrongPins(1);
@@ -76,7 +71,7 @@ describe('the PIN prompt', () => {
 
     await enterPin();
 
-    expect(await screen.findByRole('button', { name: 'Lock parent mode' })).toBeVisible();
+    expect(await findButton('Lock parent mode')).toBeVisible();
   });
 
   test('needs a connection on a device that has never been unlocked', async () => {

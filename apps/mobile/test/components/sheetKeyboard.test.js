@@ -3,7 +3,7 @@ import { Keyboard, ScrollView, Text, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Sheet } from '../../src/components/common/Sheet';
-import { advanceTime } from '../support/home';
+import { advanceTime } from '../support/time';
 import { LANDSCAPE_PHONE_WINDOW, PHONE_WINDOW, setWindow } from '../support/window';
 
 async function renderSheet({ window = PHONE_WINDOW, isKeyboardVisible = false } = {}) {

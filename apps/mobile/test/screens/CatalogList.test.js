@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MAX_REWARD_COUNT } from '../../src/config/limits';
 import { selectActiveCards, selectActiveRewards } from '../../src/store/selectors/catalog';
+import { findHeading, queryButton } from '../support/queries';
 import { fillField, pressButton, pressByRole } from '../support/renderApp';
-import { findHeading, pressRow, renderSetting } from '../support/settings';
+import { pressRow, renderSetting } from '../support/settings';
 
 const ITEMS = [{ title: 'First' }, { title: 'Second' }, { title: 'Old', archived: true }];
 
@@ -72,7 +73,7 @@ test('does not offer to delete a card that has been logged', async () => {
   await pressRow('First');
 
   await findHeading('Edit card');
-  expect(screen.queryByRole('button', { name: 'Delete card' })).not.toBeOnTheScreen();
+  expect(queryButton('Delete card')).not.toBeOnTheScreen();
 });
 
 test('names the limit in place of the add button once it is reached', async () => {

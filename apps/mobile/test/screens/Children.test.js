@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MAX_CHILD_COUNT } from '../../src/config/limits';
 import { selectActiveChildren } from '../../src/store/selectors/children';
+import { findHeading } from '../support/queries';
 import { fillField, pressButton } from '../support/renderApp';
-import { findHeading, pressRow, renderSetting } from '../support/settings';
+import { pressRow, renderSetting } from '../support/settings';
 
 const getActiveNames = device => selectActiveChildren(device.getState()).map(child => child.name);
 

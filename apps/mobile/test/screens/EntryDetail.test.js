@@ -3,14 +3,13 @@ import { TextInput } from 'react-native';
 
 import { settleLog } from '../support/createTestFamily';
 import { createFamilyWithCard, logFirstCard } from '../support/evidence';
-import { advanceTime } from '../support/home';
+import { findButton, queryButton } from '../support/queries';
 import { enterPin, fillField, openTab, pressButton, renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/time';
 
 const ENTRY_ROW_NAME = /^Tidy room, \+10, .*\d:\d\d/;
 
 jest.useFakeTimers();
-
-const queryButton = name => screen.queryByRole('button', { name });
 
 async function openUnsettledEntry(options) {
   const family = await createFamilyWithCard(options);
@@ -186,7 +185,7 @@ describe('a settled entry', () => {
 
     await reverseEntry('Logged twice');
 
-    await screen.findByRole('button', { name: 'Logged twice, −10, Today' });
+    await findButton('Logged twice, −10, Today');
     expect(queryButton('Reverse this entry')).toBeNull();
   });
 

@@ -6,9 +6,9 @@ import { selectUnsettledEntries } from '../../src/store/selectors/entries';
 import { buildCapture } from '../support/createMemoryMediaAdapters';
 import { createFamilyWithCard, openDraft } from '../support/evidence';
 import { queryCardTile } from '../support/home';
+import { PERMISSION_DENIED } from '../support/permissions';
+import { findButton } from '../support/queries';
 import { pressButton, pressByRole, renderApp } from '../support/renderApp';
-
-const PERMISSION_DENIED = { granted: false, canAskAgain: false };
 
 let family;
 let device;
@@ -167,7 +167,7 @@ describe("with Android's recorder", () => {
     await pressButton('Start recording');
     await pressButton('Stop recording');
 
-    expect(await screen.findByRole('button', { name: 'Use video' })).toBeOnTheScreen();
+    expect(await findButton('Use video')).toBeOnTheScreen();
   });
 
   test('allows another try after a recording fails', async () => {

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { restartApp, setOffline } from '../support/deviceEvents';
 import { getLogRowNames, renderHome, tapCard } from '../support/home';
-import { restartApp, setOffline } from '../support/membership';
+import { findHeading } from '../support/queries';
 import { pressButton } from '../support/renderApp';
-import { findHeading } from '../support/settings';
 
 const TITLE = 'Kudojar needs a restart';
 

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { PERMISSION_DENIED } from '../support/permissions';
+import { findHeading } from '../support/queries';
 import { pressButton, pressByRole } from '../support/renderApp';
-import { findHeading, renderSetting } from '../support/settings';
+import { renderSetting } from '../support/settings';
 
 const SWITCH_NAME = 'Evening reminder';
-const PERMISSION_DENIED = { granted: false, canAskAgain: false };
 
 async function renderReminder() {
   const { device } = await renderSetting('Reminder');

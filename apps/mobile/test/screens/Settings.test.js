@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestFamily } from '../support/createTestFamily';
+import { findButton, findHeading, waitForSheetToClose } from '../support/queries';
 import { enterPin, openTab, pressButton, renderApp } from '../support/renderApp';
-import { findHeading, pressRow, waitForSheetToClose } from '../support/settings';
+import { pressRow } from '../support/settings';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
 
@@ -18,7 +19,7 @@ test('shows the menu once the PIN is entered', async () => {
   await enterPin();
   await waitForSheetToClose('Enter parent PIN');
 
-  expect(await screen.findByRole('button', { name: 'Cards, 1' })).toBeOnTheScreen();
+  expect(await findButton('Cards, 1')).toBeOnTheScreen();
 });
 
 test('shows the version in About without the PIN', async () => {

@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
-const PERMISSION_GRANTED = { granted: true, canAskAgain: true };
+import { PERMISSION_GRANTED } from './permissions';
 
 function createEmitter() {
   const listeners = new Set();

@@ -1,4 +1,4 @@
-const PERMISSION_GRANTED = { granted: true, canAskAgain: true };
+import { PERMISSION_GRANTED } from './permissions';
 
 /**
  * @param {'photo' | 'video'} [type]

@@ -1,26 +1,13 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { REPEAT_TAP_WINDOW_MS } from '../../src/config/gestures';
 import { createTestFamily } from './createTestFamily';
 import { pressButton, renderApp } from './renderApp';
-
-/** A Wednesday evening in the time zone of the test process. */
-export const WEDNESDAY_EVENING = new Date(2027, 0, 13, 19, 41);
+import { advanceTime } from './time';
 
 export const TIDY_ROOM = { title: 'Tidy room', points: 10 };
 export const SHOUTING = { title: 'Shouting', kind: 'fee', points: 5 };
 export const SIBLINGS = [{ name: 'Mia' }, { name: 'Leo' }, { name: 'Ava' }];
-
-/** Lets timers and the promises that they resolve run. Needs fake timers. */
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** Moves the clock without running the timers in between, then lets the app notice. */
-export function skipTime(durationMs) {
-  jest.setSystemTime(Date.now() + durationMs);
-  return advanceTime(1000);
-}
 
 /** Presses a button of the toast or the settlement sheet, which ignore taps as they appear. */
 export async function pressGuardedButton(name) {

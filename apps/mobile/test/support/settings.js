@@ -1,5 +1,3 @@
-import { screen, waitFor } from '@testing-library/react-native';
-
 import { createTestFamily } from './createTestFamily';
 import { openTab, pressByRole, renderApp } from './renderApp';
 
@@ -18,12 +16,4 @@ export async function renderSetting(title, familyOptions) {
   await openTab('Settings');
   await pressRow(title);
   return family;
-}
-
-/** Resolves once a screen, sheet or section with this heading shows. */
-export const findHeading = name => screen.findByRole('heading', { name });
-
-/** Resolves once the closing animation of the sheet `label` has ended. */
-export function waitForSheetToClose(label) {
-  return waitFor(() => expect(screen.queryAllByLabelText(label).length).toBe(0));
 }

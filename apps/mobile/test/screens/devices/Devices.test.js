@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { selectCurrentDevice } from '../../../src/store/selectors/family';
 import { createTestFamily } from '../../support/createTestFamily';
-import { setOffline } from '../../support/membership';
+import { setOffline } from '../../support/deviceEvents';
+import { findButton, findHeading } from '../../support/queries';
 import { fillField, openTab, pressButton, pressByRole, renderApp } from '../../support/renderApp';
-import { findHeading, pressRow } from '../../support/settings';
+import { pressRow } from '../../support/settings';
 
 let phone;
 let tablet;
@@ -37,7 +38,7 @@ test('offers Leave family in place of removing this device', async () => {
 
   await pressRow('Test phone');
 
-  expect(await screen.findByRole('button', { name: 'Leave family' })).toBeOnTheScreen();
+  expect(await findButton('Leave family')).toBeOnTheScreen();
   expect(screen.queryByText('Remove device')).not.toBeOnTheScreen();
 });
 

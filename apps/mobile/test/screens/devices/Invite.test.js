@@ -4,9 +4,10 @@ import * as Clipboard from 'expo-clipboard';
 import { INVITE_LIFETIME_MS } from '../../../src/config/limits';
 import { createTestClock } from '../../support/createTestClock';
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
-import { setOffline } from '../../support/membership';
+import { setOffline } from '../../support/deviceEvents';
+import { findHeading } from '../../support/queries';
 import { openTab, pressButton, renderApp } from '../../support/renderApp';
-import { findHeading, pressRow } from '../../support/settings';
+import { pressRow } from '../../support/settings';
 
 jest.mock('expo-clipboard');
 

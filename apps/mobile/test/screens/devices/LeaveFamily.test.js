@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { selectActiveDevices } from '../../../src/store/selectors/family';
+import { setOffline } from '../../support/deviceEvents';
 import { logFirstCard, logWithFailedUpload } from '../../support/evidence';
-import { setOffline } from '../../support/membership';
+import { findHeading } from '../../support/queries';
 import { fillField, pressButton } from '../../support/renderApp';
-import { findHeading, renderSetting } from '../../support/settings';
+import { renderSetting } from '../../support/settings';
 
 let family;
 

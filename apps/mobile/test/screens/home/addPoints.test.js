@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { selectUnsettledEntries } from '../../../src/store/selectors/entries';
 import { getEntryDay } from '../../../src/utils/dates';
-import { renderHome, SIBLINGS, WEDNESDAY_EVENING } from '../../support/home';
+import { renderHome, SIBLINGS } from '../../support/home';
+import { findButton } from '../../support/queries';
 import { fillField, pressButton, pressByRole } from '../../support/renderApp';
+import { WEDNESDAY_EVENING } from '../../support/time';
 
 const SAVE_LABEL = "Add to Today's Log";
 
@@ -12,7 +14,7 @@ let family;
 /** Saves the form and resolves with the entry that it added. */
 async function saveEntry(saveLabel = SAVE_LABEL) {
   await pressButton(saveLabel);
-  await screen.findByRole('button', { name: 'Undo' });
+  await findButton('Undo');
   return selectUnsettledEntries(family.device.getState())[0];
 }
 

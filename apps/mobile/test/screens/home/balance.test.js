@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { settleLog } from '../../support/createTestFamily';
-import { advanceTime, renderHome, tapCard, WEDNESDAY_EVENING } from '../../support/home';
+import { renderHome, tapCard } from '../../support/home';
 import { pressButton } from '../../support/renderApp';
+import { advanceTime, WEDNESDAY_EVENING } from '../../support/time';
 
 const REWARDS = [{ title: 'Zoo trip', cost: 200 }];
 

@@ -4,18 +4,17 @@ import { REPEAT_TAP_WINDOW_MS } from '../../../src/config/gestures';
 import { UNDO_WINDOW_MS } from '../../../src/config/limits';
 import { settleLog } from '../../support/createTestFamily';
 import {
-  advanceTime,
   createHomeFamily,
   getLogRowNames,
   queryCardTile,
   renderHome,
   SHOUTING,
-  skipTime,
   tapCard,
   TIDY_ROOM,
-  WEDNESDAY_EVENING,
 } from '../../support/home';
+import { findHeading } from '../../support/queries';
 import { pressButton, renderApp } from '../../support/renderApp';
+import { advanceTime, skipTime, WEDNESDAY_EVENING } from '../../support/time';
 
 const DAY_MS = 24 * 60 * 60_000;
 const THURSDAY = 4;
@@ -37,7 +36,7 @@ describe('without cards', () => {
 
     await pressButton(buttonName);
 
-    expect(await screen.findByRole('heading', { name: expectedTitle })).toBeVisible();
+    expect(await findHeading(expectedTitle)).toBeVisible();
   });
 });
 

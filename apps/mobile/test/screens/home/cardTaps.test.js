@@ -1,17 +1,18 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
+import { restartApp } from '../../support/deviceEvents';
 import {
-  advanceTime,
   createHomeFamily,
   getLogRowNames,
   pressGuardedButton,
   queryCardTile,
   renderHome,
   tapCard,
-  WEDNESDAY_EVENING,
 } from '../../support/home';
+import { findButton } from '../../support/queries';
 import { enterPin, pressButton, renderApp } from '../../support/renderApp';
+import { advanceTime, WEDNESDAY_EVENING } from '../../support/time';
 
 jest.mock('expo-haptics');
 
@@ -142,7 +143,7 @@ describe('on a locked device where fees need the PIN', () => {
     await enterPin();
 
     expect(await screen.findByText('Shouting −5')).toBeVisible();
-    expect(await screen.findByRole('button', { name: 'Unlock parent mode' })).toBeVisible();
+    expect(await findButton('Unlock parent mode')).toBeVisible();
   });
 });
 
@@ -154,7 +155,7 @@ describe('evidence', () => {
 
     await userEvent.longPress(queryCardTile('Tidy room'));
 
-    expect(await screen.findByRole('button', { name: /^Skip/ })).toBeVisible();
+    expect(await findButton(/^Skip/)).toBeVisible();
     expect(device.getState().data.entries).toEqual({});
   });
 
@@ -164,7 +165,7 @@ describe('evidence', () => {
 
     fireEvent(queryCardTile('Tidy room'), 'accessibilityAction', { nativeEvent });
 
-    expect(await screen.findByRole('button', { name: /^Skip/ })).toBeVisible();
+    expect(await findButton(/^Skip/)).toBeVisible();
   });
 
   test('a new device shows the long-press hint', async () => {
@@ -177,9 +178,7 @@ describe('evidence', () => {
     const { device } = await renderHome();
     await pressButton('Dismiss tip');
 
-    screen.unmount();
-    await device.restart();
-    await renderApp(device);
+    await restartApp(device);
 
     expect(screen.queryByText(HINT)).toBeNull();
   });

@@ -1,15 +1,8 @@
 import { CardTile } from '../../../src/components/CardTile';
 import { EntryRow } from '../../../src/components/EntryRow';
-import {
-  advanceTime,
-  createHomeFamily,
-  logCards,
-  SHOUTING,
-  tapCard,
-  TIDY_ROOM,
-  WEDNESDAY_EVENING,
-} from '../../support/home';
+import { createHomeFamily, logCards, SHOUTING, tapCard, TIDY_ROOM } from '../../support/home';
 import { renderApp } from '../../support/renderApp';
+import { advanceTime, WEDNESDAY_EVENING } from '../../support/time';
 import { PHONE_WINDOW, TABLET_WINDOW } from '../../support/window';
 
 // These spies record each render and run the real component.

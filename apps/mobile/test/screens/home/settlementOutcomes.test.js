@@ -2,16 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { settleLog, TEST_PIN } from '../../support/createTestFamily';
 import {
-  advanceTime,
   createHomeFamily,
   logCards,
   openSettlementSheet,
   pressGuardedButton,
-  skipTime,
   tapCard,
-  WEDNESDAY_EVENING,
 } from '../../support/home';
+import { findButton, findHeading, queryButton } from '../../support/queries';
 import { enterPin, renderApp } from '../../support/renderApp';
+import { advanceTime, skipTime, WEDNESDAY_EVENING } from '../../support/time';
 
 const SETTLEMENT_ROUTE = 'POST /settlements';
 const RECOVERY_SUGGESTION = 'Make a recovery code';
@@ -91,7 +90,7 @@ describe('when another device logs a card', () => {
     await act(logFeeOnOtherDevice);
 
     expect(await screen.findByRole('alert', { name: /log has just changed/ })).toBeVisible();
-    expect(screen.queryByRole('button', { name: /^Settle / })).toBeNull();
+    expect(queryButton(/^Settle /)).toBeNull();
   });
 
   test('during the review, showing the entry offers the new net', async () => {
@@ -107,7 +106,7 @@ describe('when another device logs a card', () => {
 
     await pressGuardedButton('Settle +10');
 
-    expect(await screen.findByRole('button', { name: 'Settle +5' })).toBeVisible();
+    expect(await findButton('Settle +5')).toBeVisible();
     expect(screen.getByRole('alert', { name: /log has just changed/ })).toBeVisible();
   });
 });
@@ -116,7 +115,7 @@ describe('when another device settles', () => {
   test('during the review, the sheet shows "Already settled"', async () => {
     await act(() => settleLog(otherDevice));
 
-    expect(await screen.findByRole('heading', { name: 'Already settled' })).toBeVisible();
+    expect(await findHeading('Already settled')).toBeVisible();
   });
 
   test('as Settle is pressed, the sheet shows "Already settled"', async () => {
@@ -124,7 +123,7 @@ describe('when another device settles', () => {
 
     await pressGuardedButton('Settle +10');
 
-    expect(await screen.findByRole('heading', { name: 'Already settled' })).toBeVisible();
+    expect(await findHeading('Already settled')).toBeVisible();
   });
 });
 
@@ -141,13 +140,13 @@ describe('after a settlement', () => {
   test('"Lock now" ends parent mode', async () => {
     await pressGuardedButton('Lock now');
 
-    expect(await screen.findByRole('button', { name: 'Unlock parent mode' })).toBeVisible();
+    expect(await findButton('Unlock parent mode')).toBeVisible();
   });
 
   test('the recovery code suggestion opens its screen', async () => {
     await pressGuardedButton(new RegExp(RECOVERY_SUGGESTION));
 
-    expect(await screen.findByRole('heading', { name: 'Recovery code' })).toBeVisible();
+    expect(await findHeading('Recovery code')).toBeVisible();
   });
 
   test('the next one that week suggests no recovery code', async () => {

@@ -2,16 +2,16 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import {
-  advanceTime,
   createHomeFamily,
   logCards,
   openSettlementSheet,
   renderHome,
   TIDY_ROOM,
-  WEDNESDAY_EVENING,
 } from '../../support/home';
+import { findButton, findHeading } from '../../support/queries';
 import { pressButton, renderApp } from '../../support/renderApp';
 import { seedEntries, seedSettlement } from '../../support/seedEntries';
+import { advanceTime, WEDNESDAY_EVENING } from '../../support/time';
 
 async function renderReview(device) {
   await renderApp(device);
@@ -75,7 +75,7 @@ describe('three taps of one card', () => {
   test('can be reduced by one from that row', async () => {
     await pressButton('Remove one Tidy room');
 
-    expect(await screen.findByRole('button', { name: 'Settle +20' })).toBeVisible();
+    expect(await findButton('Settle +20')).toBeVisible();
   });
 
   test('lose only one to a double tap on Remove', async () => {
@@ -102,7 +102,7 @@ test('removing the only entry ends with "Nothing to settle"', async () => {
 
   await pressButton('Remove Tidy room');
 
-  expect(await screen.findByRole('heading', { name: 'Nothing to settle' })).toBeVisible();
+  expect(await findHeading('Nothing to settle')).toBeVisible();
 });
 
 test('an entry with evidence is removed after a confirmation', async () => {
@@ -118,7 +118,7 @@ test('an entry with evidence is removed after a confirmation', async () => {
   await pressButton('Remove Tidy room');
   await pressButton('Delete');
 
-  expect(await screen.findByRole('button', { name: 'Settle −5' })).toBeVisible();
+  expect(await findButton('Settle −5')).toBeVisible();
 });
 
 test('marks an entry that arrived late', async () => {

@@ -10,9 +10,9 @@ import {
   SIBLINGS,
   tapCard,
   TIDY_ROOM,
-  WEDNESDAY_EVENING,
 } from '../../support/home';
 import { pressByRole, renderApp } from '../../support/renderApp';
+import { WEDNESDAY_EVENING } from '../../support/time';
 
 function getShortcutNames() {
   const shortcuts = screen.queryAllByRole('button', { name: /^Also for/ });

@@ -7,12 +7,11 @@ import {
   getLogRowNames,
   logCards,
   renderHome,
-  skipTime,
   tapCard,
-  WEDNESDAY_EVENING,
 } from '../../support/home';
 import { pressButton, renderApp } from '../../support/renderApp';
 import { seedEntries } from '../../support/seedEntries';
+import { skipTime, WEDNESDAY_EVENING } from '../../support/time';
 
 const ROW_NAME = /^Tidy room, \+10, \d+:41/;
 

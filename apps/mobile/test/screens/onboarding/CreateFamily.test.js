@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { startTestDevice } from '../../support/createTestDevice';
+import { findButton, findHeading } from '../../support/queries';
 import { fillField, pressButton, renderApp } from '../../support/renderApp';
-import { findHeading } from '../../support/settings';
 
 let device;
 
@@ -23,7 +23,7 @@ async function submitForm({ name = 'Home', pin = '1234', pinConfirmation = pin }
 test('opens Home in parent mode', async () => {
   await submitForm();
 
-  expect(await screen.findByRole('button', { name: 'Lock parent mode' })).toBeOnTheScreen();
+  expect(await findButton('Lock parent mode')).toBeOnTheScreen();
 });
 
 test('saves the name without stray whitespace', async () => {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createInvitedDevice, restartApp } from '../../support/membership';
+import { restartApp } from '../../support/deviceEvents';
+import { createInvitedDevice } from '../../support/membership';
+import { findHeading } from '../../support/queries';
 import { pressButton, renderApp } from '../../support/renderApp';
-import { findHeading } from '../../support/settings';
 
 let device;
 

@@ -4,8 +4,8 @@ import * as Clipboard from 'expo-clipboard';
 import { INVITE_LIFETIME_MS } from '../../../src/config/limits';
 import { createTestClock } from '../../support/createTestClock';
 import { createInvitedDevice } from '../../support/membership';
+import { findButton, findHeading } from '../../support/queries';
 import { fillField, pressButton, renderApp } from '../../support/renderApp';
-import { findHeading } from '../../support/settings';
 
 jest.mock('expo-clipboard');
 
@@ -82,7 +82,7 @@ test('"Not my family" returns to the scanner without joining', async () => {
 
 test('a double press joins once', async () => {
   await scanText(invite.url);
-  const button = await screen.findByRole('button', { name: 'Join this family' });
+  const button = await findButton('Join this family');
 
   fireEvent.press(button);
   fireEvent.press(button);

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEST_PIN } from '../../support/createTestFamily';
-import { createInvitedDevice, fillNewPin, restartApp } from '../../support/membership';
+import { restartApp } from '../../support/deviceEvents';
+import { createInvitedDevice, fillNewPin } from '../../support/membership';
+import { findHeading } from '../../support/queries';
 import { enterPin, fillField, pressButton, renderApp } from '../../support/renderApp';
-import { findHeading } from '../../support/settings';
 
 const NEW_PIN = '8642';
 

@@ -2,9 +2,10 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../../src/App';
 import { createTestDevice } from '../../support/createTestDevice';
-import { createInvitedDevice, openLink } from '../../support/membership';
+import { openLink } from '../../support/deviceEvents';
+import { createInvitedDevice } from '../../support/membership';
+import { findHeading } from '../../support/queries';
 import { pressButton, renderApp } from '../../support/renderApp';
-import { findHeading } from '../../support/settings';
 
 let parentDevice;
 let newDevice;

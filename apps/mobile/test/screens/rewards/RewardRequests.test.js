@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { selectPendingRequests } from '../../../src/store/selectors/rewardRequests';
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
+import { findButton, queryButton } from '../../support/queries';
 import { enterPin, openTab, pressButton, renderApp } from '../../support/renderApp';
 
 jest.useFakeTimers();
@@ -52,7 +53,7 @@ test('offers no Cancel on a device that did not ask', async () => {
   await openRewards(parentDevice);
 
   await screen.findByText('Maya · 30 points');
-  expect(screen.queryByRole('button', { name: /^Cancel request/ })).not.toBeOnTheScreen();
+  expect(queryButton(/^Cancel request/)).not.toBeOnTheScreen();
 });
 
 test('does not offer to ask twice for one reward', async () => {
@@ -61,7 +62,7 @@ test('does not offer to ask twice for one reward', async () => {
   await pressButton('Tablet time, 30 points, Redeem');
 
   await screen.findByText('Enter parent PIN to redeem');
-  expect(screen.queryByRole('button', { name: 'Ask a parent' })).not.toBeOnTheScreen();
+  expect(queryButton('Ask a parent')).not.toBeOnTheScreen();
 });
 
 test('locks the device again after a decline that needed the PIN', async () => {
@@ -126,7 +127,7 @@ test('disables Approve once the balance no longer covers the reward', async () =
 
   await openRewards(parentDevice);
 
-  expect(await screen.findByRole('button', { name: 'Approve Tablet time' })).toBeDisabled();
+  expect(await findButton('Approve Tablet time')).toBeDisabled();
 });
 
 test('redeems once when another parent approves while the prompt is open', async () => {

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestFamily } from '../../support/createTestFamily';
+import { findButton, findHeading } from '../../support/queries';
 import { openTab, pressButton, pressByRole, renderApp } from '../../support/renderApp';
 
 jest.useFakeTimers();
@@ -17,15 +18,13 @@ async function openRewards(options) {
   return family;
 }
 
-const findButton = name => screen.findByRole('button', { name });
-
 test('leads from the empty state to the reward editor', async () => {
   await openRewards({ rewards: [] });
   await screen.findByText('No rewards yet.');
 
   await pressButton('Add a reward');
 
-  expect(await screen.findByRole('heading', { name: 'New reward' })).toBeOnTheScreen();
+  expect(await findHeading('New reward')).toBeOnTheScreen();
 });
 
 test('shows the points that an unaffordable reward still needs', async () => {

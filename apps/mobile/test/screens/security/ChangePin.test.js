@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEST_PIN } from '../../support/createTestFamily';
-import { fillNewPin, setOffline } from '../../support/membership';
+import { setOffline } from '../../support/deviceEvents';
+import { fillNewPin } from '../../support/membership';
+import { findButton } from '../../support/queries';
 import { enterPin, fillField, pressButton } from '../../support/renderApp';
 import { renderSetting } from '../../support/settings';
 
@@ -27,7 +29,7 @@ test('the new PIN unlocks parent mode', async () => {
   await pressButton('Unlock parent mode');
   await enterPin(NEW_PIN);
 
-  expect(await screen.findByRole('button', { name: 'Lock parent mode' })).toBeOnTheScreen();
+  expect(await findButton('Lock parent mode')).toBeOnTheScreen();
 });
 
 test('refuses a wrong current PIN', async () => {

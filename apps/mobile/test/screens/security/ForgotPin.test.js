@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
-import { advanceTime } from '../../support/home';
 import { fillNewPin } from '../../support/membership';
+import { findButton, findHeading, queryButton } from '../../support/queries';
 import { enterPin, fillField, pressButton, renderApp } from '../../support/renderApp';
-import { findHeading } from '../../support/settings';
+import { advanceTime } from '../../support/time';
 
 const NEW_PIN = '8642';
 
@@ -44,7 +44,7 @@ test('offers no Start over after an ordinary restart', async () => {
   await renderForgotPin();
 
   await findHeading('What you can do');
-  expect(screen.queryByRole('button', { name: 'Start over' })).not.toBeOnTheScreen();
+  expect(queryButton('Start over')).not.toBeOnTheScreen();
 });
 
 describe('after a reinstall that kept the keychain', () => {
@@ -62,7 +62,7 @@ describe('after a reinstall that kept the keychain', () => {
     await pressButton('Start over');
     await pressButton('Erase and start over');
 
-    expect(await screen.findByRole('button', { name: 'Create family' })).toBeOnTheScreen();
+    expect(await findButton('Create family')).toBeOnTheScreen();
   });
 
   test('entering the PIN withdraws Start over', async () => {
@@ -72,7 +72,7 @@ describe('after a reinstall that kept the keychain', () => {
     await renderForgotPin();
 
     await findHeading('What you can do');
-    expect(screen.queryByRole('button', { name: 'Start over' })).not.toBeOnTheScreen();
+    expect(queryButton('Start over')).not.toBeOnTheScreen();
   });
 });
 
@@ -104,7 +104,7 @@ describe('with a recovery code', () => {
     await pressButton('Unlock parent mode');
     await enterPin(NEW_PIN);
 
-    expect(await screen.findByRole('button', { name: 'Lock parent mode' })).toBeOnTheScreen();
+    expect(await findButton('Lock parent mode')).toBeOnTheScreen();
   });
 
   test('offers a new code in place of the used one', async () => {

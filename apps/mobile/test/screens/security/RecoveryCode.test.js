@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
+import { findButton, findHeading } from '../../support/queries';
 import { enterPin, pressButton } from '../../support/renderApp';
-import { findHeading, pressRow, renderSetting } from '../../support/settings';
+import { pressRow, renderSetting } from '../../support/settings';
 
 jest.mock('expo-clipboard');
 
@@ -27,7 +28,7 @@ test('needs the right PIN even in parent mode', async () => {
 describe('a new code', () => {
   beforeEach(async () => {
     await enterPin();
-    await screen.findByRole('button', { name: 'Copy code' });
+    await findButton('Copy code');
   });
 
   test('is shown as six groups of four', () => {

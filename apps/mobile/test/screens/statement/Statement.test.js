@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestClock } from '../../support/createTestClock';
 import { createTestFamily } from '../../support/createTestFamily';
+import { findButton } from '../../support/queries';
 import { openTab, pressButton, pressByRole, renderApp } from '../../support/renderApp';
 import { seedEntries, seedSettlement } from '../../support/seedEntries';
 import { PHONE_WINDOW, TABLET_WINDOW } from '../../support/window';
@@ -15,8 +16,6 @@ async function openStatement(window) {
   await renderApp(family.device, window);
   await openTab('Statement');
 }
-
-const findButton = name => screen.findByRole('button', { name });
 
 beforeEach(async () => {
   family = await createTestFamily({

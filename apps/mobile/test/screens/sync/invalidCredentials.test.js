@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getLogRowNames, renderHome, tapCard } from '../../support/home';
+import { findHeading } from '../../support/queries';
 import { pressButton } from '../../support/renderApp';
-import { findHeading } from '../../support/settings';
 
 const TITLE = "This device can't sync";
 const RESPONSE = { status: 401, data: { code: 'invalid_credentials', message: 'Unknown device' } };

@@ -2,16 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { selectUnsettledEntries } from '../../../src/store/selectors/entries';
 import { settleLog } from '../../support/createTestFamily';
-import {
-  advanceTime,
-  createHomeFamily,
-  getLogRowNames,
-  pressGuardedButton,
-  tapCard,
-} from '../../support/home';
-import { restartApp, setOffline } from '../../support/membership';
+import { restartApp, setOffline } from '../../support/deviceEvents';
+import { createHomeFamily, getLogRowNames, pressGuardedButton, tapCard } from '../../support/home';
+import { findHeading } from '../../support/queries';
 import { pressButton, renderApp } from '../../support/renderApp';
-import { findHeading } from '../../support/settings';
+import { advanceTime } from '../../support/time';
 
 let phone;
 let tablet;
