@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { settleLog } from '../support/createTestFamily';
-import { createFamilyWithCard, logFirstCard } from '../support/evidence';
+import { createFamilyWithCard } from '../support/evidence';
 import { findButton, queryButton } from '../support/queries';
 import { enterPin, fillField, openTab, pressButton, renderApp } from '../support/renderApp';
 import { advanceTime } from '../support/time';
@@ -13,7 +13,7 @@ jest.useFakeTimers();
 
 async function openUnsettledEntry(options) {
   const family = await createFamilyWithCard(options);
-  const entryId = await logFirstCard(family);
+  const entryId = await family.logCard();
   await family.device.syncNow();
   await renderApp(family.device);
   await pressButton(ENTRY_ROW_NAME);
@@ -23,7 +23,7 @@ async function openUnsettledEntry(options) {
 
 async function openSettledEntry() {
   const family = await createFamilyWithCard();
-  await logFirstCard(family);
+  await family.logCard();
   const { settlement } = await settleLog(family.device);
   await renderApp(family.device);
   await openTab('Statement');

@@ -4,7 +4,6 @@ import { buildCapture } from '../support/createMemoryMediaAdapters';
 import {
   captureEvidence,
   createFamilyWithCard,
-  logFirstCard,
   logWithEvidence,
   logWithFailedUpload,
   waitForEmptyUploadQueue,
@@ -67,7 +66,7 @@ test('shows the progress of an upload', async () => {
 });
 
 test('tells another device that the evidence is on its way', async () => {
-  await logFirstCard(family, await captureEvidence(family));
+  await family.logCard(device, await captureEvidence(family));
   await device.syncNow();
 
   await openEntry(await family.joinDevice());

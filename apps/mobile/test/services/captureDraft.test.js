@@ -3,7 +3,6 @@ import { buildCapture } from '../support/createMemoryMediaAdapters';
 import {
   captureEvidence,
   createFamilyWithCard,
-  logFirstCard,
   openDraft,
   waitForEmptyUploadQueue,
 } from '../support/evidence';
@@ -27,7 +26,7 @@ describe('a capture', () => {
 
   test('is deleted when the entry is logged without it', async () => {
     const { entryId } = await captureEvidence(family);
-    await logFirstCard(family, { entryId });
+    await family.logCard(device, { entryId });
 
     await device.services.media.closeDraft();
 
@@ -73,7 +72,7 @@ describe('a capture', () => {
     await expect(device.services.media.attachCapture(buildCapture())).rejects.toThrow();
     device.storage.setDiskFull(false);
 
-    await logFirstCard(family, ids);
+    await family.logCard(device, ids);
     await device.services.media.closeDraft();
     await waitForEmptyUploadQueue(device);
 
@@ -112,7 +111,7 @@ describe('after the app is killed', () => {
   });
 
   test('a draft whose entry was already logged is not offered again', async () => {
-    await logFirstCard(family, await captureEvidence(family));
+    await family.logCard(device, await captureEvidence(family));
 
     await device.restart();
 
@@ -121,7 +120,7 @@ describe('after the app is killed', () => {
 
   test('the photo of an entry that was just logged is uploaded', async () => {
     const ids = await captureEvidence(family);
-    await logFirstCard(family, ids);
+    await family.logCard(device, ids);
 
     await device.restart();
     await waitForEmptyUploadQueue(device);

@@ -3,7 +3,6 @@ import { buildCapture } from '../support/createMemoryMediaAdapters';
 import { settleLog } from '../support/createTestFamily';
 import {
   createFamilyWithCard,
-  logFirstCard,
   logWithEvidence,
   logWithFailedUpload,
   waitForEmptyUploadQueue,
@@ -70,7 +69,7 @@ describe('an upload', () => {
     await logWithEvidence(family);
     await flushPromises();
 
-    const entryId = await logFirstCard(family);
+    const entryId = await family.logCard();
     await flushPromises();
 
     expect(family.server.getFamilyData().entries).toHaveProperty(entryId);
@@ -125,7 +124,7 @@ describe('an upload', () => {
     await logWithEvidence(family);
     await flushPromises();
 
-    await logFirstCard(family);
+    await family.logCard();
     await flushPromises();
 
     expect(countRequests('PUT /media')).toBe(1);

@@ -22,15 +22,10 @@ export async function captureEvidence(family, capture = buildCapture()) {
   return { entryId, mediaId: evidence.id };
 }
 
-/** Logs the first card, optionally with `{entryId, mediaId}`. Resolves with the entry's id. */
-export function logFirstCard({ device, cards, child }, ids) {
-  return device.services.entries.logCard({ card: cards[0], childId: child.id, ...ids });
-}
-
 /** Logs the first card with evidence and queues the upload. Resolves with `{entryId, mediaId}`. */
 export async function logWithEvidence(family, capture) {
   const ids = await captureEvidence(family, capture);
-  await logFirstCard(family, ids);
+  await family.logCard(family.device, ids);
   await family.device.services.media.closeDraft();
   return ids;
 }

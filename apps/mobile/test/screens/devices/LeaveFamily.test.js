@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { selectActiveDevices } from '../../../src/store/selectors/family';
 import { setOffline } from '../../support/deviceEvents';
-import { logFirstCard, logWithFailedUpload } from '../../support/evidence';
+import { logWithFailedUpload } from '../../support/evidence';
 import { findHeading } from '../../support/queries';
 import { fillField, pressButton } from '../../support/renderApp';
 import { renderSetting } from '../../support/settings';
@@ -40,7 +40,7 @@ describe('with another device in the family', () => {
   test('warns about an unsent change', async () => {
     await setOffline(family.device, true);
 
-    await act(() => logFirstCard(family));
+    await act(() => family.logCard());
 
     expect(await screen.findByText(/1 change hasn't been sent yet/)).toBeOnTheScreen();
   });
