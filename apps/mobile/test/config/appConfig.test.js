@@ -1,4 +1,4 @@
-import appConfig from '../../app.config';
+import getConfig from '../../app.config';
 import withoutCloudBackup from '../../plugins/withoutCloudBackup';
 
 const LAUNCH_STATEMENT =
@@ -11,7 +11,7 @@ async function applyBackupPlugin(contents) {
 }
 
 test('the iOS app adopts the scene life cycle', () => {
-  expect(appConfig.plugins).toContainEqual([
+  expect(getConfig().plugins).toContainEqual([
     'expo-build-properties',
     { ios: { enableSceneSupport: true } },
   ]);
