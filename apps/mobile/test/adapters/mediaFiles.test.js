@@ -113,14 +113,16 @@ describe('a photo', () => {
 });
 
 describe('a video', () => {
-  test('keeps its extension, and reports its size and whole seconds', async () => {
+  test('keeps its extension', async () => {
+    const { fileNames } = await importVideo();
+
+    expect(fileNames.content).toBe(`${MEDIA_ID}.mov`);
+  });
+
+  test('reports its size and whole seconds', async () => {
     const video = await importVideo();
 
-    expect(video).toMatchObject({
-      fileNames: { content: `${MEDIA_ID}.mov` },
-      sizeBytes: '"frames"'.length,
-      durationSec: 30,
-    });
+    expect(video).toMatchObject({ sizeBytes: '"frames"'.length, durationSec: 30 });
   });
 
   test('gets a thumbnail of its first frame', async () => {

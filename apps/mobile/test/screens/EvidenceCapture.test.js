@@ -68,14 +68,23 @@ test('logs without evidence when the photo is skipped', async () => {
   expect(getLoggedEntries()).toMatchObject([{ mediaId: null }]);
 });
 
-test('logs nothing and keeps no file when the screen is closed', async () => {
+test('logs nothing when the screen is closed', async () => {
   await openCapture();
   await pressButton('Take photo');
 
   await pressButton('Back');
-
   await waitForHome();
+
   expect(getLoggedEntries()).toEqual([]);
+});
+
+test('keeps no file when the screen is closed', async () => {
+  await openCapture();
+  await pressButton('Take photo');
+
+  await pressButton('Back');
+  await waitForHome();
+
   expect(device.storedMediaFiles.size).toBe(0);
 });
 
@@ -101,10 +110,16 @@ test('names the limit when a video is too long', async () => {
 describe('with the camera denied', () => {
   beforeEach(() => camera.requestPermission.mockResolvedValue(PERMISSION_DENIED));
 
-  test('says so and logs the entry without evidence', async () => {
+  test('says that the entry has no evidence', async () => {
     await openCapture();
 
     expect(await screen.findByText(/was logged without evidence/)).toBeOnTheScreen();
+  });
+
+  test('logs the entry without evidence', async () => {
+    await openCapture();
+    await screen.findByText(/was logged without evidence/);
+
     expect(getLoggedEntries()).toMatchObject([{ mediaId: null }]);
   });
 

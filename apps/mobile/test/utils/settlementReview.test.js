@@ -56,12 +56,12 @@ describe('groupRepeatedEntries', () => {
 });
 
 describe('getReviewFlags', () => {
-  const promptEntry = buildEntry({ loggedAt, receivedAt: loggedAt });
+  const onTimeEntry = buildEntry({ loggedAt, receivedAt: loggedAt });
   const lateEntry = buildEntry({ loggedAt, receivedAt: '2027-01-14T08:00:00.000Z' });
   const overLimitEntryIds = new Set([lateEntry.id]);
 
   test('returns no flag for an ordinary entry', () => {
-    expect(getReviewFlags([promptEntry], overLimitEntryIds)).toEqual([]);
+    expect(getReviewFlags([onTimeEntry], overLimitEntryIds)).toEqual([]);
   });
 
   test('returns flags without a count when they apply to every entry', () => {
@@ -72,7 +72,7 @@ describe('getReviewFlags', () => {
   });
 
   test('returns flags with a count when they apply to some entries', () => {
-    expect(getReviewFlags([promptEntry, lateEntry], overLimitEntryIds)).toEqual([
+    expect(getReviewFlags([onTimeEntry, lateEntry], overLimitEntryIds)).toEqual([
       '1 arrived late',
       '1 over daily limit',
     ]);

@@ -137,12 +137,20 @@ describe('on a locked device where fees need the PIN', () => {
     expect(getLogRowNames()).toEqual([]);
   });
 
-  test('the PIN logs the fee and leaves the device locked', async () => {
+  test('the PIN logs the fee', async () => {
     await tapCard('Shouting');
 
     await enterPin();
 
     expect(await screen.findByText('Shouting −5')).toBeVisible();
+  });
+
+  test('the device is locked again after the fee', async () => {
+    await tapCard('Shouting');
+
+    await enterPin();
+    await screen.findByText('Shouting −5');
+
     expect(await findButton('Unlock parent mode')).toBeVisible();
   });
 });

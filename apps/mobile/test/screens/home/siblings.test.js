@@ -99,15 +99,27 @@ describe('a card for Mia and Leo only', () => {
   });
 });
 
-test('a device assigned to one child logs for no other', async () => {
-  const { device, children } = await createHomeFamily({ children: SIBLINGS });
-  const configuration = { childId: children[1].id, feesNeedPin: false };
-  await device.services.devices.configureDevice(device.getState().deviceId, configuration);
-  await renderApp(device);
+describe('a device assigned to one child', () => {
+  beforeEach(async () => {
+    const { device, children } = await createHomeFamily({ children: SIBLINGS });
+    const configuration = { childId: children[1].id, feesNeedPin: false };
+    await device.services.devices.configureDevice(device.getState().deviceId, configuration);
+    await renderApp(device);
+  });
 
-  await tapCard('Tidy room');
+  test('logs for that child', async () => {
+    await tapCard('Tidy room');
 
-  expect(getLogRowNames()).toEqual([expect.stringContaining('Leo')]);
-  expect(getShortcutNames()).toEqual([]);
-  expect(screen.queryByRole('radio')).toBeNull();
+    expect(getLogRowNames()).toEqual([expect.stringContaining('Leo')]);
+  });
+
+  test('offers no sibling in the toast', async () => {
+    await tapCard('Tidy room');
+
+    expect(getShortcutNames()).toEqual([]);
+  });
+
+  test('has no child switcher', () => {
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
 });

@@ -87,12 +87,20 @@ test('names the missing points when another device has spent the balance', async
   expect(await screen.findByRole('alert', { name: 'Needs 20 more points' })).toBeOnTheScreen();
 });
 
-test('refuses a cost that changed while the prompt was open, and shows the new one', async () => {
+test('refuses a cost that changed while the prompt was open', async () => {
   await changeReward({ cost: 35 });
 
   await enterPin();
 
   expect(await screen.findByText(/This reward has just changed/)).toBeOnTheScreen();
+});
+
+test('shows the new cost after refusing the old one', async () => {
+  await changeReward({ cost: 35 });
+
+  await enterPin();
+  await screen.findByText(/This reward has just changed/);
+
   expect(screen.getByText('Balance 40 → 5')).toBeOnTheScreen();
 });
 

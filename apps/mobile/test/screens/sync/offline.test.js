@@ -98,7 +98,7 @@ test.each([200, 403])('a captive portal that answers %i shows as offline', async
   expect(screen.getByText('Offline — 1 change waiting')).toBeOnTheScreen();
 });
 
-test('a tap on a full disk is reported, and the earlier queue is kept', async () => {
+test('a tap on a full disk is reported', async () => {
   await setOffline(tablet, true);
   await tapCard('Tidy room');
   tablet.storage.setDiskFull(true);
@@ -106,7 +106,17 @@ test('a tap on a full disk is reported, and the earlier queue is kept', async ()
   await tapCard('Shouting');
 
   expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
+});
+
+test('a tap on a full disk leaves the earlier queue intact', async () => {
+  await setOffline(tablet, true);
+  await tapCard('Tidy room');
+  tablet.storage.setDiskFull(true);
+
+  await tapCard('Shouting');
+  await screen.findByText(/Free up some space/);
   await restartApp(tablet);
+
   expect(getLogRowNames()).toEqual([expect.stringMatching(/^Tidy room/)]);
 });
 
