@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { buildCapture } from '../support/createMemoryMediaAdapters';
+import { buildCapture } from '../../support/createMemoryMediaAdapters';
 import {
   captureEvidence,
   createFamilyWithCard,
   logWithEvidence,
   logWithFailedUpload,
   waitForEmptyUploadQueue,
-} from '../support/evidence';
-import { pressButton, renderApp } from '../support/renderApp';
+} from '../../support/evidence';
+import { pressButton, renderApp } from '../../support/renderApp';
 
 let family;
 let device;

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { PERMISSION_DENIED } from '../support/permissions';
-import { findHeading } from '../support/queries';
-import { pressButton, pressByRole } from '../support/renderApp';
-import { renderSetting } from '../support/settings';
+import { PERMISSION_DENIED } from '../../support/permissions';
+import { findHeading } from '../../support/queries';
+import { pressButton, pressByRole } from '../../support/renderApp';
+import { renderSetting } from '../../support/settings';
 
 const SWITCH_NAME = 'Evening reminder';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestFamily } from '../support/createTestFamily';
-import { findButton, findHeading, waitForSheetToClose } from '../support/queries';
-import { enterPin, openTab, pressButton, renderApp } from '../support/renderApp';
-import { pressRow } from '../support/settings';
+import { createTestFamily } from '../../support/createTestFamily';
+import { findButton, findHeading, waitForSheetToClose } from '../../support/queries';
+import { enterPin, openTab, pressButton, renderApp } from '../../support/renderApp';
+import { pressRow } from '../../support/settings';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
 

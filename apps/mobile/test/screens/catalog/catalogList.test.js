@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { MAX_REWARD_COUNT } from '../../src/config/limits';
-import { selectActiveCards, selectActiveRewards } from '../../src/store/selectors/catalog';
-import { findHeading, queryButton } from '../support/queries';
-import { fillField, pressButton, pressByRole } from '../support/renderApp';
-import { pressRow, renderSetting } from '../support/settings';
+import { MAX_REWARD_COUNT } from '../../../src/config/limits';
+import { selectActiveCards, selectActiveRewards } from '../../../src/store/selectors/catalog';
+import { findHeading, queryButton } from '../../support/queries';
+import { fillField, pressButton, pressByRole } from '../../support/renderApp';
+import { pressRow, renderSetting } from '../../support/settings';
 
 const ITEMS = [{ title: 'First' }, { title: 'Second' }, { title: 'Old', archived: true }];
 
