@@ -1,4 +1,4 @@
-import { openTab } from './support/actions.js';
+import { openTab, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { getCardTile } from './support/home.js';
 import { getRow, goBack, openSetting } from './support/settings.js';
@@ -24,7 +24,7 @@ test.describe('card list', () => {
   });
 
   test('moves a card that is dragged by its handle', async () => {
-    await page.getByRole('button', { name: 'Reorder' }).click();
+    await pressButton(page, 'Reorder');
     const [firstHandle, , lastHandle] = family.cards.map(({ id }) =>
       page.getByTestId(`drag-handle-${id}`)
     );
@@ -42,10 +42,10 @@ test.describe('card list', () => {
   });
 
   test('moves a card without dragging', async () => {
-    await page.getByRole('button', { name: 'Reorder' }).click();
+    await pressButton(page, 'Reorder');
 
     await page.getByRole('radio', { name: 'Be kind' }).click();
-    await page.getByRole('button', { name: 'Move to top' }).click();
+    await pressButton(page, 'Move to top');
 
     await expect
       .poll(() => fetchCardTitles(family))
@@ -55,7 +55,7 @@ test.describe('card list', () => {
   test('hides an archived card from Home', async () => {
     await getRow(page, 'Tidy room').click();
 
-    await page.getByRole('button', { name: 'Archive card' }).click();
+    await pressButton(page, 'Archive card');
     await page.getByRole('heading', { name: 'Archived' }).waitFor();
     await goBack(page);
     await openTab(page, 'Home');
@@ -67,7 +67,7 @@ test.describe('card list', () => {
   test('deletes an unused card', async () => {
     await getRow(page, 'Tidy room').click();
 
-    await page.getByRole('button', { name: 'Delete card' }).click();
+    await pressButton(page, 'Delete card');
     await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
     await expect.poll(() => fetchCardTitles(family)).toEqual(['Brush teeth', 'Be kind']);
@@ -90,10 +90,10 @@ test.describe('with 200 cards', () => {
     const family = await seedFamily({ cards });
     const page = await openDevice({ family, isParentMode: true });
     await openSetting(page, 'Cards');
-    await page.getByRole('button', { name: 'Reorder' }).click();
+    await pressButton(page, 'Reorder');
 
     await page.getByRole('radio', { name: 'Habit 5', exact: true }).click();
-    await page.getByRole('button', { name: 'Move to top' }).click();
+    await pressButton(page, 'Move to top');
 
     await expect.poll(async () => (await fetchCardTitles(family))[0]).toBe('Habit 5');
   });
@@ -104,13 +104,13 @@ test('saves a reward with an emoji from the library', async ({ seedFamily, openD
   const page = await openDevice({ family, isParentMode: true });
   await openSetting(page, 'Rewards');
 
-  await page.getByRole('button', { name: 'Add reward' }).click();
+  await pressButton(page, 'Add reward');
   await page.getByLabel('Title').fill('Zoo trip');
   await page.getByRole('textbox', { name: 'Cost' }).fill('1,200');
-  await page.getByRole('button', { name: 'Search icons' }).click();
+  await pressButton(page, 'Search icons');
   await page.getByRole('searchbox').fill('gira');
   await page.getByRole('radio', { name: 'giraffe' }).click();
-  await page.getByRole('button', { name: 'Save reward' }).click();
+  await pressButton(page, 'Save reward');
 
   await expect
     .poll(async () => (await family.fetchState()).rewards)

@@ -1,3 +1,4 @@
+import { pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { getCardTile } from './support/home.js';
 import { getRow, openSetting } from './support/settings.js';
@@ -17,12 +18,12 @@ test('keeps the balance with the first child when a second is added', async ({
   const page = await openDevice({ family, isParentMode: true });
   await openSetting(page, 'Children');
 
-  await page.getByRole('button', { name: 'Add child' }).click();
+  await pressButton(page, 'Add child');
   await page.getByLabel("New child's name").fill('Leo');
   await page.getByLabel("First child's name").fill('Mia');
   await page.getByRole('radio', { name: 'mint' }).click();
   await page.getByRole('radio', { name: 'frog' }).click();
-  await page.getByRole('button', { name: 'Save child' }).click();
+  await pressButton(page, 'Save child');
 
   await expect
     .poll(() => fetchChildren(family))
@@ -38,7 +39,7 @@ test("keeps an archived child's balance", async ({ seedFamily, openDevice }) => 
   await openSetting(page, 'Children');
 
   await getRow(page, 'Leo').click();
-  await page.getByRole('button', { name: 'Archive Leo' }).click();
+  await pressButton(page, 'Archive Leo');
 
   await expect
     .poll(() => fetchChildren(family))
@@ -57,7 +58,7 @@ test("removes a card that is given to one child from a sibling's Home", async ({
   await openSetting(parentPage, 'Cards');
   await getRow(parentPage, 'Piano').click();
   await parentPage.getByRole('checkbox', { name: 'Leo' }).click();
-  await parentPage.getByRole('button', { name: 'Save card' }).click();
+  await pressButton(parentPage, 'Save card');
 
   await expect(getCardTile(miaPage, 'Piano')).toBeHidden();
 });

@@ -1,4 +1,4 @@
-import { enterPin, openTab } from './support/actions.js';
+import { enterPin, openTab, pressButton } from './support/actions.js';
 import { openEntry } from './support/evidence.js';
 import { expect, test } from './support/fixtures.js';
 import { getCardTile } from './support/home.js';
@@ -16,10 +16,10 @@ test('adds a note that another device can read', async ({ seedFamily, openDevice
   await openEntry(tablet, TITLE);
   await openEntry(phone, TITLE);
 
-  await phone.getByRole('button', { name: 'Add a note' }).click();
+  await pressButton(phone, 'Add a note');
   await enterPin(phone);
   await phone.getByRole('textbox', { name: 'Note' }).fill('Without being asked');
-  await phone.getByRole('button', { name: 'Save note' }).click();
+  await pressButton(phone, 'Save note');
 
   await expect(tablet.getByText('Without being asked', { exact: true })).toBeVisible();
 });
@@ -33,8 +33,8 @@ test('moves an entry to another child', async ({ seedFamily, openDevice }) => {
   const page = await openDevice({ family, isParentMode: true });
   await openEntry(page, TITLE);
 
-  await page.getByRole('button', { name: 'Move to another child' }).click();
-  await page.getByRole('button', { name: 'Leo' }).click();
+  await pressButton(page, 'Move to another child');
+  await pressButton(page, 'Leo');
 
   await expect(page.getByText('For Leo', { exact: true })).toBeVisible();
   await expect.poll(() => fetchEntries(family)).toMatchObject([{ childId: family.children[1].id }]);
@@ -45,7 +45,7 @@ test('deletes an unsettled entry and returns to Home', async ({ seedFamily, open
   const page = await openDevice({ family, isParentMode: true });
   await openEntry(page, TITLE);
 
-  await page.getByRole('button', { name: 'Delete entry' }).click();
+  await pressButton(page, 'Delete entry');
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
   await expect(getCardTile(page, TITLE)).toBeVisible();
@@ -58,7 +58,7 @@ test('reverses a settled entry with a reason', async ({ seedFamily, openDevice }
   await openTab(page, 'Statement');
   await openEntry(page, TITLE);
 
-  await page.getByRole('button', { name: 'Reverse this entry' }).click();
+  await pressButton(page, 'Reverse this entry');
   await page.getByRole('textbox', { name: 'Reason' }).fill('Logged twice');
   await page.getByRole('button', { name: 'Reverse', exact: true }).click();
 
@@ -73,7 +73,7 @@ test('refunds a redemption', async ({ seedFamily, openDevice }) => {
   await openTab(page, 'Statement');
   await openEntry(page, 'Zoo trip');
 
-  await page.getByRole('button', { name: 'Refund this reward' }).click();
+  await pressButton(page, 'Refund this reward');
   await page.getByRole('textbox', { name: 'Reason' }).fill('It was closed');
   await page.getByRole('button', { name: 'Refund', exact: true }).click();
 

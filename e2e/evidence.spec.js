@@ -1,4 +1,4 @@
-import { openTab, restartApp } from './support/actions.js';
+import { openTab, pressButton, restartApp } from './support/actions.js';
 import {
   captureFixture,
   logWithEvidence,
@@ -113,7 +113,7 @@ test('recovers a photo after the app is killed, and logs it once', async ({ open
   await captureFixture(page, 'photo');
 
   await restartApp(page);
-  await page.getByRole('button', { name: 'Use photo' }).click();
+  await pressButton(page, 'Use photo');
 
   await expect(page.getByLabel('Photo thumbnail')).toBeVisible();
   expect((await family.fetchState()).entries).toHaveLength(1);
@@ -125,7 +125,7 @@ test('logs without evidence when the camera is denied', async ({ openDevice }) =
   await longPressCard(page, TITLE);
 
   await expect(page.getByText('Camera access is off')).toBeVisible();
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
   await expect(getLogRows(page, TITLE)).toHaveCount(1);
 });
 
@@ -134,11 +134,11 @@ test('zooms into a photo', async ({ openDevice }) => {
   await logWithEvidence(page, TITLE);
   await expect(page.getByLabel('Photo thumbnail')).toBeVisible();
   await openEntry(page, TITLE);
-  await page.getByRole('button', { name: 'Open the full photo' }).click();
+  await pressButton(page, 'Open the full photo');
   const photo = page.getByAltText(`Full photo of ${TITLE}`);
   await expect(photo).toHaveJSProperty('naturalWidth', 1600);
 
-  await page.getByRole('button', { name: 'Zoom in' }).click();
+  await pressButton(page, 'Zoom in');
 
   const getPhotoWidth = async () => (await photo.boundingBox()).width;
   await expect.poll(getPhotoWidth).toBeCloseTo(page.viewportSize().width * 2);

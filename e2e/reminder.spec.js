@@ -1,4 +1,5 @@
 import { getStorageKey } from '../apps/mobile/dev/adapters/secureStorage.js';
+import { pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { openSetting } from './support/settings.js';
 
@@ -19,7 +20,7 @@ test('schedules the evening reminder at the chosen time', async ({ seedFamily, o
 
   await page.getByRole('switch', { name: 'Evening reminder' }).click();
   await page.getByRole('radio', { name: '8:00 PM' }).click();
-  await page.getByRole('button', { name: '15 minutes earlier' }).click();
+  await pressButton(page, '15 minutes earlier');
 
   await expect.poll(() => readScheduledReminder(page)).toMatchObject({ hour: 19, minute: 45 });
 });

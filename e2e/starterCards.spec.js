@@ -1,10 +1,11 @@
+import { pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { getCardTile, getLogRows } from './support/home.js';
 
 async function addStarterPack(page, { ageRange, childName }) {
   await page.getByRole('radio', { name: `Ages ${ageRange}` }).click();
   await page.getByLabel('Their name').fill(childName);
-  await page.getByRole('button', { name: /^Add \d+ cards/ }).click();
+  await pressButton(page, /^Add \d+ cards/);
 }
 
 test("logs a first card in five taps from a new family's Home", async ({
@@ -13,10 +14,10 @@ test("logs a first card in five taps from a new family's Home", async ({
 }) => {
   const page = await openDevice({ family: await seedFamily(), isParentMode: true });
 
-  await page.getByRole('button', { name: 'Choose starter cards' }).click();
+  await pressButton(page, 'Choose starter cards');
   await page.getByRole('radio', { name: 'Ages 3–5' }).click();
-  await page.getByRole('button', { name: 'Add 8 cards and 5 rewards' }).click();
-  await page.getByRole('button', { name: 'Start logging' }).click();
+  await pressButton(page, 'Add 8 cards and 5 rewards');
+  await pressButton(page, 'Start logging');
   await getCardTile(page, 'Get dressed').click();
 
   await expect(getLogRows(page, 'Get dressed')).toHaveCount(1);
@@ -26,9 +27,9 @@ test('gives each child the cards of their own age group', async ({ seedFamily, o
   const family = await seedFamily();
   const page = await openDevice({ family, isParentMode: true });
 
-  await page.getByRole('button', { name: 'Choose starter cards' }).click();
+  await pressButton(page, 'Choose starter cards');
   await addStarterPack(page, { ageRange: '3–5', childName: 'Ava' });
-  await page.getByRole('button', { name: 'Add another child' }).click();
+  await pressButton(page, 'Add another child');
   await addStarterPack(page, { ageRange: '13+', childName: 'Leo' });
 
   await expect(async () => {

@@ -1,4 +1,4 @@
-import { openTab } from '../support/actions.js';
+import { openTab, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { getCardTile } from '../support/home.js';
 import { goBack, openSetting } from '../support/settings.js';
@@ -10,12 +10,12 @@ test('shows a card added in Settings on Home with its points', async ({
   const page = await openDevice({ family: await seedFamily(), isParentMode: true });
   await openSetting(page, 'Cards');
 
-  await page.getByRole('button', { name: 'Add card' }).click();
+  await pressButton(page, 'Add card');
   await page.getByRole('radio', { name: 'Deposit' }).click();
   await page.getByLabel('Title').fill('Wake up on time');
   await page.getByRole('textbox', { name: 'Points' }).fill('15');
   await page.getByRole('radio', { name: 'alarm clock' }).click();
-  await page.getByRole('button', { name: 'Save card' }).click();
+  await pressButton(page, 'Save card');
   await page.getByRole('heading', { name: 'Cards', exact: true }).waitFor();
   await goBack(page);
   await openTab(page, 'Home');

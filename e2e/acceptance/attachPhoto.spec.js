@@ -1,3 +1,4 @@
+import { pressButton } from '../support/actions.js';
 import { captureFixture, longPressCard, openEntry } from '../support/evidence.js';
 import { expect, test } from '../support/fixtures.js';
 import { getLogRows } from '../support/home.js';
@@ -11,11 +12,11 @@ test('attaches a photo that shows as a thumbnail and opens in full', async ({
 
   await longPressCard(page, 'Tidy room');
   await captureFixture(page, 'photo');
-  await page.getByRole('button', { name: 'Use photo' }).click();
+  await pressButton(page, 'Use photo');
 
   const thumbnail = getLogRows(page, 'Tidy room').getByLabel('Photo thumbnail');
   await expect(thumbnail.locator('img').last()).toHaveJSProperty('naturalWidth', 320);
   await openEntry(page, 'Tidy room');
-  await page.getByRole('button', { name: 'Open the full photo' }).click();
+  await pressButton(page, 'Open the full photo');
   await expect(page.getByAltText('Full photo of Tidy room')).toHaveJSProperty('naturalWidth', 1600);
 });

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { expect } from '@playwright/test';
 
+import { pressButton } from './actions.js';
 import { API_URL } from './environment.js';
 import { getCardTile, getLogRows } from './home.js';
 
@@ -42,7 +43,7 @@ export async function captureFixture(page, type) {
 export async function logWithEvidence(page, title, type = 'photo') {
   await longPressCard(page, title);
   await captureFixture(page, type);
-  await page.getByRole('button', { name: `Use ${type}` }).click();
+  await pressButton(page, `Use ${type}`);
   await expect(getCardTile(page, title)).toBeVisible();
 }
 

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { pressButton } from './actions.js';
+
 // Longer than a test runs, so that the page's clock can always advance to the real time.
 const CLOCK_LAG_MS = 4 * 60_000;
 const POINTS_PATTERN = String.raw`[+−][\d,]+`;
@@ -38,13 +40,13 @@ export async function tapCardThenToastButton(page, cardTitle, buttonName) {
   await page.clock.resume();
 }
 
-export function getSettlementSheet(page) {
+function getSettlementSheet(page) {
   return page.getByRole('group', { name: 'Balance Settlement' });
 }
 
 /** Opens the settlement sheet on a device that is in parent mode. */
 export async function openSettlementSheet(page) {
-  await page.getByRole('button', { name: 'Balance Settlement' }).click();
+  await pressButton(page, 'Balance Settlement');
   await expect(page.getByText("Settle today's log?")).toBeVisible();
   return getSettlementSheet(page);
 }
