@@ -9,7 +9,7 @@ import { useLayout } from '../hooks/useLayout';
 import { useServices } from '../hooks/useServices';
 import { createStylesHook } from '../hooks/useTheme';
 import { selectSelectableChildren, selectSelectedChild } from '../store/selectors/children';
-import { getChildName } from '../utils/text';
+import { getChildName } from '../utils/children';
 import { ChildAvatar } from './ChildAvatar';
 import { AppText } from './common/AppText';
 import { PressableScale } from './common/PressableScale';

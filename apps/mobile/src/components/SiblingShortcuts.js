@@ -6,7 +6,7 @@ import { useAppStore } from '../hooks/useAppStore';
 import { useToday } from '../hooks/useClock';
 import { createStylesHook } from '../hooks/useTheme';
 import { selectEligibleChildren } from '../store/selectors/dailyCounts';
-import { getChildName } from '../utils/text';
+import { getChildName } from '../utils/children';
 import { ChildAvatar } from './ChildAvatar';
 import { AppText } from './common/AppText';
 import { PressableScale } from './common/PressableScale';

@@ -1,7 +1,7 @@
 import { UNDO_WINDOW_MS } from '../config/limits';
 import { selectHasSiblings } from '../store/selectors/children';
+import { getChildName } from '../utils/children';
 import { formatSignedPoints, getSignedPoints } from '../utils/points';
-import { getChildName } from '../utils/text';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 

@@ -1,4 +1,5 @@
-import { getChildName, normalizeText } from './text';
+import { getChildName } from './children';
+import { normalizeText } from './text';
 import { formatWeekdays } from './weekdays';
 
 /**

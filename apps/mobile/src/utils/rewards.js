@@ -1,4 +1,4 @@
-import { isItemForChild } from './childItems';
+import { isItemForChild } from './children';
 import { getMissingPoints } from './points';
 
 /**

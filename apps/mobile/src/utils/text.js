@@ -23,14 +23,6 @@ export function getTextLength(text) {
 }
 
 /**
- * @param {{name: string}} child
- * @returns {string} A name to show, also for the unnamed first child.
- */
-export function getChildName(child) {
-  return child.name || 'My child';
-}
-
-/**
  * @param {string} first
  * @param {string} second
  * @returns {boolean} Whether the two are equal apart from case and spacing.

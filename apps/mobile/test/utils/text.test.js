@@ -1,4 +1,4 @@
-import { getChildName, getTextLength, isSameText, normalizeText } from '../../src/utils/text';
+import { getTextLength, isSameText, normalizeText } from '../../src/utils/text';
 
 test.each([
   ['surrounding spaces', '  Tidy room '],
@@ -32,11 +32,4 @@ test.each([
   ['Tidy rooms', false],
 ])('compares "%s" with "Tidy room" as %s', (text, expected) => {
   expect(isSameText(text, 'Tidy room')).toBe(expected);
-});
-
-test.each([
-  ['Mia', 'Mia'],
-  ['', 'My child'],
-])('shows a child named "%s" as "%s"', (name, expected) => {
-  expect(getChildName({ name })).toBe(expected);
 });

@@ -5,7 +5,7 @@ import { Chip } from '../../components/common/Chip';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectAllChildren } from '../../store/selectors/children';
-import { getChildName } from '../../utils/text';
+import { getChildName } from '../../utils/children';
 
 /** The field `childIds`, where empty means everyone. Renders nothing for an only child. */
 export function ChildIdsField({ control }) {

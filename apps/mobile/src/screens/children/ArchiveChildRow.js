@@ -1,7 +1,7 @@
 import { IconBadge } from '../../components/common/IconBadge';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
-import { getChildName } from '../../utils/text';
+import { getChildName } from '../../utils/children';
 
 export function ArchiveChildRow({ child, onPress }) {
   return (

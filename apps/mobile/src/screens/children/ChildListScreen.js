@@ -13,8 +13,8 @@ import {
   selectAllChildren,
   selectCanAddChild,
 } from '../../store/selectors/children';
+import { getChildName } from '../../utils/children';
 import { formatCount } from '../../utils/points';
-import { getChildName } from '../../utils/text';
 import { FamilyHeader } from './FamilyHeader';
 
 export function ChildListScreen({ navigation }) {

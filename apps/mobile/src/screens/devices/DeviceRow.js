@@ -1,7 +1,7 @@
 import { ListRow } from '../../components/common/ListRow';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectActiveChildren } from '../../store/selectors/children';
-import { getChildName } from '../../utils/text';
+import { getChildName } from '../../utils/children';
 import { DeviceIcon } from './DeviceIcon';
 import { useDeviceStatus } from './useDeviceStatus';
 

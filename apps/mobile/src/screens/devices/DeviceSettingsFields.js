@@ -8,7 +8,7 @@ import { SelectionMark } from '../../components/common/SelectionMark';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectActiveChildren } from '../../store/selectors/children';
-import { getChildName } from '../../utils/text';
+import { getChildName } from '../../utils/children';
 
 /** Edits `childId`. A device assigned to an archived child behaves as a shared one. */
 export function AssignedChildField({ control }) {

@@ -6,8 +6,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
 import { useLocaleSettings } from '../../hooks/useLocaleSettings';
 import { selectHasSiblings } from '../../store/selectors/children';
+import { getChildName } from '../../utils/children';
 import { formatDay, formatEntryTime, getEntryDay } from '../../utils/dates';
-import { getChildName } from '../../utils/text';
 
 export function EntryFacts({ entry, month }) {
   const today = useToday();

@@ -12,8 +12,8 @@ import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 import { useServices } from '../../hooks/useServices';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useToast } from '../../hooks/useToast';
+import { getChildName } from '../../utils/children';
 import { formatSignedPoints } from '../../utils/points';
-import { getChildName } from '../../utils/text';
 
 const TITLE = 'Move to another child';
 

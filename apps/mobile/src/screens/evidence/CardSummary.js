@@ -4,8 +4,8 @@ import { ItemIcon } from '../../components/ItemIcon';
 import { PointsText } from '../../components/PointsText';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectHasSiblings } from '../../store/selectors/children';
+import { getChildName } from '../../utils/children';
 import { getSignedPoints } from '../../utils/points';
-import { getChildName } from '../../utils/text';
 
 export function CardSummary({ card, childId }) {
   const child = useAppStore(state => selectHasSiblings(state) && state.data.children[childId]);

@@ -9,8 +9,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { selectHasSiblings } from '../../store/selectors/children';
 import { selectUnsettledFees } from '../../store/selectors/statement';
+import { getChildName } from '../../utils/children';
 import { formatCount, formatNumber, formatSignedPoints } from '../../utils/points';
-import { getChildName } from '../../utils/text';
 
 /** What a parent approves: the cost, the balance afterwards and any unsettled fees. */
 export function RedemptionSummary({ child, reward }) {

@@ -2,7 +2,7 @@ import { Chip } from '../../components/common/Chip';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectActiveChildren, selectCanAddChild } from '../../store/selectors/children';
-import { getChildName } from '../../utils/text';
+import { getChildName } from '../../utils/children';
 
 /** A `childId` of null stands for a new child. */
 export function RecipientPicker({ childId, onChange }) {

@@ -1,6 +1,6 @@
 import { ENTRY_KIND_NAMES } from '../../config/entryKinds';
+import { getChildName } from '../../utils/children';
 import { getEntryWallClock, MS_PER_DAY } from '../../utils/dates';
-import { getChildName } from '../../utils/text';
 
 const SECONDS_PER_DAY = 86_400;
 /** The spreadsheet date serial of 1970-01-01. */

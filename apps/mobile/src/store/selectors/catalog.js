@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
 
-import { isItemForChild } from '../../utils/childItems';
+import { isItemForChild } from '../../utils/children';
 import { getSortedRows } from '../../utils/sorting';
 import { selectSelectedChildId } from './children';
 

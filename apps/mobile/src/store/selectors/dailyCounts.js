@@ -6,7 +6,7 @@ import {
   getDailyCountKey,
   hasReachedDailyLimit,
 } from '../../utils/cardLimits';
-import { isItemForChild } from '../../utils/childItems';
+import { isItemForChild } from '../../utils/children';
 import { selectSelectableChildren } from './children';
 
 const selectCorrections = state => state.data.corrections;

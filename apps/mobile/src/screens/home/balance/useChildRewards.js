@@ -1,6 +1,6 @@
 import { useAppStore } from '../../../hooks/useAppStore';
 import { selectActiveRewards } from '../../../store/selectors/catalog';
-import { isItemForChild } from '../../../utils/childItems';
+import { isItemForChild } from '../../../utils/children';
 
 /**
  * @param {string} childId Any child, not only the selected one.

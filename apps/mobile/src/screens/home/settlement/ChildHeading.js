@@ -4,9 +4,9 @@ import { maxFontScales, spacing } from '../../../../styles';
 import { ChildAvatar } from '../../../components/ChildAvatar';
 import { AppText } from '../../../components/common/AppText';
 import { PointsText } from '../../../components/PointsText';
+import { getChildName } from '../../../utils/children';
 import { formatSignedPoints } from '../../../utils/points';
 import { formatBalanceChange } from '../../../utils/settlementReview';
-import { getChildName } from '../../../utils/text';
 
 export function ChildHeading({ child, net, isFirst }) {
   const name = getChildName(child);

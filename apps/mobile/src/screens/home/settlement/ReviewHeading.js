@@ -4,9 +4,9 @@ import { maxFontScales, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { PointsText } from '../../../components/PointsText';
 import { useLayout } from '../../../hooks/useLayout';
+import { getChildName } from '../../../utils/children';
 import { formatSignedPoints } from '../../../utils/points';
 import { formatBalanceChange } from '../../../utils/settlementReview';
-import { getChildName } from '../../../utils/text';
 import { SavingsJar } from '../balance/SavingsJar';
 
 const formatChildNet = ({ child, net }) => `${getChildName(child)} ${formatSignedPoints(net)}`;

@@ -4,8 +4,8 @@ import { radii, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { useAnimatedNumber } from '../../../hooks/useAnimatedNumber';
 import { createStylesHook } from '../../../hooks/useTheme';
+import { getChildName } from '../../../utils/children';
 import { formatCount, formatNumber, formatSignedPoints } from '../../../utils/points';
-import { getChildName } from '../../../utils/text';
 import { SavingsJar } from '../balance/SavingsJar';
 
 /** `child` is the row from before the settlement; the balance counts on from there by `net`. */
