@@ -5,7 +5,7 @@ import { useColumnStyle } from '../hooks/useColumnStyle';
 import { useLayout } from '../hooks/useLayout';
 import { AppText } from './common/AppText';
 import { ScreenBackground } from './common/ScreenBackground';
-import { OfflineBanner } from './sync/OfflineBanner';
+import { SyncBanner } from './sync/SyncBanner';
 
 // The title shares its line with the header actions.
 const MIN_TITLE_SCALE = 0.75;
@@ -44,7 +44,7 @@ export function TabScreen({
           </AppText>
           {headerActions}
         </View>
-        <OfflineBanner />
+        <SyncBanner />
       </View>
       {isScrollable ? (
         <ScrollView

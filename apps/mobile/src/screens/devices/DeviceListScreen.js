@@ -1,7 +1,7 @@
 import { Button } from '../../components/common/Button';
 import { ListGroup } from '../../components/common/ListGroup';
 import { Screen } from '../../components/common/Screen';
-import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { SyncBanner } from '../../components/sync/SyncBanner';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectActiveDevices } from '../../store/selectors/family';
 import { formatCount } from '../../utils/points';
@@ -16,7 +16,7 @@ export function DeviceListScreen({ navigation }) {
 
   return (
     <Screen title="Devices" footer={footer}>
-      <OfflineBanner />
+      <SyncBanner />
       <ListGroup
         title={`${formatCount(devices.length, 'device')} in your family`}
         footnote="Every device shows the same cards and points. Settings stay behind the PIN on all of them."

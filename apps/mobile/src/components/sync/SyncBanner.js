@@ -14,7 +14,7 @@ import { PressableScale } from '../common/PressableScale';
 import { InvalidCredentialsSheet } from './InvalidCredentialsSheet';
 
 /** Shows while the device cannot sync. It brings its own bottom margin. */
-export function OfflineBanner() {
+export function SyncBanner() {
   const isOffline = useAppStore(state => state.isOffline);
   const hasInvalidCredentials = useAppStore(state => state.hasInvalidCredentials);
   const hasStorageError = useAppStore(state => state.pullErrorCode === 'storage_failed');
