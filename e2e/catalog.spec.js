@@ -1,7 +1,8 @@
 import { openTab, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { getCardTile } from './support/home.js';
-import { getRow, goBack, openSetting } from './support/settings.js';
+import { getRow } from './support/locators.js';
+import { goBack, openSetting } from './support/settings.js';
 
 const CARDS = ['Brush teeth', 'Tidy room', 'Be kind'].map(title => ({ title, points: 5 }));
 

@@ -1,7 +1,8 @@
 import { pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { getCardTile } from './support/home.js';
-import { getRow, openSetting } from './support/settings.js';
+import { getRow } from './support/locators.js';
+import { openSetting } from './support/settings.js';
 
 const SIBLINGS = [{ name: 'Mia' }, { name: 'Leo', balance: 25 }];
 

@@ -2,7 +2,7 @@ import { openTab } from './support/actions.js';
 import { readStoredKeys } from './support/deviceStorage.js';
 import { expect, test } from './support/fixtures.js';
 import { getCardTile, getLogRows } from './support/home.js';
-import { getButton } from './support/membership.js';
+import { getButton } from './support/locators.js';
 import { goBack, openSetting } from './support/settings.js';
 
 let family;

@@ -1,6 +1,7 @@
 import { openLink, restartApp } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, submitInviteText } from './support/membership.js';
+import { getButton } from './support/locators.js';
+import { submitInviteText } from './support/membership.js';
 import { openSetting } from './support/settings.js';
 
 const CHANGES_PATTERN = '**/v1/changes*';

@@ -1,7 +1,7 @@
 import { restartApp, unlockParentMode } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { getCardTile } from './support/home.js';
-import { getButton } from './support/membership.js';
+import { getButton } from './support/locators.js';
 import { goOffline, goOnline } from './support/network.js';
 import { openSetting } from './support/settings.js';
 

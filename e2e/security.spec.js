@@ -1,11 +1,7 @@
 import { enterPin, unlockParentMode } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  createRecoveryCode,
-  fillNewPin,
-  fillRecoveryForm,
-  getButton,
-} from './support/membership.js';
+import { getButton } from './support/locators.js';
+import { createRecoveryCode, fillNewPin, fillRecoveryForm } from './support/membership.js';
 import { openSetting } from './support/settings.js';
 
 const NEW_PIN = '8642';

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures.js';
-import { fillNewPin, getButton } from '../support/membership.js';
+import { getButton } from '../support/locators.js';
+import { fillNewPin } from '../support/membership.js';
 
 test('creating a family shows a balance of 0 and no cards', async ({ openDevice }) => {
   const page = await openDevice();

@@ -1,6 +1,6 @@
 import { enterPin, openTab, restartApp } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
-import { getRow } from '../support/settings.js';
+import { getRow } from '../support/locators.js';
 
 const WRONG_PIN = '9999';
 const COUNTDOWN_PATTERN = /Too many wrong tries\. Try again in (1:00|0:\d\d)/;

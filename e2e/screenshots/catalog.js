@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
-import { getRow, goBack, openSetting } from '../support/settings.js';
+import { getRow } from '../support/locators.js';
+import { goBack, openSetting } from '../support/settings.js';
 
 const LONGEST_TITLE = 'W'.repeat(30);
 

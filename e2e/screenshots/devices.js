@@ -2,7 +2,7 @@ import { openTab } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
 import { getCardTile } from '../support/home.js';
-import { getButton } from '../support/membership.js';
+import { getButton } from '../support/locators.js';
 import { goOffline, goOnline } from '../support/network.js';
 import { openSetting } from '../support/settings.js';
 

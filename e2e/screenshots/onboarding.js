@@ -1,7 +1,8 @@
 import { openLink } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
-import { fillNewPin, getButton, removeDevice, submitInviteText } from '../support/membership.js';
+import { getButton } from '../support/locators.js';
+import { fillNewPin, removeDevice, submitInviteText } from '../support/membership.js';
 import { goOffline } from '../support/network.js';
 
 test('Welcome and Create family', async ({ openDevice }) => {

@@ -1,12 +1,8 @@
 import { enterPin } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
-import {
-  createRecoveryCode,
-  fillNewPin,
-  fillRecoveryForm,
-  getButton,
-} from '../support/membership.js';
+import { getButton } from '../support/locators.js';
+import { createRecoveryCode, fillNewPin, fillRecoveryForm } from '../support/membership.js';
 import { openSetting } from '../support/settings.js';
 
 let family;

@@ -1,7 +1,8 @@
 import { openTab } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
-import { getRow, goBack, openSetting } from '../support/settings.js';
+import { getRow } from '../support/locators.js';
+import { goBack, openSetting } from '../support/settings.js';
 
 test('settings', async ({ seedFamily, openDevice }) => {
   const family = await seedFamily({ cards: [{ title: 'Tidy room', points: 10 }] });

@@ -1,7 +1,4 @@
-/** The visible button whose whole name is `name`, or whose name matches a RegExp. */
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './locators.js';
 
 /** Types `pin` into the field `label` and into its confirmation. */
 export async function fillNewPin(page, pin, label = 'New PIN') {

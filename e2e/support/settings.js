@@ -1,9 +1,5 @@
 import { openTab } from './actions.js';
-
-/** A list row's label is its title, then its details after a comma. */
-export function getRow(page, title, role = 'button') {
-  return page.getByRole(role, { name: new RegExp(`^${title}(,|$)`) });
-}
+import { getRow } from './locators.js';
 
 /** Opens the screen behind a row of the Settings tab. The device must be in parent mode. */
 export async function openSetting(page, title) {
