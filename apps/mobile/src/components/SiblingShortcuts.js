@@ -17,9 +17,7 @@ export function SiblingShortcuts({ card, loggedChildIds, onSelect }) {
   const today = useToday();
   const children = useAppStore(useShallow(state => selectEligibleChildren(state, card, today)));
   const siblings = children.filter(child => !loggedChildIds.includes(child.id));
-  if (siblings.length === 0) {
-    return null;
-  }
+  if (siblings.length === 0) return null;
 
   return (
     <ScrollView

@@ -18,9 +18,7 @@ export function useClockValue(getValue) {
   // `useSyncExternalStore` needs two consecutive reads to agree, which a clock cannot guarantee.
   useEffect(() => {
     const timer = setInterval(() => {
-      if (getValue(clock.now()) !== value) {
-        requestRender();
-      }
+      if (getValue(clock.now()) !== value) requestRender();
     }, TICK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [clock, getValue, value]);

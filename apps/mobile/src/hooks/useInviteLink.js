@@ -15,9 +15,7 @@ export function useInviteLink() {
 
   useEffect(() => {
     function handleUrl(url) {
-      if (isInviteUrl(url)) {
-        setLink({ url });
-      }
+      if (isInviteUrl(url)) setLink({ url });
     }
 
     platformAdapters.links.getInitialUrl().then(handleUrl);

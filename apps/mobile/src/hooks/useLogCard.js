@@ -50,12 +50,8 @@ export function useLogCard() {
   }
 
   async function logCard(request, previousChildIds = []) {
-    if (!needsPin(store.getState(), request.card)) {
-      return saveEntry(request, previousChildIds);
-    }
-    if (!(await requireParentMode('to log a fee'))) {
-      return false;
-    }
+    if (!needsPin(store.getState(), request.card)) return saveEntry(request, previousChildIds);
+    if (!(await requireParentMode('to log a fee'))) return false;
     const isLogged = await saveEntry(request, previousChildIds);
     // The device goes back to the children, who must not be able to log further fees.
     parentMode.lock();

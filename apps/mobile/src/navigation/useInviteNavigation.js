@@ -14,9 +14,7 @@ export function useInviteNavigation(link, navigationRef, isNavigationReady) {
   const handledLink = useRef(null);
 
   useEffect(() => {
-    if (!isNavigationReady || link === handledLink.current) {
-      return;
-    }
+    if (!isNavigationReady || link === handledLink.current) return;
     handledLink.current = link;
     // Android repeats the launch URL whenever it restores the app from Recents.
     const { joinedInviteCode } = store.getState().preferences;

@@ -10,9 +10,7 @@ const RECENT_ACTIVITY_MS = 6 * 60_000;
  * @returns {string} For example "This device" or "Last seen 3 hours ago".
  */
 export function formatDeviceStatus(device, currentDeviceId, now) {
-  if (device.id === currentDeviceId) {
-    return 'This device';
-  }
+  if (device.id === currentDeviceId) return 'This device';
   const isRecent = now - Date.parse(device.lastSeenAt) < RECENT_ACTIVITY_MS;
   return `Last seen ${isRecent ? 'just now' : moment(device.lastSeenAt).from(now)}`;
 }

@@ -26,12 +26,8 @@ function findLinkCode(text, apiUrl) {
 
 function getErrorCode(text, apiUrl) {
   const links = findLinks(text, apiUrl);
-  if (links.some(link => link.isOwnServer)) {
-    return 'invite_incomplete';
-  }
-  if (links.some(hasCompleteCode)) {
-    return 'invite_other_server';
-  }
+  if (links.some(link => link.isOwnServer)) return 'invite_incomplete';
+  if (links.some(hasCompleteCode)) return 'invite_other_server';
   return RECOVERY_CODE_PATTERN.test(text) ? 'invite_is_recovery_code' : 'invite_unrecognized';
 }
 
@@ -41,17 +37,11 @@ function getErrorCode(text, apiUrl) {
  * @returns {{code: string} | {error: {code: string}}} `error` is for `getErrorMessage`.
  */
 export function parseInviteText(input, apiUrl) {
-  if (input.length > MAX_INVITE_TEXT_LENGTH) {
-    return { error: { code: 'invite_text_too_long' } };
-  }
+  if (input.length > MAX_INVITE_TEXT_LENGTH) return { error: { code: 'invite_text_too_long' } };
   const text = input.replace(INVISIBLE_PATTERN, '');
-  if (text.trim() === '') {
-    return { error: { code: 'invite_text_empty' } };
-  }
+  if (text.trim() === '') return { error: { code: 'invite_text_empty' } };
   // Checked first, so that a Wi-Fi password of 32 characters is never sent as a code.
-  if (WIFI_PATTERN.test(text)) {
-    return { error: { code: 'invite_is_wifi_code' } };
-  }
+  if (WIFI_PATTERN.test(text)) return { error: { code: 'invite_is_wifi_code' } };
   // The second search joins a link that an email client wrapped over two lines.
   const code =
     findLinkCode(text, apiUrl) ??

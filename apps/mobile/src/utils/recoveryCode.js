@@ -24,9 +24,7 @@ function normalizeRecoveryCode(text) {
  */
 export function validateRecoveryCode(text) {
   const code = normalizeRecoveryCode(text);
-  if (code === '') {
-    return 'Enter your recovery code.';
-  }
+  if (code === '') return 'Enter your recovery code.';
   const invalidCharacter = code.match(INVALID_CHARACTER_PATTERN)?.[0];
   if (invalidCharacter) {
     return `A recovery code never has “${invalidCharacter}” in it. Check that character.`;

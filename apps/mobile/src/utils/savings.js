@@ -22,9 +22,7 @@ export function getSavingsTarget({ balance, goalRewardId }, rewards) {
  * @returns {number} The points that fill the jar; always positive.
  */
 export function getJarCapacity(child, rewards) {
-  if (rewards.length > 0) {
-    return getSavingsTarget(child, rewards)?.cost ?? child.balance;
-  }
+  if (rewards.length > 0) return getSavingsTarget(child, rewards)?.cost ?? child.balance;
   return Math.max(1, Math.ceil(child.balance / DEFAULT_CAPACITY_STEP)) * DEFAULT_CAPACITY_STEP;
 }
 
@@ -34,19 +32,11 @@ export function getJarCapacity(child, rewards) {
  * @returns {{message: string, target?: object}} The balance's caption and the reward it names.
  */
 export function describeSavings(child, rewards) {
-  if (child.balance < 0) {
-    return { message: 'Good habits will fill it up again' };
-  }
-  if (rewards.length === 0) {
-    return { message: 'Every good habit fills the jar' };
-  }
+  if (child.balance < 0) return { message: 'Good habits will fill it up again' };
+  if (rewards.length === 0) return { message: 'Every good habit fills the jar' };
   const target = getSavingsTarget(child, rewards);
-  if (!target) {
-    return { message: 'Enough for any reward!' };
-  }
+  if (!target) return { message: 'Enough for any reward!' };
   const missingPoints = getMissingPoints(target, child.balance);
-  if (missingPoints === 0) {
-    return { target, message: `Enough for ${target.title}!` };
-  }
+  if (missingPoints === 0) return { target, message: `Enough for ${target.title}!` };
   return { target, message: `${formatNumber(missingPoints)} more for ${target.title}` };
 }

@@ -8,9 +8,7 @@ import sortBy from 'lodash/sortBy';
  * @returns {number} A comparator result for `Array.prototype.sort`.
  */
 export function compareStrings(first, second) {
-  if (first === second) {
-    return 0;
-  }
+  if (first === second) return 0;
   return first < second ? -1 : 1;
 }
 

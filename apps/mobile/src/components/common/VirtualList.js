@@ -34,9 +34,7 @@ function Cell({ index, onLayout, ...props }) {
   const itemCountRef = useContext(ItemCountRefContext);
 
   function handleLayout(event) {
-    if (index < itemCountRef.current) {
-      onLayout(event);
-    }
+    if (index < itemCountRef.current) onLayout(event);
   }
 
   return <View onLayout={handleLayout} {...props} />;

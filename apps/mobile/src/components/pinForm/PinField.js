@@ -31,9 +31,7 @@ export function PinField({ control, name, label, validate, onComplete }) {
   function handleChangeText(text) {
     const pin = text.replace(/\D/g, '').slice(0, PIN_LENGTH);
     onChange(pin);
-    if (pin.length === PIN_LENGTH) {
-      onComplete?.();
-    }
+    if (pin.length === PIN_LENGTH) onComplete?.();
   }
 
   return (

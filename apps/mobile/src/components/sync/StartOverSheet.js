@@ -30,9 +30,7 @@ export function StartOverSheet({ isVisible, onClose }) {
 
 function UnsentChangesWarning() {
   const changeCount = useAppStore(selectWaitingChangeCount);
-  if (changeCount === 0) {
-    return null;
-  }
+  if (changeCount === 0) return null;
 
   const message = `${formatCount(changeCount, 'unsent change')} will be lost.`;
   return <InlineMessage variant="error" message={message} />;

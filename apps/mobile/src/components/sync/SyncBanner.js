@@ -19,12 +19,8 @@ export function SyncBanner() {
   const hasInvalidCredentials = useAppStore(state => state.hasInvalidCredentials);
   const hasStorageError = useAppStore(state => state.pullErrorCode === 'storage_failed');
 
-  if (hasInvalidCredentials) {
-    return <InvalidCredentialsBanner />;
-  }
-  if (hasStorageError) {
-    return <StorageErrorBanner />;
-  }
+  if (hasInvalidCredentials) return <InvalidCredentialsBanner />;
+  if (hasStorageError) return <StorageErrorBanner />;
   return isOffline ? <WaitingChangesBanner /> : null;
 }
 

@@ -28,9 +28,7 @@ export function DeviceEditorScreen({ navigation, route }) {
   const isRemoved = device?.removed ?? true;
 
   useEffect(() => {
-    if (isRemoved) {
-      navigation.goBack();
-    }
+    if (isRemoved) navigation.goBack();
   }, [isRemoved, navigation]);
 
   return device ? <DeviceForm device={device} /> : null;
@@ -52,9 +50,7 @@ function DeviceForm({ device }) {
 
   // An op with nothing edited is not sent, so that it cannot undo another parent's change.
   async function saveDevice({ label, ...settings }) {
-    if (dirtyFields.label) {
-      await devices.renameDevice(device.id, normalizeText(label));
-    }
+    if (dirtyFields.label) await devices.renameDevice(device.id, normalizeText(label));
     if (dirtyFields.childId || dirtyFields.feesNeedPin) {
       await devices.configureDevice(device.id, settings);
     }

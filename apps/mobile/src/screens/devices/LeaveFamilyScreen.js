@@ -37,9 +37,7 @@ export function LeaveFamilyScreen({ navigation }) {
   const isLastDevice = useAppStore(state => selectActiveDevices(state).length === 1);
   const leave = useSubmission({ mutationFn: () => session.leaveFamily() });
 
-  if (isLastDevice && !leave.isPending) {
-    return <DeleteFamilyForm familyName={familyName} />;
-  }
+  if (isLastDevice && !leave.isPending) return <DeleteFamilyForm familyName={familyName} />;
 
   const footer = (
     <>

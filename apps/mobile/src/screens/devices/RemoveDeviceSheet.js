@@ -19,9 +19,7 @@ export function RemoveDeviceSheet({ device, isVisible, onRemoved, onClose }) {
   });
 
   async function removeDevice() {
-    if (await requireParentMode('to remove a device')) {
-      await removal.submit();
-    }
+    if (await requireParentMode('to remove a device')) await removal.submit();
   }
 
   return (

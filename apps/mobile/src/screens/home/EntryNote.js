@@ -1,9 +1,7 @@
 import { AppText } from '../../components/common/AppText';
 
 export function EntryNote({ entry }) {
-  if (!entry.note) {
-    return null;
-  }
+  if (!entry.note) return null;
   return (
     <AppText variant="detail" color="textMuted" numberOfLines={3}>
       “{entry.note}”

@@ -19,9 +19,7 @@ export function HomeScreen() {
   const HomeLayout = useLayout().isTablet ? TabletHome : PhoneHome;
 
   // The store is emptied just before the navigator unmounts, when the device leaves the family.
-  if (!child) {
-    return null;
-  }
+  if (!child) return null;
 
   function scrollToBalance() {
     listRef.current?.scrollToTop({ animated: !isMotionReduced });

@@ -35,9 +35,7 @@ export function InviteConfirmation({ code, onCancel }) {
   const question = lookup.data && `Join “${lookup.data.familyName}”?`;
   useAnnouncement(inviteError ? getErrorMessage(inviteError) : question);
 
-  if (lookup.isPending) {
-    return <LoadingState message="Checking the invite…" />;
-  }
+  if (lookup.isPending) return <LoadingState message="Checking the invite…" />;
   if (inviteError) {
     return (
       <EmptyState

@@ -20,9 +20,7 @@ export function JoinScreen({ navigation, route }) {
 
   function setInviteText(text) {
     // The scanner reports the same text for every frame in which the QR code is visible.
-    if (text !== inviteText) {
-      navigation.setParams({ inviteText: text });
-    }
+    if (text !== inviteText) navigation.setParams({ inviteText: text });
   }
 
   if (family) {

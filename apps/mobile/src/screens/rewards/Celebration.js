@@ -29,9 +29,7 @@ export function Celebration({ child, reward, onClose }) {
   useAnnouncement(label);
 
   useEffect(() => {
-    if (!isPresented) {
-      return undefined;
-    }
+    if (!isPresented) return undefined;
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     const timer = setTimeout(() => setIsVisible(false), DURATION_MS);
     return () => {

@@ -49,9 +49,7 @@ export function RedeemSheet({ child: initialChild, reward: initialReward, onFini
   const isSubmitted = submittedChild !== null;
 
   function closeSheet() {
-    if (!isSubmitted) {
-      setStatus('closed');
-    }
+    if (!isSubmitted) setStatus('closed');
   }
 
   function askParent() {

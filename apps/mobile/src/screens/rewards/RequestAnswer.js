@@ -15,9 +15,7 @@ export function RequestAnswer({ request, onCelebrate }) {
 
   function acknowledgeAnswer() {
     dismissAnswer(request.id);
-    if (isApproved) {
-      onCelebrate();
-    }
+    if (isApproved) onCelebrate();
   }
 
   return (

@@ -1,9 +1,7 @@
 import { getMissingPoints } from '../../utils/points';
 
 function createSection({ title, hint, type, rows }) {
-  if (rows.length === 0) {
-    return [];
-  }
+  if (rows.length === 0) return [];
   return [
     { key: title, type: 'heading', title, hint },
     ...rows.map(row => ({ key: row.id, type, row })),

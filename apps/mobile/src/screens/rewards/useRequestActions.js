@@ -16,17 +16,13 @@ export function useRequestActions() {
   const repeatTapWindow = useCooldown(REPEAT_TAP_WINDOW_MS);
 
   function createRequest(childId, reward) {
-    if (selectPendingRequest(store.getState(), childId, reward.id)) {
-      return;
-    }
+    if (selectPendingRequest(store.getState(), childId, reward.id)) return;
     showToast({ icon: reward.icon, message: `Asked for ${reward.title}` });
     rewardRequests.createRequest({ childId, rewardId: reward.id }).catch(showErrorToast);
   }
 
   async function cancelRequest(request) {
-    if (repeatTapWindow.isActive()) {
-      return;
-    }
+    if (repeatTapWindow.isActive()) return;
     repeatTapWindow.start();
     await rewardRequests.cancelRequest(request.id).catch(showErrorToast);
   }
@@ -34,17 +30,11 @@ export function useRequestActions() {
   // The device may go straight back to the child, so one that was locked is locked again.
   async function declineRequest(request) {
     const wasLocked = !store.getState().isParentMode;
-    if (repeatTapWindow.isActive() || !(await requireParentMode('to decline this request'))) {
-      return;
-    }
+    if (repeatTapWindow.isActive() || !(await requireParentMode('to decline this request'))) return;
     repeatTapWindow.start();
-    if (!isOwnRequest(request, selectCurrentDevice(store.getState()))) {
-      dismissAnswer(request.id);
-    }
+    if (!isOwnRequest(request, selectCurrentDevice(store.getState()))) dismissAnswer(request.id);
     await rewardRequests.declineRequest(request.id).catch(showErrorToast);
-    if (wasLocked) {
-      parentMode.lock();
-    }
+    if (wasLocked) parentMode.lock();
   }
 
   function dismissAnswer(requestId) {

@@ -19,13 +19,9 @@ export function ForgotPinScreen({ navigation }) {
   const pinReset = useSubmission({ mutationFn: values => recovery.resetPin(values) });
   const [isCodeLost, setIsCodeLost] = useState(false);
 
-  if (pinReset.isSuccess) {
-    return <PinResetSuccess navigation={navigation} />;
-  }
+  if (pinReset.isSuccess) return <PinResetSuccess navigation={navigation} />;
   // A reset whose reply was lost has used up the code, and the form must stay to repeat it.
-  if (isCodeLost || (!hasRecoveryCode && pinReset.isIdle)) {
-    return <NoRecoveryCode title={TITLE} />;
-  }
+  if (isCodeLost || (!hasRecoveryCode && pinReset.isIdle)) return <NoRecoveryCode title={TITLE} />;
   return (
     <RecoveryForm
       title={TITLE}

@@ -8,9 +8,7 @@ import { addMonths, formatMonth } from '../../utils/months';
 import { formatCount, formatNumber } from '../../utils/points';
 
 function describeChange({ count, previousCount }, previousMonthName) {
-  if (count === previousCount) {
-    return `Same as in ${previousMonthName}`;
-  }
+  if (count === previousCount) return `Same as in ${previousMonthName}`;
   const difference = formatNumber(Math.abs(count - previousCount));
   return `${difference} ${count > previousCount ? 'more' : 'fewer'} than in ${previousMonthName}`;
 }

@@ -16,12 +16,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'captureEvidence', label: 'Log with a pho
 
 function getAccessibilityLabel(card, dailyCount) {
   const label = `${card.title}, ${formatSignedPoints(getSignedPoints(card))}`;
-  if (dailyCount === 0) {
-    return label;
-  }
-  if (hasReachedDailyLimit(card, dailyCount)) {
-    return `${label}, ${LIMIT_LABELS[card.kind]}`;
-  }
+  if (dailyCount === 0) return label;
+  if (hasReachedDailyLimit(card, dailyCount)) return `${label}, ${LIMIT_LABELS[card.kind]}`;
   const progress = card.dailyLimit ? `${dailyCount} of ${card.dailyLimit}` : dailyCount;
   return `${label}, ${progress} today`;
 }

@@ -26,16 +26,12 @@ export function useCardActions({ card, childId, isAtLimit }) {
 
   function showLimitToast() {
     // It would replace the Undo toast of the tap that reached the limit.
-    if (undoWindow.isActive()) {
-      return;
-    }
+    if (undoWindow.isActive()) return;
     showToast({ icon: card.icon, message: `${card.title} is ${LIMIT_LABELS[card.kind]}` });
   }
 
   function logEntry(event) {
-    if (repeatTapWindow.isActive(event)) {
-      return;
-    }
+    if (repeatTapWindow.isActive(event)) return;
     if (isAtLimit) {
       showLimitToast();
       return;

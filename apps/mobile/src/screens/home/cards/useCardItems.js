@@ -31,22 +31,16 @@ function createSectionItems(cards, rowProps) {
 }
 
 function createCardItems({ cards, isHintDismissed, ...rowProps }) {
-  if (cards.length === 0) {
-    return [{ type: 'noCards', Component: NoCardsState }];
-  }
+  if (cards.length === 0) return [{ type: 'noCards', Component: NoCardsState }];
   const scheduledCards = cards.filter(card => isCardScheduled(card, rowProps.day));
-  if (scheduledCards.length === 0) {
-    return [{ type: 'noCardsToday', Component: NoCardsTodayState }];
-  }
+  if (scheduledCards.length === 0) return [{ type: 'noCardsToday', Component: NoCardsTodayState }];
 
   const items = createSectionItems(scheduledCards, rowProps);
   const cardCount = cards.length - scheduledCards.length;
   if (cardCount > 0) {
     items.push({ type: 'unscheduledCards', Component: UnscheduledCardsNote, props: { cardCount } });
   }
-  if (!isHintDismissed) {
-    items.push({ type: 'evidenceHint', Component: EvidenceHint });
-  }
+  if (!isHintDismissed) items.push({ type: 'evidenceHint', Component: EvidenceHint });
   return items;
 }
 

@@ -19,9 +19,7 @@ export function DeletableEntryRow({ entry, onPress, ...rowProps }) {
 
   // The row follows the pointer, so a swipe is released inside it, as a press is.
   function handlePress() {
-    if (!isSwiping.current) {
-      onPress();
-    }
+    if (!isSwiping.current) onPress();
   }
 
   const requestDeletion = () => (entry.mediaId ? setIsConfirming(true) : deleteEntry(entry));

@@ -25,9 +25,7 @@ export function LogRow({ entry, timeFormat, isFirst, isLast }) {
 /** Null when the entry can only be the one active child's. */
 function selectChildLabel(state, childId) {
   const child = state.data.children[childId];
-  if (!child || !(child.archived || selectHasSiblings(state))) {
-    return null;
-  }
+  if (!child || !(child.archived || selectHasSiblings(state))) return null;
   return parseIconKey(child.icon) ? getChildName(child) : `${child.icon} ${getChildName(child)}`;
 }
 

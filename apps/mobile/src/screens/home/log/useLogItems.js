@@ -12,9 +12,7 @@ import { LogRow } from './LogRow';
 function createLogItems({ entries, today, timeFormat, onSettle }) {
   const hasEntries = entries.length > 0;
   const heading = { type: 'logHeading', Component: LogHeading, props: { hasEntries, onSettle } };
-  if (!hasEntries) {
-    return [heading, { type: 'emptyLog', Component: EmptyLog }];
-  }
+  if (!hasEntries) return [heading, { type: 'emptyLog', Component: EmptyLog }];
 
   function createRowItem(entry) {
     return { type: 'logRow', id: entry.id, Component: LogRow, props: { entry, timeFormat } };

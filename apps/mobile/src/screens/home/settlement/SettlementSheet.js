@@ -35,16 +35,12 @@ export function SettlementSheet({ onSuccess, onHidden }) {
 
   function closeSheet() {
     // The parent must see the outcome of a request that has been sent.
-    if (!settlement.isPending) {
-      setIsVisible(false);
-    }
+    if (!settlement.isPending) setIsVisible(false);
   }
 
   function requestRemoval(entry, event) {
     // A removal moves the next entry's button under the finger.
-    if (repeatTapWindow.isActive(event)) {
-      return;
-    }
+    if (repeatTapWindow.isActive(event)) return;
     repeatTapWindow.start(event);
     if (entry.mediaId) {
       setEvidenceEntryId(entry.id);

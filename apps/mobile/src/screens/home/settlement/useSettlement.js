@@ -43,9 +43,7 @@ function useEmptyLogCode() {
 }
 
 function getStep(request, summary) {
-  if (request.isSuccess) {
-    return 'success';
-  }
+  if (request.isSuccess) return 'success';
   return request.isPending || summary.entryCount > 0 ? 'review' : 'empty';
 }
 
