@@ -1,5 +1,5 @@
 import { setUpApi } from '../support/api.js';
-import { countOutcomes, createClient, runConcurrently } from '../support/client.js';
+import { createClient, runConcurrently } from '../support/client.js';
 import { createFamily, createInviteCode, joinDevice, requestJoin } from '../support/families.js';
 import { insertUnsettledEntries, settleEntries } from '../support/ledger.js';
 import {
