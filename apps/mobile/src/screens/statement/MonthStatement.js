@@ -3,6 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../styles';
 import { ChildSwitcher } from '../../components/ChildSwitcher';
+import { IconBadge } from '../../components/common/IconBadge';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Panel } from '../../components/common/Panel';
 import { VirtualList } from '../../components/common/VirtualList';
