@@ -6,6 +6,7 @@ import {
   selectChildCards,
 } from '../../src/store/selectors/catalog';
 import { selectHasSiblings, selectSelectedChild } from '../../src/store/selectors/children';
+import { selectDailyCount } from '../../src/store/selectors/dailyCounts';
 import {
   selectEntry,
   selectEntryMedia,
@@ -137,4 +138,20 @@ test('active devices are in the order they joined, without removed ones', () => 
   ];
 
   expect(getIds(selectActiveDevices(buildState({ devices })))).toEqual(['first', 'second']);
+});
+
+describe('daily count', () => {
+  test.each([
+    ['the first minute of the day at UTC+14', '2027-01-12T10:00:00.000Z', 840, 1],
+    ['the last minute of the day at UTC-12', '2027-01-14T11:59:00.000Z', -720, 1],
+    ['the last minute of the day before', '2027-01-12T23:59:00.000Z', 0, 0],
+  ])(
+    'goes by the local day of a tap in %s',
+    (_title, loggedAt, utcOffsetMinutes, expectedCount) => {
+      const entry = buildEntry({ loggedAt, utcOffsetMinutes });
+      const scope = { cardId: entry.sourceId, childId: entry.childId, day: '2027-01-13' };
+
+      expect(selectDailyCount(buildState({ entries: [entry] }), scope)).toBe(expectedCount);
+    }
+  );
 });

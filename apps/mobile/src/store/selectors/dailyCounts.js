@@ -7,6 +7,7 @@ import {
   hasReachedDailyLimit,
 } from '../../utils/cardLimits';
 import { isItemForChild } from '../../utils/children';
+import { addDays } from '../../utils/dates';
 import { selectSelectableChildren } from './children';
 
 const selectCorrections = state => state.data.corrections;
@@ -16,8 +17,14 @@ function getCountedEntries(table, corrections) {
 }
 
 const selectDailyCounts = createSelector(
-  [state => state.data.entries, selectCorrections],
-  (entries, corrections) => countDailyEntries(getCountedEntries(entries, corrections))
+  [state => state.data.entries, selectCorrections, (state, day) => day],
+  (entries, corrections, day) => {
+    // In every time zone `day` starts after this UTC date does, so older entries need no parsing.
+    const earliestTime = addDays(day, -1);
+    return countDailyEntries(
+      getCountedEntries(entries, corrections).filter(entry => entry.loggedAt >= earliestTime)
+    );
+  }
 );
 
 /**
@@ -26,7 +33,7 @@ const selectDailyCounts = createSelector(
  * @returns {number} The entries from every device, settled or not, apart from reversed ones.
  */
 export function selectDailyCount(state, scope) {
-  return selectDailyCounts(state)[getDailyCountKey(scope)] ?? 0;
+  return selectDailyCounts(state, scope.day)[getDailyCountKey(scope)] ?? 0;
 }
 
 /** The children for whom this device can still log `card` on `day`. Not memoized. */
