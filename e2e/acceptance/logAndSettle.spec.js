@@ -34,5 +34,5 @@ test("settling moves the log's net into the balance and the Statement", async ({
   await expect(getBalance(page)).toHaveText('10');
   await expect(getLogRows(page)).toHaveCount(0);
   await openTab(page, 'Statement');
-  await expect(page.getByRole('radio', { checked: true })).toContainText('+10');
+  await expect(page.getByRole('radio', { name: /^Today, / })).toContainText('+10');
 });

@@ -1,7 +1,7 @@
 import { enterPin, openTab, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 
-const rewards = [{ title: 'Tablet time', cost: 30 }];
+const rewards = [{ title: 'Tablet time', cost: 30, icon: '📱' }];
 
 test('writes no entry for a reward that the balance does not cover', async ({
   seedFamily,
@@ -17,6 +17,7 @@ test('writes no entry for a reward that the balance does not cover', async ({
 
   await expect(reward).toContainText('Needs 20 more points');
   await expect(reward).not.toContainText('Redeem');
+  await expect(reward.locator('> *', { hasText: '📱' })).not.toHaveCSS('opacity', '1');
   const { entries } = await family.fetchState();
   expect(entries.map(entry => entry.points)).toEqual([10]);
 });
