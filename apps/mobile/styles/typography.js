@@ -27,7 +27,7 @@ export const maxFontScales = {
   body: 2,
   detail: 2,
   caption: 2,
-  // Buttons, chips and toasts, which stay on screen and must leave room for the content.
+  // Buttons, chips, notices and toasts, which can be pinned and must leave room for the content.
   control: 1.5,
   // Labels that share one line or a fixed grid, such as the tab bar and the calendar.
   compact: 1.3,

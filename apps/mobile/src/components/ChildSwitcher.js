@@ -17,7 +17,7 @@ import { PressableScale } from './common/PressableScale';
 const PILL_WIDTH_WITHOUT_NAME = 70;
 const CHARACTER_WIDTH = 11;
 const MAX_RESERVED_CHARACTER_COUNT = 9;
-const MIN_TILE_WIDTH = 56;
+const MIN_TILE_WIDTH = 71;
 
 function estimatePillWidth(child, fontScale) {
   const characterCount = Math.min(getChildName(child).length, MAX_RESERVED_CHARACTER_COUNT);
@@ -116,12 +116,7 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: 6,
     borderRadius: radii.pill,
   },
-  tile: {
-    paddingTop: 6,
-    paddingBottom: spacing.xs,
-    paddingHorizontal: 2,
-    borderRadius: radii.card,
-  },
+  tile: { padding: spacing.xs, paddingTop: 6, borderRadius: radii.card },
   name: { flexShrink: 1 },
   selected: { backgroundColor: colors.inverseSurface },
 }));

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../../../styles';
+import { maxFontScales, radii, spacing } from '../../../styles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -28,6 +28,7 @@ export function InlineMessage({ message, variant = 'info', icon }) {
         variant="detail"
         weight="medium"
         color={color}
+        maxFontSizeMultiplier={maxFontScales.control}
         style={styles.message}
       >
         {message}

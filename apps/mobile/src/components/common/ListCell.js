@@ -10,7 +10,7 @@ export function ListCell({ isFirst, isLast, children }) {
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
       {children}
-      {!isLast && <View style={styles.divider} />}
+      {!isFirst && <View style={styles.divider} />}
     </View>
   );
 }
@@ -19,5 +19,13 @@ const useStyles = createStylesHook(colors => ({
   cell: { overflow: 'hidden', backgroundColor: colors.surface },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  divider: { height: 1, marginHorizontal: spacing.base, backgroundColor: colors.divider },
+  // It adds no height: a virtualized list can miss a 1 dp difference between rows and cover it.
+  divider: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.base,
+    right: spacing.base,
+    height: 1,
+    backgroundColor: colors.divider,
+  },
 }));

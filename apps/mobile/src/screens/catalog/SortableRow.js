@@ -62,7 +62,7 @@ const useStyles = createStylesHook(colors => ({
     padding: spacing.sm,
   },
   pressed: { opacity: 0.6 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   handle: {
     width: sizes.control,
     height: sizes.control,

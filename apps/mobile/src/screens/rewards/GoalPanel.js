@@ -47,7 +47,7 @@ export function GoalPanel({ reward, savings, onPress }) {
             </View>
           </View>
           {status.isAffordable ? (
-            <RedeemTag isOnPrimary />
+            <RedeemTag isOnPrimary style={styles.redeemTag} />
           ) : (
             <RewardProgress reward={reward} savings={savings} isOnPrimary />
           )}
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  redeemTag: { maxWidth: 280 },
   titles: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import { useToast } from '../../hooks/useToast';
 import { RewardProgress } from './RewardProgress';
 
 function getMessage(reward, goal) {
-  if (!goal) return 'Make it your goal and watch the jar fill up.';
+  if (!goal) return 'Make it your goal and watch the jar fill.';
   if (goal.id === reward.id) {
     return 'This is your goal. Your points stay yours if you change your mind.';
   }

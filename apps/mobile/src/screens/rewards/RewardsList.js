@@ -14,7 +14,7 @@ import { useRequestActions } from './useRequestActions';
 
 const CELL_MARGIN = spacing.md / 2;
 const MIN_COLUMN_WIDTH = 320;
-const MAX_GOAL_SPAN = 2;
+const FULL_WIDTH_TYPES = ['heading', 'goal'];
 
 /** `items` comes from `createListItems`. A tablet shows them in columns. */
 export function RewardsList({ items, savings, onPressReward, onApprove, onCelebrate }) {
@@ -22,7 +22,6 @@ export function RewardsList({ items, savings, onPressReward, onApprove, onCelebr
   const { cancelRequest, declineRequest } = useRequestActions();
   const columnWidth = MIN_COLUMN_WIDTH * Math.max(1, fontScale);
   const columnCount = Math.max(1, Math.floor((width - 2 * gutter) / columnWidth));
-  const spansByType = { heading: columnCount, goal: Math.min(columnCount, MAX_GOAL_SPAN) };
 
   // The keys stop a recycled cell from carrying a button's pending state to another request.
   function renderContent({ type, row, title, hint }) {
@@ -49,7 +48,7 @@ export function RewardsList({ items, savings, onPressReward, onApprove, onCelebr
   }
 
   function setItemSpan(layout, item) {
-    layout.span = spansByType[item.type] ?? 1;
+    layout.span = FULL_WIDTH_TYPES.includes(item.type) ? columnCount : 1;
   }
 
   return (

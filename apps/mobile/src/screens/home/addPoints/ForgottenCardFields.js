@@ -1,7 +1,8 @@
 import moment from 'moment';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../../../styles';
 import { CatalogItemRow } from '../../../components/CatalogItemRow';
 import { Chip } from '../../../components/common/Chip';
 import { ChipGroup } from '../../../components/common/ChipGroup';
@@ -37,6 +38,7 @@ function DayField({ control, today }) {
           label={index === 0 ? 'Yesterday' : moment.utc(day).format('ddd D')}
           isSelected={day === value}
           onPress={() => onChange(day)}
+          style={styles.day}
         />
       ))}
     </ChipGroup>
@@ -65,3 +67,7 @@ function CardField({ control, cards, selectedCardId }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { flexGrow: 1, paddingHorizontal: spacing.md },
+});

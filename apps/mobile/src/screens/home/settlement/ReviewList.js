@@ -68,5 +68,5 @@ export function ReviewList({ childSummaries, hasChildHeadings, header, onRemove 
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1 },
-  content: { paddingHorizontal: spacing.lg },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

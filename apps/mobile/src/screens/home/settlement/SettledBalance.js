@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radii, spacing } from '../../../../styles';
+import { maxFontScales, radii, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { useAnimatedNumber } from '../../../hooks/useAnimatedNumber';
 import { createStylesHook } from '../../../hooks/useTheme';
@@ -30,11 +30,22 @@ export function SettledBalance({ child, net, hasName, isLarge }) {
       >
         {formatNumber(displayedBalance)}
       </AppText>
-      <AppText variant="detail" weight="medium" color="onPrimary" numberOfLines={1}>
+      <AppText
+        variant="detail"
+        maxFontSizeMultiplier={maxFontScales.control}
+        weight="medium"
+        color="onPrimary"
+        numberOfLines={1}
+      >
         {title}
       </AppText>
       <View style={styles.net}>
-        <AppText variant="detail" weight="bold" color="onPrimary">
+        <AppText
+          variant="detail"
+          maxFontSizeMultiplier={maxFontScales.control}
+          weight="bold"
+          color="onPrimary"
+        >
           {formatSignedPoints(net)}
         </AppText>
       </View>
