@@ -103,8 +103,13 @@ test('uploading', async ({ seedFamily, openDevice, apiUrl }) => {
 });
 
 test('offline', async ({ seedFamily, openDevice }) => {
-  const page = await openDevice({ family: await seedFamily({ cards: CARDS }) });
-  await logWithEvidence(page, 'Piano practice', 'video');
+  const family = await seedFamily({ cards: CARDS });
+  await logWithEvidence(
+    await openDevice({ family, name: "Dad's phone" }),
+    'Piano practice',
+    'video'
+  );
+  const page = await openDevice({ family });
   await expect(page.getByLabel('Video thumbnail')).toBeVisible();
   await goOffline(page);
   await logWithEvidence(page, 'Tidy room');

@@ -73,7 +73,7 @@ test('history', async ({ seedFamily, openDevice }) => {
 });
 
 test('upload progress', async ({ seedFamily, openDevice }) => {
-  const page = await openDevice({ family: await seedFamily(ONE_CHILD_FAMILY) });
+  const page = await openDevice({ family: await seedFamily({ ...ONE_CHILD_FAMILY, entries: [] }) });
   await page.evaluate(() => {
     const { open } = XMLHttpRequest.prototype;
     XMLHttpRequest.prototype.open = function openOrSendPart(method, url) {

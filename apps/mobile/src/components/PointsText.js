@@ -3,8 +3,8 @@ import { formatSignedPoints } from '../utils/points';
 import { AppText } from './common/AppText';
 
 function getPointsColor(points, kind) {
-  if (kind) return entryKindColors[kind].color;
   if (points === 0) return 'textMuted';
+  if (kind) return entryKindColors[kind].color;
   return points > 0 ? 'deposit' : 'fee';
 }
 

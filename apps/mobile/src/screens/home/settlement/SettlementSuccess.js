@@ -52,7 +52,7 @@ export function SettlementSuccess({ summary, hasRecoverySuggestion, onClose }) {
           <ListRow
             leading={<IconBadge name="key" size={42} />}
             title="Make a recovery code"
-            subtitle="For a forgotten PIN or a lost phone."
+            subtitle="A spare key. Keep it on paper, not on this phone."
             onPress={openRecoveryCode}
           />
         </View>
