@@ -1,11 +1,10 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { startApiProcess } from './apiProcess.js';
 import { dropDatabase, getDatabaseUrl } from './database.js';
-import { probePort, waitForUrl } from './network.js';
 import { API_DIRECTORY, OUTPUT_DIRECTORY } from './paths.js';
 import { requirePostgres, requireServerPackages } from './prerequisites.js';
 
@@ -33,14 +32,10 @@ export async function startTestApi({ port = 0, corsOrigins } = {}) {
   requireServerPackages();
   await requirePostgres();
 
-  const apiPort = await probePort(port);
-  const apiUrl = `http://localhost:${apiPort}`;
   const databaseName = `kudojar_test_${randomBytes(6).toString('hex')}`;
   const apiEnvironment = {
     DATABASE_URL: getDatabaseUrl(databaseName),
     DATABASE_POOL_SIZE: '5',
-    PORT: String(apiPort),
-    PUBLIC_URL: apiUrl,
     MEDIA_DIRECTORY: path.join(OUTPUT_DIRECTORY, 'media', databaseName),
     CORS_ORIGINS: corsOrigins,
     LOG_LEVEL: 'error',
@@ -48,21 +43,13 @@ export async function startTestApi({ port = 0, corsOrigins } = {}) {
   };
   migrateDatabase(apiEnvironment);
 
-  const apiProcess = spawn(process.execPath, ['src/index.js'], {
-    cwd: API_DIRECTORY,
-    env: { ...process.env, ...apiEnvironment },
-    stdio: ['ignore', 'inherit', 'inherit'],
-  });
-  const exitPromise = once(apiProcess, 'exit');
-  process.once('exit', () => apiProcess.kill());
+  const apiProcess = await startApiProcess(apiEnvironment, { port });
 
   async function stop() {
-    apiProcess.kill();
-    await exitPromise;
+    await apiProcess.stop();
     await dropDatabase(databaseName);
     await rm(apiEnvironment.MEDIA_DIRECTORY, { recursive: true, force: true });
   }
 
-  await waitForUrl(`${apiUrl}/health`);
-  return { apiUrl, databaseUrl: apiEnvironment.DATABASE_URL, stop };
+  return { apiUrl: apiProcess.apiUrl, databaseUrl: apiEnvironment.DATABASE_URL, stop };
 }
