@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
+import { enterPin, fillField, pressButton } from '../support/actions';
 import { restartApp } from '../support/deviceEvents';
 import { createHomeFamily, renderHome } from '../support/home';
 import { findButton } from '../support/queries';
-import { enterPin, fillField, pressButton, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { advanceTime, skipTime, WEDNESDAY_EVENING } from '../support/time';
 
 const PROMPT_TITLE = 'Enter parent PIN';

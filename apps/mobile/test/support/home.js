@@ -1,20 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { REPEAT_TAP_WINDOW_MS } from '../../src/config/gestures';
+import { pressButton } from './actions';
 import { createTestFamily } from './createTestFamily';
-import { pressButton, renderApp } from './renderApp';
-import { advanceTime } from './time';
+import { renderApp } from './renderApp';
 
 export const TIDY_ROOM = { title: 'Tidy room', points: 10 };
 export const SHOUTING = { title: 'Shouting', kind: 'fee', points: 5 };
 export const SIBLINGS = [{ name: 'Mia' }, { name: 'Leo' }, { name: 'Ava' }];
-
-/** Presses a button of the toast or the settlement sheet, which ignore taps as they appear. */
-export async function pressGuardedButton(name) {
-  await screen.findByRole('button', { name });
-  await advanceTime(REPEAT_TAP_WINDOW_MS);
-  await pressButton(name);
-}
 
 /** Logs each of `cards` through `device`'s services, and sends them. */
 export async function logCards(device, cards, child) {

@@ -1,6 +1,5 @@
 import { startTestDevice } from './createTestDevice';
 import { createTestFamily } from './createTestFamily';
-import { fillField } from './renderApp';
 
 /**
  * Creates the family "The Parkers" with an `invite`, and a fresh install on the same server.
@@ -15,10 +14,4 @@ export async function createInvitedDevice(options = {}) {
     newDevice: await startTestDevice({ server, clock: options.clock, label: 'New phone' }),
     invite: await device.services.invites.createInvite(),
   };
-}
-
-/** Types `pin` into the field `label` and into its confirmation. */
-export async function fillNewPin(pin, label = 'New PIN') {
-  await fillField(label, pin);
-  await fillField('Repeat PIN', pin);
 }

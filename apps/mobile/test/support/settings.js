@@ -1,8 +1,6 @@
+import { openTab, pressRow } from './actions';
 import { createTestFamily } from './createTestFamily';
-import { openTab, pressByRole, renderApp } from './renderApp';
-
-/** A list row's label is its title, then its details after a comma. */
-export const pressRow = (title, role = 'button') => pressByRole(role, new RegExp(`^${title}(,|$)`));
+import { renderApp } from './renderApp';
 
 /**
  * Renders the app in parent mode, on the screen behind the Settings row `title`.

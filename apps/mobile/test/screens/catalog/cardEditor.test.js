@@ -2,9 +2,9 @@ import { act, screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { selectAllCards } from '../../../src/store/selectors/catalog';
+import { enterPin, fillField, pressButton, pressByRole, pressRow } from '../../support/actions';
 import { findHeading, waitForSheetToClose } from '../../support/queries';
-import { enterPin, fillField, pressButton, pressByRole } from '../../support/renderApp';
-import { pressRow, renderSetting } from '../../support/settings';
+import { renderSetting } from '../../support/settings';
 import { PHONE_WINDOW } from '../../support/window';
 
 const TITLE = 'Tidy room';

@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MAX_REWARD_COUNT } from '../../../src/config/limits';
 import { selectActiveCards, selectActiveRewards } from '../../../src/store/selectors/catalog';
+import { fillField, pressButton, pressByRole, pressRow } from '../../support/actions';
 import { findHeading, queryButton } from '../../support/queries';
-import { fillField, pressButton, pressByRole } from '../../support/renderApp';
-import { pressRow, renderSetting } from '../../support/settings';
+import { renderSetting } from '../../support/settings';
 
 const ITEMS = [{ title: 'First' }, { title: 'Second' }, { title: 'Old', archived: true }];
 

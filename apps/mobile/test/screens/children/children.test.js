@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MAX_CHILD_COUNT } from '../../../src/config/limits';
 import { selectActiveChildren } from '../../../src/store/selectors/children';
+import { fillField, pressButton, pressRow } from '../../support/actions';
 import { findHeading } from '../../support/queries';
-import { fillField, pressButton } from '../../support/renderApp';
-import { pressRow, renderSetting } from '../../support/settings';
+import { renderSetting } from '../../support/settings';
 
 const getActiveNames = device => selectActiveChildren(device.getState()).map(child => child.name);
 

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { selectCurrentDevice } from '../../../src/store/selectors/family';
+import { fillField, openTab, pressButton, pressByRole, pressRow } from '../../support/actions';
 import { createTestFamily } from '../../support/createTestFamily';
 import { setOffline } from '../../support/deviceEvents';
 import { findButton, findHeading } from '../../support/queries';
-import { fillField, openTab, pressButton, pressByRole, renderApp } from '../../support/renderApp';
-import { pressRow } from '../../support/settings';
+import { renderApp } from '../../support/renderApp';
 
 let phone;
 let tablet;

@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { INVITE_LIFETIME_MS } from '../../../src/config/limits';
+import { openTab, pressButton, pressRow } from '../../support/actions';
 import { createTestClock } from '../../support/createTestClock';
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
 import { setOffline } from '../../support/deviceEvents';
 import { findHeading } from '../../support/queries';
-import { openTab, pressButton, renderApp } from '../../support/renderApp';
-import { pressRow } from '../../support/settings';
+import { renderApp } from '../../support/renderApp';
 
 jest.mock('expo-clipboard');
 

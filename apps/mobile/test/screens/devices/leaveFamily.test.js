@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { selectActiveDevices } from '../../../src/store/selectors/family';
+import { fillField, pressButton } from '../../support/actions';
 import { setOffline } from '../../support/deviceEvents';
 import { logWithFailedUpload } from '../../support/evidence';
 import { findHeading } from '../../support/queries';
-import { fillField, pressButton } from '../../support/renderApp';
 import { renderSetting } from '../../support/settings';
 
 let family;

@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
+import { enterPin, fillField, openTab, pressButton } from '../../support/actions';
 import { settleLog } from '../../support/createTestFamily';
 import { createFamilyWithCard } from '../../support/evidence';
 import { findButton, queryButton } from '../../support/queries';
-import { enterPin, fillField, openTab, pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/time';
 
 const ENTRY_ROW_NAME = /^Tidy room, \+10, .*\d:\d\d/;

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../support/actions';
 import { buildCapture } from '../../support/createMemoryMediaAdapters';
 import {
   captureEvidence,
@@ -8,7 +9,7 @@ import {
   logWithFailedUpload,
   waitForEmptyUploadQueue,
 } from '../../support/evidence';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 let family;
 let device;

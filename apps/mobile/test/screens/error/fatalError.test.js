@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../support/actions';
 import { restartApp, setOffline } from '../../support/deviceEvents';
 import { getLogRowNames, renderHome, tapCard } from '../../support/home';
 import { findHeading } from '../../support/queries';
-import { pressButton } from '../../support/renderApp';
 
 const TITLE = 'Kudojar needs a restart';
 

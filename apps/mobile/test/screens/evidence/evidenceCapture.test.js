@@ -3,12 +3,13 @@ import { CameraView } from 'expo-camera';
 
 import { RecorderView } from '../../../src/adapters/camera';
 import { selectUnsettledEntries } from '../../../src/store/selectors/entries';
+import { pressButton, pressByRole } from '../../support/actions';
 import { buildCapture } from '../../support/createMemoryMediaAdapters';
 import { createFamilyWithCard, openDraft } from '../../support/evidence';
 import { queryCardTile } from '../../support/home';
 import { PERMISSION_DENIED } from '../../support/permissions';
 import { findButton } from '../../support/queries';
-import { pressButton, pressByRole, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 let family;
 let device;

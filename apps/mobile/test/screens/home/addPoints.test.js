@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { selectUnsettledEntries } from '../../../src/store/selectors/entries';
 import { getEntryDay } from '../../../src/utils/dates';
+import { fillField, pressButton, pressByRole } from '../../support/actions';
 import { renderHome, SIBLINGS } from '../../support/home';
 import { findButton } from '../../support/queries';
-import { fillField, pressButton, pressByRole } from '../../support/renderApp';
 import { WEDNESDAY_EVENING } from '../../support/time';
 
 const SAVE_LABEL = "Add to Today's Log";

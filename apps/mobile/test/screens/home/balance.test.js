@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../support/actions';
 import { settleLog } from '../../support/createTestFamily';
 import { renderHome, tapCard } from '../../support/home';
-import { pressButton } from '../../support/renderApp';
 import { advanceTime, WEDNESDAY_EVENING } from '../../support/time';
 
 const REWARDS = [{ title: 'Zoo trip', cost: 200 }];

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { REPEAT_TAP_WINDOW_MS } from '../../../src/config/gestures';
 import { UNDO_WINDOW_MS } from '../../../src/config/limits';
+import { pressButton } from '../../support/actions';
 import { settleLog } from '../../support/createTestFamily';
 import {
   createHomeFamily,
@@ -13,7 +14,7 @@ import {
   TIDY_ROOM,
 } from '../../support/home';
 import { findHeading } from '../../support/queries';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { advanceTime, skipTime, WEDNESDAY_EVENING } from '../../support/time';
 
 const DAY_MS = 24 * 60 * 60_000;

@@ -1,17 +1,17 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
+import { enterPin, pressButton, pressGuardedButton } from '../../support/actions';
 import { restartApp } from '../../support/deviceEvents';
 import {
   createHomeFamily,
   getLogRowNames,
-  pressGuardedButton,
   queryCardTile,
   renderHome,
   tapCard,
 } from '../../support/home';
 import { findButton } from '../../support/queries';
-import { enterPin, pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { advanceTime, WEDNESDAY_EVENING } from '../../support/time';
 
 jest.mock('expo-haptics');

@@ -1,15 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { enterPin, pressGuardedButton } from '../../support/actions';
 import { settleLog, TEST_PIN } from '../../support/createTestFamily';
-import {
-  createHomeFamily,
-  logCards,
-  openSettlementSheet,
-  pressGuardedButton,
-  tapCard,
-} from '../../support/home';
+import { createHomeFamily, logCards, openSettlementSheet, tapCard } from '../../support/home';
 import { findButton, findHeading, queryButton } from '../../support/queries';
-import { enterPin, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { advanceTime, skipTime, WEDNESDAY_EVENING } from '../../support/time';
 
 const SETTLEMENT_ROUTE = 'POST /settlements';

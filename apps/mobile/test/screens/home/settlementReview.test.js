@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
+import { pressButton } from '../../support/actions';
 import {
   createHomeFamily,
   logCards,
@@ -9,7 +10,7 @@ import {
   TIDY_ROOM,
 } from '../../support/home';
 import { findButton, findHeading } from '../../support/queries';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { seedEntries, seedSettlement } from '../../support/seedEntries';
 import { advanceTime, WEDNESDAY_EVENING } from '../../support/time';
 

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressByRole, pressGuardedButton } from '../../support/actions';
 import {
   createHomeFamily,
   getLogRowNames,
   logCards,
-  pressGuardedButton,
   queryCardTile,
   renderHome,
   SIBLINGS,
   tapCard,
   TIDY_ROOM,
 } from '../../support/home';
-import { pressByRole, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { WEDNESDAY_EVENING } from '../../support/time';
 
 function getShortcutNames() {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { getEntryDay } from '../../../src/utils/dates';
+import { pressButton } from '../../support/actions';
 import {
   createHomeFamily,
   getLogRowNames,
@@ -9,7 +10,7 @@ import {
   renderHome,
   tapCard,
 } from '../../support/home';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { seedEntries } from '../../support/seedEntries';
 import { skipTime, WEDNESDAY_EVENING } from '../../support/time';
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../../support/actions';
 import { startTestDevice } from '../../support/createTestDevice';
 import { findButton, findHeading } from '../../support/queries';
-import { fillField, pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 let device;
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../support/actions';
 import { restartApp } from '../../support/deviceEvents';
 import { createInvitedDevice } from '../../support/membership';
 import { findHeading } from '../../support/queries';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 let device;
 

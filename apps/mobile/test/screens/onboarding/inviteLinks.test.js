@@ -1,11 +1,12 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../../src/App';
+import { pressButton } from '../../support/actions';
 import { createTestDevice } from '../../support/createTestDevice';
 import { openLink } from '../../support/deviceEvents';
 import { createInvitedDevice } from '../../support/membership';
 import { findHeading } from '../../support/queries';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 let parentDevice;
 let newDevice;

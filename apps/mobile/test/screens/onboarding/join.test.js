@@ -2,10 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { INVITE_LIFETIME_MS } from '../../../src/config/limits';
+import { fillField, pressButton } from '../../support/actions';
 import { createTestClock } from '../../support/createTestClock';
 import { createInvitedDevice } from '../../support/membership';
 import { findButton, findHeading } from '../../support/queries';
-import { fillField, pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 jest.mock('expo-clipboard');
 

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterPin, fillField, fillNewPin, pressButton } from '../../support/actions';
 import { TEST_PIN } from '../../support/createTestFamily';
 import { restartApp } from '../../support/deviceEvents';
-import { createInvitedDevice, fillNewPin } from '../../support/membership';
+import { createInvitedDevice } from '../../support/membership';
 import { findHeading } from '../../support/queries';
-import { enterPin, fillField, pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 const NEW_PIN = '8642';
 

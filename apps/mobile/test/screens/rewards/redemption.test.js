@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { enterPin, openTab, pressButton } from '../../support/actions';
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
-import { enterPin, openTab, pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 jest.useFakeTimers();
 

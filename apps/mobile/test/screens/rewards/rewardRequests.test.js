@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { selectPendingRequests } from '../../../src/store/selectors/rewardRequests';
+import { enterPin, openTab, pressButton } from '../../support/actions';
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
 import { findButton, queryButton } from '../../support/queries';
-import { enterPin, openTab, pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 jest.useFakeTimers();
 

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { openTab, pressButton, pressByRole } from '../../support/actions';
 import { createTestFamily } from '../../support/createTestFamily';
 import { findButton, findHeading } from '../../support/queries';
-import { openTab, pressButton, pressByRole, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 jest.useFakeTimers();
 

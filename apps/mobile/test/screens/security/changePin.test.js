@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterPin, fillField, fillNewPin, pressButton } from '../../support/actions';
 import { TEST_PIN } from '../../support/createTestFamily';
 import { setOffline } from '../../support/deviceEvents';
-import { fillNewPin } from '../../support/membership';
 import { findButton } from '../../support/queries';
-import { enterPin, fillField, pressButton } from '../../support/renderApp';
 import { renderSetting } from '../../support/settings';
 
 const NEW_PIN = '8642';

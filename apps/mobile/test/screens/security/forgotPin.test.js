@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { enterPin, fillField, fillNewPin, pressButton } from '../../support/actions';
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
-import { fillNewPin } from '../../support/membership';
 import { findButton, findHeading, queryButton } from '../../support/queries';
-import { enterPin, fillField, pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/time';
 
 const NEW_PIN = '8642';

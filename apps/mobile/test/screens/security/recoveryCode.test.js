@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
+import { enterPin, pressButton, pressRow } from '../../support/actions';
 import { findButton, findHeading } from '../../support/queries';
-import { enterPin, pressButton } from '../../support/renderApp';
-import { pressRow, renderSetting } from '../../support/settings';
+import { renderSetting } from '../../support/settings';
 
 jest.mock('expo-clipboard');
 

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton, pressByRole } from '../../support/actions';
 import { PERMISSION_DENIED } from '../../support/permissions';
 import { findHeading } from '../../support/queries';
-import { pressButton, pressByRole } from '../../support/renderApp';
 import { renderSetting } from '../../support/settings';
 
 const SWITCH_NAME = 'Evening reminder';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterPin, openTab, pressButton, pressRow } from '../../support/actions';
 import { createTestFamily } from '../../support/createTestFamily';
 import { findButton, findHeading, waitForSheetToClose } from '../../support/queries';
-import { enterPin, openTab, pressButton, renderApp } from '../../support/renderApp';
-import { pressRow } from '../../support/settings';
+import { renderApp } from '../../support/renderApp';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
 

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { MAX_REWARD_COUNT } from '../../../src/config/limits';
 import { selectAllCards } from '../../../src/store/selectors/catalog';
 import { selectAllChildren } from '../../../src/store/selectors/children';
+import { fillField, pressButton, pressByRole, pressRow } from '../../support/actions';
 import { findHeading } from '../../support/queries';
-import { fillField, pressButton, pressByRole } from '../../support/renderApp';
-import { pressRow, renderSetting } from '../../support/settings';
+import { renderSetting } from '../../support/settings';
 
 const ADD_BUTTON_NAME = /^Add \d+ cards/;
 

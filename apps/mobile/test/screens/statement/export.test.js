@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createEmptyMonth } from '../../../src/store/reducers/history';
+import { openTab, pressButton } from '../../support/actions';
 import { createTestFamily } from '../../support/createTestFamily';
-import { openTab, pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 jest.useFakeTimers();
 

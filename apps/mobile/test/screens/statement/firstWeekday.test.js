@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { useCalendars, Weekday } from 'expo-localization';
 
+import { openTab } from '../../support/actions';
 import { createTestFamily } from '../../support/createTestFamily';
-import { openTab, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
+import { openTab, pressButton, pressByRole } from '../../support/actions';
 import { createTestClock } from '../../support/createTestClock';
 import { createTestFamily } from '../../support/createTestFamily';
-import { openTab, pressButton, pressByRole, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { seedSettlement } from '../../support/seedEntries';
 
 jest.useFakeTimers();

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButton, pressByRole } from '../../support/actions';
 import { createTestClock } from '../../support/createTestClock';
 import { createTestFamily } from '../../support/createTestFamily';
 import { findButton } from '../../support/queries';
-import { openTab, pressButton, pressByRole, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { seedEntries, seedSettlement } from '../../support/seedEntries';
 import { PHONE_WINDOW, TABLET_WINDOW } from '../../support/window';
 

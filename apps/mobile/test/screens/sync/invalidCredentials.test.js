@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../support/actions';
 import { getLogRowNames, renderHome, tapCard } from '../../support/home';
 import { findHeading } from '../../support/queries';
-import { pressButton } from '../../support/renderApp';
 
 const TITLE = "This device can't sync";
 const RESPONSE = { status: 401, data: { code: 'invalid_credentials', message: 'Unknown device' } };

@@ -1,11 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { selectUnsettledEntries } from '../../../src/store/selectors/entries';
+import { pressButton, pressGuardedButton } from '../../support/actions';
 import { settleLog } from '../../support/createTestFamily';
 import { restartApp, setOffline } from '../../support/deviceEvents';
-import { createHomeFamily, getLogRowNames, pressGuardedButton, tapCard } from '../../support/home';
+import { createHomeFamily, getLogRowNames, tapCard } from '../../support/home';
 import { findHeading } from '../../support/queries';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/time';
 
 let phone;
