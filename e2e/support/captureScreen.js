@@ -41,9 +41,7 @@ const variants = ALL_VARIANTS.filter(variant => variantPattern.test(variant.name
 async function applyVariant(page, { viewport, colorScheme, fontScale }, previousVariant) {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
-  if (fontScale !== previousVariant.fontScale) {
-    await setFontScale(page, fontScale);
-  }
+  if (fontScale !== previousVariant.fontScale) await setFontScale(page, fontScale);
 }
 
 async function waitForPaint(page) {

@@ -28,9 +28,7 @@ function getDeviceUrl({ name, link, deniedPermissions }) {
 function recordFailures(context, failures) {
   context.on('weberror', webError => failures.push(`Uncaught error: ${webError.error().stack}`));
   context.on('request', request => {
-    if (!isAllowedUrl(request.url())) {
-      failures.push(`Request to another host: ${request.url()}`);
-    }
+    if (!isAllowedUrl(request.url())) failures.push(`Request to another host: ${request.url()}`);
   });
 }
 
@@ -74,8 +72,6 @@ export async function openDevice(browser, failures, options = {}) {
   if (family) {
     await page.getByRole('tablist', { includeHidden: true }).first().waitFor({ state: 'attached' });
   }
-  if (isParentMode) {
-    await unlockParentMode(page, family.pin);
-  }
+  if (isParentMode) await unlockParentMode(page, family.pin);
   return page;
 }

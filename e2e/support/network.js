@@ -12,9 +12,7 @@ export function trackApiRequests(page) {
   const activeRequests = new Set();
   activeRequestsByPage.set(page, activeRequests);
   page.on('request', request => {
-    if (request.url().startsWith(API_URL)) {
-      activeRequests.add(request);
-    }
+    if (request.url().startsWith(API_URL)) activeRequests.add(request);
   });
   page.on('requestfinished', request => activeRequests.delete(request));
   page.on('requestfailed', request => activeRequests.delete(request));

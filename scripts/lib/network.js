@@ -24,9 +24,7 @@ export async function waitForUrl(url) {
   const signal = AbortSignal.timeout(STARTUP_TIMEOUT_MS);
   while (!signal.aborted) {
     const response = await fetch(url, { signal }).catch(() => null);
-    if (response?.ok) {
-      return;
-    }
+    if (response?.ok) return;
     await sleep(POLL_INTERVAL_MS);
   }
   throw new Error(`${url} did not answer within ${STARTUP_TIMEOUT_MS} ms.`);

@@ -17,14 +17,10 @@ function ScannerView({ onScan, style }) {
 
   const scanFiles = useCallback(
     async ([imageFile]) => {
-      if (!imageFile) {
-        return;
-      }
+      if (!imageFile) return;
       const text = await decodeQrCode(imageFile).catch(() => null);
       setHasFailed(text === null);
-      if (text !== null) {
-        onScan(text);
-      }
+      if (text !== null) onScan(text);
     },
     [onScan]
   );

@@ -64,18 +64,14 @@ async function createDemoFamily(apiUrl) {
 }
 
 async function openSavedFamily(apiUrl, credentialsPath) {
-  if (!existsSync(credentialsPath)) {
-    return null;
-  }
+  if (!existsSync(credentialsPath)) return null;
   const { credentials, pinHash } = JSON.parse(await readFile(credentialsPath, 'utf8'));
   const device = createApiClient(apiUrl, credentials);
   try {
     await device.sendRequest('POST', '/parent-mode', { pinHash });
     return device;
   } catch (error) {
-    if (LOST_ACCESS_CODES.includes(error.code)) {
-      return null;
-    }
+    if (LOST_ACCESS_CODES.includes(error.code)) return null;
     throw error;
   }
 }

@@ -27,9 +27,7 @@ export function findRow(rows, nameOrTitle) {
   const row = nameOrTitle
     ? rows.find(({ name, title }) => (title ?? name) === nameOrTitle)
     : rows[0];
-  if (!row) {
-    throw new Error(`No seeded row has the name or title "${nameOrTitle}".`);
-  }
+  if (!row) throw new Error(`No seeded row has the name or title "${nameOrTitle}".`);
   return row;
 }
 

@@ -71,9 +71,7 @@ export async function seedFamily(apiUrl, options = {}) {
   const actions = createFamilyActions(family);
 
   const history = [...children.flatMap(buildBalanceEntries), ...settledEntries];
-  if (history.length > 0) {
-    await actions.settleEntries(await actions.logEntries(history));
-  }
+  if (history.length > 0) await actions.settleEntries(await actions.logEntries(history));
   for (const child of children.filter(({ goal }) => goal)) {
     await actions.setGoal({ child: child.name, reward: child.goal });
   }

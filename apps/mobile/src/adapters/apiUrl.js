@@ -9,9 +9,7 @@ const DEVELOPMENT_API_PORT = 4000;
  */
 export function getApiUrl() {
   const configuredUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (configuredUrl) {
-    return configuredUrl.replace(/\/+$/, '');
-  }
+  if (configuredUrl) return configuredUrl.replace(/\/+$/, '');
   const metroUrl = new URL(`http://${Constants.expoConfig.hostUri}`);
   return `http://${metroUrl.hostname}:${DEVELOPMENT_API_PORT}`;
 }

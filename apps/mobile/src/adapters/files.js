@@ -27,9 +27,7 @@ export function createFilesAdapter() {
 
     async remove(fileName) {
       const file = getFile(fileName);
-      if (file.exists) {
-        file.delete();
-      }
+      if (file.exists) file.delete();
     },
 
     async list() {

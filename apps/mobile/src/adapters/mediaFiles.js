@@ -7,9 +7,7 @@ import { processPhoto, processVideo } from './mediaProcessing';
 const CAPTURE_DIRECTORY_NAMES = ['Camera', 'ImageManipulator', 'ImagePicker'];
 
 function deleteIfExists(fileOrDirectory) {
-  if (fileOrDirectory.exists) {
-    fileOrDirectory.delete();
-  }
+  if (fileOrDirectory.exists) fileOrDirectory.delete();
 }
 
 async function clearCaches() {

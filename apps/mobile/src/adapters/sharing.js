@@ -7,9 +7,7 @@ export function createSharingAdapter() {
   const directory = new Directory(Paths.cache, 'shared');
 
   async function removeSharedFiles() {
-    if (directory.exists) {
-      directory.delete();
-    }
+    if (directory.exists) directory.delete();
   }
 
   // expo-sharing shares only files.

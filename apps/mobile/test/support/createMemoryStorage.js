@@ -16,9 +16,7 @@ export function createMemoryStorage() {
     currentProcess = process;
 
     function assertRunning() {
-      if (process.remainingStepCount === 0) {
-        throw new Error('The process was killed');
-      }
+      if (process.remainingStepCount === 0) throw new Error('The process was killed');
     }
 
     /** A kill can fall between any two steps. */
@@ -29,9 +27,7 @@ export function createMemoryStorage() {
     }
 
     function assertKeychainUnlocked() {
-      if (isKeychainLocked) {
-        throw new Error('The keychain is locked');
-      }
+      if (isKeychainLocked) throw new Error('The keychain is locked');
     }
 
     return {
@@ -44,9 +40,7 @@ export function createMemoryStorage() {
         async writeText(fileName, text) {
           accessedFileNames.push(fileName);
           runStep(() => files.set(fileName, text.slice(0, text.length / 2)));
-          if (isDiskFull) {
-            throw new Error('No space left on device');
-          }
+          if (isDiskFull) throw new Error('No space left on device');
           runStep(() => files.set(fileName, text));
         },
         async move(sourceName, destinationName) {

@@ -49,9 +49,7 @@ export function createTestDevice(options = {}) {
       ...createMemoryMediaAdapters({ storedFiles: storedMediaFiles, httpAdapter, assertRunning }),
       ...adapters,
     };
-    if (label) {
-      platformAdapters.device.getDefaultLabel.mockReturnValue(label);
-    }
+    if (label) platformAdapters.device.getDefaultLabel.mockReturnValue(label);
     async function httpAdapter(config) {
       assertRunning();
       return network.httpAdapter(config);

@@ -12,9 +12,7 @@ const isReady = state => state.status === 'ready';
 
 /** Runs `action` in parent mode, and leaves `device` locked if it was locked. */
 async function runInParentMode(device, action, pin) {
-  if (device.getState().isParentMode) {
-    return action();
-  }
+  if (device.getState().isParentMode) return action();
   await device.services.parentMode.unlock(pin);
   try {
     return await action();
@@ -85,9 +83,7 @@ export async function createTestFamily(options = {}) {
   await Promise.all(cards.map(card => device.services.catalog.saveCard(buildCard(card))));
   await Promise.all(rewards.map(reward => device.services.catalog.saveReward(buildReward(reward))));
   await device.syncNow();
-  if (selectUnsettledEntries(device.getState()).length > 0) {
-    await settleLog(device);
-  }
+  if (selectUnsettledEntries(device.getState()).length > 0) await settleLog(device);
 
   /** Resolves with a further device, synced and locked. Takes `createTestDevice`'s options. */
   async function joinDevice(deviceOptions) {

@@ -17,9 +17,7 @@ export function createTestNetwork(serverAdapter) {
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
     const request = { route, params: config.params, body };
     requests.push(request);
-    if (isOffline) {
-      return Promise.reject(createNetworkError());
-    }
+    if (isOffline) return Promise.reject(createNetworkError());
     const forwardRequest = () => serverAdapter(config);
     const interceptor = [...interceptors].find(candidate => route.startsWith(candidate.route));
     const getResponse = async () =>
@@ -64,9 +62,7 @@ export function createTestNetwork(serverAdapter) {
     /** Going offline also breaks the open requests. */
     setOffline(value) {
       isOffline = value;
-      if (isOffline) {
-        openRequests.forEach(reject => reject(createNetworkError()));
-      }
+      if (isOffline) openRequests.forEach(reject => reject(createNetworkError()));
     },
 
     /** Answers the next request to `route` with a Kudojar error, without reaching the server. */
