@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  redeemTag: { maxWidth: 280 },
+  redeemTag: { maxWidth: 360 },
   titles: { flex: 1 },
 });
