@@ -4,6 +4,9 @@ import { usesRunningServers } from './e2e/support/environment.js';
 import { VIEWPORTS } from './e2e/support/viewports.js';
 import { getChromiumLaunchOptions } from './scripts/lib/chromium.js';
 
+const launchOptions = getChromiumLaunchOptions();
+const screenshotScale = Number(process.env.SCREENSHOT_SCALE || 1);
+
 export default defineConfig({
   globalSetup: usesRunningServers ? undefined : './e2e/support/startServers.js',
   outputDir: `output/playwright/${process.env.E2E_RUN_NAME || 'default'}`,
@@ -13,7 +16,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions,
     viewport: VIEWPORTS.phone,
     locale: 'en-US',
     permissions: ['clipboard-read', 'clipboard-write'],
@@ -27,7 +30,14 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.js',
       timeout: 600_000,
-      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE || 1) },
+      use: {
+        deviceScaleFactor: screenshotScale,
+        // captureScreen reads the browser's own surface, which deviceScaleFactor does not scale.
+        launchOptions: {
+          ...launchOptions,
+          args: [...launchOptions.args, `--force-device-scale-factor=${screenshotScale}`],
+        },
+      },
     },
   ],
 });
