@@ -54,13 +54,15 @@ function removeEntry(methodName) {
 
 /** Like a person, it takes an attempt that follows a failure for a retry of the same redemption. */
 async function redeemReward({ device, services, journal }, { childId, rewardId, requestId }) {
+  // After a restart `device` has a new store, which is empty until it has loaded.
+  const { deviceId, data } = services.store.getState();
   const failedKeys = journal.getFailedRedemptionKeys(device);
   const key = `${childId}:${rewardId}`;
   if (!failedKeys.has(key)) {
     failedKeys.add(key);
-    journal.intendedRedemptions.push({ deviceId: device.getState().deviceId, childId, rewardId });
+    journal.intendedRedemptions.push({ deviceId, childId, rewardId });
   }
-  const reward = device.getState().data.rewards[rewardId];
+  const reward = data.rewards[rewardId];
   const { entry } = await services.ledger.redeem({ childId, reward, requestId, pin: TEST_PIN });
   failedKeys.delete(key);
   journal.settledEntries.push(entry);
