@@ -27,7 +27,7 @@ export function NoteSheet({ entry, isVisible, onClose }) {
       message="Everyone in the family can read it."
       confirmLabel="Save note"
       isLoading={annotation.isPending}
-      error={annotation.error}
+      error={entry.status === 'settled' ? { code: 'entry_settled' } : annotation.error}
       onConfirm={saveNote}
       onClose={onClose}
       onShown={() => setFocus('note')}

@@ -71,7 +71,8 @@ export function ParentActions({ entry }) {
           ))}
         </ListGroup>
       )}
-      <NoteSheet {...getSheetProps('note')} />
+      {/* Stays open after a settlement, so that a draft never disappears while it is typed. */}
+      <NoteSheet {...getSheetProps('note')} isVisible={openActionId === 'note'} />
       <MoveSheet {...getSheetProps('move')} siblings={siblings} />
       <DeleteSheet {...getSheetProps('delete')} />
       <CorrectionSheet {...getSheetProps('correct')} />

@@ -97,6 +97,18 @@ describe('an unsettled entry', () => {
     expect(await screen.findByText('Well done')).toBeOnTheScreen();
   });
 
+  test('keeps the typed note, with an explanation, when it is settled meanwhile', async () => {
+    const { device } = await openUnsettledEntry();
+    await pressButton('Add a note');
+    await fillField('Note', 'Well done');
+
+    await act(() => settleLog(device));
+    await advanceTime(1000);
+
+    expect(screen.getByText('It was already settled.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Well done')).toBeOnTheScreen();
+  });
+
   test('moves to the chosen sibling', async () => {
     await openUnsettledEntry({ children: [{ name: 'Maya' }, { name: 'Leo' }] });
 
