@@ -11,6 +11,7 @@ export default defineConfig({
   globalSetup: usesRunningServers ? undefined : './e2e/support/startServers.js',
   outputDir: `output/playwright/${process.env.E2E_RUN_NAME || 'default'}`,
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,

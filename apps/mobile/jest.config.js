@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 6;
+
 const matchDirectories = directoryNames =>
   directoryNames.map(directoryName => `<rootDir>/test/${directoryName}/**/*.test.js`);
 
@@ -40,6 +44,9 @@ const createNativeProject = platform => ({
 module.exports = {
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 120_000,
+  // The screen tests are CPU-bound, and a worker's memory grows with each file that it has run.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  workerIdleMemoryLimit: '1500MB',
   coverageDirectory: '../../output/coverage',
   projects: [
     {
