@@ -15,7 +15,10 @@ import { findStreaks } from '../utils/streaks';
  */
 export async function readInsights({ store, history }, { month, today, firstWeekdayIndex }) {
   const state = store.getState();
-  const filter = { childId: selectSelectedChild(state).id, corrections: state.data.corrections };
+  const filter = {
+    childId: selectSelectedChild(state).id,
+    correctionIds: state.data.correctionIds,
+  };
   const lastDay = month === getMonthOfDay(today) ? today : getLastDayOfMonth(month);
   const entriesByMonth = {};
 

@@ -1,7 +1,7 @@
 /** @typedef {import('../services/api/schema').components['schemas']} Schemas */
 
 /**
- * The family's current state. Every member but `family` is a table: an object of rows by id.
+ * The family's current state. Every member but `family` is a table: an object keyed by id.
  *
  * @typedef {object} FamilyData
  * @property {Schemas['Family'] | null} family Null until the first download has finished.
@@ -12,7 +12,7 @@
  * @property {Record<string, Schemas['Entry']>} entries Unsettled and recently settled entries.
  * @property {Record<string, Schemas['Media']>} media The media of `entries`.
  * @property {Record<string, Schemas['RewardRequest']>} rewardRequests Pending and recent ones.
- * @property {Record<string, Schemas['Entry']>} corrections All of them, by `correctedEntryId`.
+ * @property {Record<string, string>} correctionIds Every correction's id, by `correctedEntryId`.
  */
 
 /** @returns {FamilyData} */
@@ -26,23 +26,22 @@ export function createEmptyData() {
     entries: {},
     media: {},
     rewardRequests: {},
-    corrections: {},
+    correctionIds: {},
   };
 }
 
 /**
  * @param {Record<string, object>} table
  * @param {object[]} rows
- * @param {string} [keyField] The field of a row that holds its key in `table`.
  * @returns {Record<string, object>} A copy with `rows` added or replaced; `table` if there are none.
  */
-export function upsertRows(table, rows, keyField = 'id') {
+export function upsertRows(table, rows) {
   if (rows.length === 0) {
     return table;
   }
   const updatedTable = { ...table };
   for (const row of rows) {
-    updatedTable[row[keyField]] = row;
+    updatedTable[row.id] = row;
   }
   return updatedTable;
 }

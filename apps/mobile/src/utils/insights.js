@@ -20,13 +20,13 @@ const filterByDays = (entries, firstDay, lastDay) =>
 
 /**
  * @param {import('./statement').Entry[]} entries
- * @param {{childId: string, corrections: object}} options `corrections` is by corrected entry id.
+ * @param {{childId: string, correctionIds: object}} options `correctionIds` is the store's.
  * @returns {HabitEntry[]} The child's deposits and fees that no correction has reversed.
  */
-export function getHabitEntries(entries, { childId, corrections }) {
+export function getHabitEntries(entries, { childId, correctionIds }) {
   return entries
     .filter(entry => entry.childId === childId && HABIT_KINDS.includes(entry.kind))
-    .filter(entry => !corrections[entry.id])
+    .filter(entry => !correctionIds[entry.id])
     .map(entry => ({ ...entry, day: getEntryDay(entry) }));
 }
 

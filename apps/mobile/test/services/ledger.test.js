@@ -197,8 +197,8 @@ describe('a correction', () => {
 
     await correctEntry();
 
-    const { corrections } = device.getState().data;
-    expect(corrections[entryId]).toMatchObject({ points: -40, note: 'Mistake' });
+    const { entries, correctionIds } = device.getState().data;
+    expect(entries[correctionIds[entryId]]).toMatchObject({ points: -40, note: 'Mistake' });
   });
 
   test('that seemed to fail succeeds when retried', async () => {

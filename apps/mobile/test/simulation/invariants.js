@@ -45,7 +45,9 @@ async function expectDeviceToEqualServer(device, server) {
   expect(requests).toEqual(
     expect.arrayContaining(filterByStatus(server.rewardRequests, 'pending'))
   );
-  expect(indexById(Object.values(state.data.corrections))).toEqual(indexById(corrections));
+  expect(state.data.correctionIds).toEqual(
+    Object.fromEntries(corrections.map(({ correctedEntryId, id }) => [correctedEntryId, id]))
+  );
   expect(indexById(selectUnsettledEntries(state))).toEqual(
     indexById(filterByStatus(server.entries, 'today'))
   );

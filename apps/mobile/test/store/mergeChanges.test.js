@@ -54,7 +54,7 @@ test('drops the media of a deleted entry', () => {
 test('indexes a correction of any age by the entry that it corrects', () => {
   const correction = buildEntry({ status: 'settled', loggedAt: OLD, correctedEntryId: 'original' });
 
-  expect(mergeRows({ entries: [correction] }).corrections).toEqual({ original: correction });
+  expect(mergeRows({ entries: [correction] }).correctionIds).toEqual({ original: correction.id });
 });
 
 test('keeps a field that the app does not know', () => {

@@ -5,7 +5,7 @@ const buildHabitEntry = (day, fields) =>
   buildEntry({ day, loggedAt: `${day}T12:00:00.000Z`, sourceId: 'card', ...fields });
 
 describe('getHabitEntries', () => {
-  const filter = { childId: 'maya', corrections: { reversed: buildEntry() } };
+  const filter = { childId: 'maya', correctionIds: { reversed: 'correction' } };
 
   test.each(['deposit', 'fee'])('keeps a %s, with its day', kind => {
     const entry = buildEntry({ childId: 'maya', kind });

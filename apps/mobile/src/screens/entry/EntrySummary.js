@@ -52,7 +52,7 @@ export function EntrySummary({ entry }) {
 function StatusPill({ entry }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isCorrected = useAppStore(state => entry.id in state.data.corrections);
+  const isCorrected = useAppStore(state => entry.id in state.data.correctionIds);
   const { label, icon, color, tint } = isCorrected
     ? { ...CORRECTED_STATUS, label: getCorrectionWording(entry).outcome }
     : STATUSES[entry.status];

@@ -15,26 +15,23 @@ import { formatSignedPoints } from '../../utils/points';
 
 /** Links a correction to its original, and a corrected entry to its correction. */
 export function LinkedEntry({ entry }) {
-  const correction = useAppStore(state => state.data.corrections[entry.id]);
-
-  if (entry.correctedEntryId) return <OriginalLink entryId={entry.correctedEntryId} />;
-  if (!correction) return null;
-  const heading = getCorrectionWording(entry).outcome;
-  return <EntryLink heading={heading} title={correction.note} entry={correction} />;
-}
-
-function OriginalLink({ entryId }) {
   const services = useServices();
-  const { data: original, error } = useQuery({
-    queryKey: ['settledEntry', entryId],
-    queryFn: () => findSettledEntry(services, entryId),
+  const correctionId = useAppStore(state => state.data.correctionIds[entry.id]);
+  const linkedEntryId = entry.correctedEntryId ?? correctionId;
+  const { data: linkedEntry, error } = useQuery({
+    queryKey: ['settledEntry', linkedEntryId],
+    queryFn: () => findSettledEntry(services, linkedEntryId),
+    enabled: Boolean(linkedEntryId),
   });
 
-  return original ? (
-    <EntryLink heading="Original entry" title={original.titleSnapshot} entry={original} />
-  ) : (
-    <ErrorMessage error={error} />
-  );
+  if (!linkedEntry) return <ErrorMessage error={error} />;
+  if (entry.correctedEntryId) {
+    return (
+      <EntryLink heading="Original entry" title={linkedEntry.titleSnapshot} entry={linkedEntry} />
+    );
+  }
+  const heading = getCorrectionWording(entry).outcome;
+  return <EntryLink heading={heading} title={linkedEntry.note} entry={linkedEntry} />;
 }
 
 function EntryLink({ heading, title, entry }) {

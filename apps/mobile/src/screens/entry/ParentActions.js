@@ -35,7 +35,7 @@ function getActions(entry, { canMove, isCorrected }) {
 export function ParentActions({ entry }) {
   const requireParentMode = useRequireParentMode();
   const isParentMode = useAppStore(state => state.isParentMode);
-  const isCorrected = useAppStore(state => entry.id in state.data.corrections);
+  const isCorrected = useAppStore(state => entry.id in state.data.correctionIds);
   const siblings = useAppStore(selectActiveChildren).filter(child => child.id !== entry.childId);
   const [openActionId, setOpenActionId] = useState(null);
   const actions = getActions(entry, { canMove: siblings.length > 0, isCorrected });

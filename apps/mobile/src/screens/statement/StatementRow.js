@@ -13,7 +13,7 @@ const KIND_NOTES = { redemption: 'Redeemed', correction: 'Correction' };
 export const StatementRow = memo(function StatementRow({ entry, isFirst, isLast }) {
   const navigation = useNavigation();
   const { timeFormat } = useLocaleSettings();
-  const isCorrected = useAppStore(state => entry.id in state.data.corrections);
+  const isCorrected = useAppStore(state => entry.id in state.data.correctionIds);
   const subtitleParts = [
     formatEntryTime(entry, timeFormat),
     isCorrected ? getCorrectionWording(entry).outcome : KIND_NOTES[entry.kind],

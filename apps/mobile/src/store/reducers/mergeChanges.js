@@ -37,7 +37,9 @@ export function mergeChanges(data, changes) {
     upsertRows(data.rewardRequests, changes.rewardRequests),
     ({ status, resolvedAt }) => status === 'pending' || resolvedAt >= requestRetentionStart
   );
-  const newCorrections = changes.entries.filter(entry => entry.correctedEntryId);
+  const newCorrectionIds = changes.entries
+    .filter(entry => entry.correctedEntryId)
+    .map(entry => [entry.correctedEntryId, entry.id]);
 
   return {
     ...data,
@@ -49,6 +51,6 @@ export function mergeChanges(data, changes) {
     entries,
     media: filterRows(upsertRows(data.media, changes.media), media => media.entryId in entries),
     rewardRequests,
-    corrections: upsertRows(data.corrections, newCorrections, 'correctedEntryId'),
+    correctionIds: { ...data.correctionIds, ...Object.fromEntries(newCorrectionIds) },
   };
 }

@@ -10,19 +10,21 @@ import { isItemForChild } from '../../utils/children';
 import { addDays } from '../../utils/dates';
 import { selectSelectableChildren } from './children';
 
-const selectCorrections = state => state.data.corrections;
+const selectCorrectionIds = state => state.data.correctionIds;
 
-function getCountedEntries(table, corrections) {
-  return Object.values(table).filter(entry => entry.status !== 'deleted' && !corrections[entry.id]);
+function getCountedEntries(table, correctionIds) {
+  return Object.values(table).filter(
+    entry => entry.status !== 'deleted' && !correctionIds[entry.id]
+  );
 }
 
 const selectDailyCounts = createSelector(
-  [state => state.data.entries, selectCorrections, (state, day) => day],
-  (entries, corrections, day) => {
+  [state => state.data.entries, selectCorrectionIds, (state, day) => day],
+  (entries, correctionIds, day) => {
     // In every time zone `day` starts after this UTC date does, so older entries need no parsing.
     const earliestTime = addDays(day, -1);
     return countDailyEntries(
-      getCountedEntries(entries, corrections).filter(entry => entry.loggedAt >= earliestTime)
+      getCountedEntries(entries, correctionIds).filter(entry => entry.loggedAt >= earliestTime)
     );
   }
 );
@@ -50,11 +52,11 @@ export const selectOverLimitEntryIds = createSelector(
     state => state.data.entries,
     state => state.loadedMonths,
     state => state.data.cards,
-    selectCorrections,
+    selectCorrectionIds,
   ],
-  (recentEntries, loadedMonths, cards, corrections) => {
+  (recentEntries, loadedMonths, cards, correctionIds) => {
     const monthTables = Object.values(loadedMonths).map(month => month.entries);
     const entries = Object.assign({}, ...monthTables, recentEntries);
-    return findOverLimitEntryIds(getCountedEntries(entries, corrections), cards);
+    return findOverLimitEntryIds(getCountedEntries(entries, correctionIds), cards);
   }
 );
