@@ -1,3 +1,4 @@
+import zlib from 'node:zlib';
 import compression from 'compression';
 import { Router } from 'express';
 import { createFamiliesController } from '../controllers/families.controller.js';
@@ -15,7 +16,10 @@ const COMPRESSION_THRESHOLD_BYTES = 4096;
 /** The operations of openapi/v1.yaml, each with its permission. */
 export function createV1Router({ services, rateLimits, publicUrl }) {
   const { anyone, device, parent } = createAccessLevels({ services, rateLimits });
-  const compress = compression({ threshold: COMPRESSION_THRESHOLD_BYTES });
+  const compress = compression({
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    level: zlib.constants.Z_BEST_SPEED,
+  });
   const router = Router({ caseSensitive: true });
 
   const sync = createSyncController(services);
