@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
-import { fontFamilies, maxFontScales, radii, sizes, spacing, typography } from '../../../styles';
-import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { fontFamilies, maxFontScales, sizes, spacing, typography } from '../../../styles';
+import { useTheme } from '../../hooks/useTheme';
+import { FieldFrame } from './FieldFrame';
 
 /** A `TextInput` between `leading` and `trailing`, in a frame that shows focus and errors. */
 export function FramedInput({ leading, trailing, isInvalid, onBlur, frameStyle, style, ...props }) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -16,9 +16,7 @@ export function FramedInput({ leading, trailing, isInvalid, onBlur, frameStyle, 
   }
 
   return (
-    <View
-      style={[styles.frame, frameStyle, isFocused && styles.focused, isInvalid && styles.invalid]}
-    >
+    <FieldFrame isFocused={isFocused} isInvalid={isInvalid} style={[styles.frame, frameStyle]}>
       {leading}
       <TextInput
         onFocus={() => setIsFocused(true)}
@@ -26,27 +24,21 @@ export function FramedInput({ leading, trailing, isInvalid, onBlur, frameStyle, 
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.primary}
         maxFontSizeMultiplier={maxFontScales.body}
-        style={[styles.input, style]}
+        style={[styles.input, { color: colors.text }, style]}
         {...props}
       />
       {trailing}
-    </View>
+    </FieldFrame>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    borderWidth: 1.5,
-    borderColor: colors.controlBorder,
-    borderRadius: radii.field,
-    backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.link },
-  invalid: { borderColor: colors.fee },
   input: {
     flex: 1,
     minWidth: 0,
@@ -54,9 +46,8 @@ const useStyles = createStylesHook(colors => ({
     paddingVertical: spacing.md,
     fontSize: typography.body.fontSize,
     fontFamily: fontFamilies.regular,
-    color: colors.text,
     // The frame draws the focus indicator.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-}));
+});
