@@ -14,6 +14,15 @@ async function fetchCardTitles(family) {
     .map(card => card.title);
 }
 
+// The sortable grid ignores touches until it has measured its rows and positioned them absolutely.
+async function waitForSortableLayout(page) {
+  await page
+    .getByRole('radiogroup')
+    .locator('[style*="position: absolute"] [role=radio]')
+    .first()
+    .waitFor();
+}
+
 test.describe('card list', () => {
   let family;
   let page;
@@ -26,6 +35,7 @@ test.describe('card list', () => {
 
   test('moves a card that is dragged by its handle', async () => {
     await pressButton(page, 'Reorder');
+    await waitForSortableLayout(page);
     const [firstHandle, , lastHandle] = family.cards.map(({ id }) =>
       page.getByTestId(`drag-handle-${id}`)
     );
@@ -33,7 +43,7 @@ test.describe('card list', () => {
     const target = await lastHandle.boundingBox();
 
     await page.mouse.down();
-    await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 60 });
+    await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 5 });
     await expect.poll(async () => (await lastHandle.boundingBox()).y).toBeLessThan(target.y);
     await page.mouse.up();
 

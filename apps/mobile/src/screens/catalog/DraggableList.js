@@ -38,6 +38,8 @@ export function DraggableList({ sections, selectedId, onSelect, onReorder }) {
             scrollableRef={scrollRef}
             overDrag="vertical"
             dragActivationDelay={0}
+            // Activation takes two frames, in which a quick drag exceeds the default offset of 5 dp.
+            dragActivationFailOffset={Infinity}
             enableActiveItemSnap={false}
             activeItemScale={1.03}
             inactiveItemOpacity={1}
