@@ -1,12 +1,27 @@
 import { Camera, CameraView } from 'expo-camera';
 import * as ImagePicker from 'expo-image-picker';
-import { useImperativeHandle, useRef } from 'react';
-import { Platform } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 
 import { MAX_MEDIA_BYTES, MAX_VIDEO_DURATION_SECONDS } from '../config/media';
 
 // About 15 MB for a clip of the maximum duration.
 const VIDEO_BITS_PER_SECOND = 4_000_000;
+const RECORDING_LIMITS = {
+  maxDuration: MAX_VIDEO_DURATION_SECONDS,
+  maxFileSize: MAX_MEDIA_BYTES.video,
+};
+const ANDROID_10_API_LEVEL = 29;
+
+/** Before Android 10, expo-image-picker opens the camera only with the storage permission too. */
+async function requestPermission() {
+  const permission = await ImagePicker.requestCameraPermissionsAsync();
+  const needsStorage = Platform.OS === 'android' && Platform.Version < ANDROID_10_API_LEVEL;
+  if (!permission.granted || !needsStorage) return permission;
+
+  const isWriteOnly = true;
+  return ImagePicker.requestMediaLibraryPermissionsAsync(isWriteOnly);
+}
 
 function toCapture(pickerResult) {
   const asset = pickerResult?.assets?.[0];
@@ -29,13 +44,16 @@ async function launchCamera(type) {
 /** `ref.startRecording()` resolves with the capture after `ref.stopRecording()`, or at a limit. */
 export function RecorderView({ ref, facing, isMuted, onReady, onError, style }) {
   const cameraRef = useRef(null);
+  const { width, height } = useWindowDimensions();
+  const windowOrientation = width > height ? 'landscape' : 'portrait';
+  const [recordingOrientation, setRecordingOrientation] = useState(null);
 
   useImperativeHandle(ref, () => ({
     async startRecording() {
-      const { uri } = await cameraRef.current.recordAsync({
-        maxDuration: MAX_VIDEO_DURATION_SECONDS,
-        maxFileSize: MAX_MEDIA_BYTES.video,
-      });
+      setRecordingOrientation(windowOrientation);
+      const { uri } = await cameraRef.current
+        .recordAsync(RECORDING_LIMITS)
+        .finally(() => setRecordingOrientation(null));
       return { type: 'video', uri };
     },
     stopRecording: () => cameraRef.current.stopRecording(),
@@ -43,6 +61,8 @@ export function RecorderView({ ref, facing, isMuted, onReady, onError, style }) 
 
   return (
     <CameraView
+      // Android sets a video's rotation when the camera starts, so a rotation restarts the camera.
+      key={recordingOrientation ?? windowOrientation}
       ref={cameraRef}
       mode="video"
       facing={facing}
@@ -63,7 +83,7 @@ export function RecorderView({ ref, facing, isMuted, onReady, onError, style }) 
  */
 export function createCameraAdapter() {
   return {
-    requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
+    requestPermission,
     requestMicrophonePermission: () => Camera.requestMicrophonePermissionsAsync(),
 
     /** Resolves with the capture, or null when the user cancels. */
