@@ -1,5 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+/** On iOS `text()` rejects invalid UTF-8, which a write that stops inside a character leaves. */
+function readFileText(file) {
+  return file.text().catch(async () => new TextDecoder().decode(await file.bytes()));
+}
+
 /**
  * Files are addressed by name, because the absolute path changes with an iOS app update. Neither
  * `writeText` nor `move`, which deletes its destination first, is atomic.
@@ -13,7 +18,7 @@ export function createFilesAdapter() {
   return {
     async readText(fileName) {
       const file = getFile(fileName);
-      return file.exists ? file.text() : null;
+      return file.exists ? readFileText(file) : null;
     },
 
     async writeText(fileName, text) {

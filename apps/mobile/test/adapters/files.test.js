@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { createFilesAdapter } from '../../src/adapters/files';
 
@@ -18,6 +18,23 @@ test('reads a written file after a restart', async () => {
   await files.writeText('queue.json', '{"icon":"🧸"}');
 
   expect(await createFilesAdapter().readText('queue.json')).toBe('{"icon":"🧸"}');
+});
+
+test('reads a file that ends inside a character, which iOS cannot decode', async () => {
+  await files.writeText('queue.json.tmp', '');
+  const truncatedBytes = new TextEncoder().encode('{"icon":"🧸').slice(0, -1);
+  new File(Paths.document, 'family', 'queue.json.tmp').write(Uint8Array.from(truncatedBytes));
+  jest.spyOn(File.prototype, 'text').mockRejectedValueOnce(new Error('Unknown encoding'));
+
+  expect(await files.readText('queue.json.tmp')).toBe('{"icon":"\uFFFD');
+});
+
+test('rejects when a file cannot be read', async () => {
+  await files.writeText('queue.json', '[]');
+  jest.spyOn(File.prototype, 'text').mockRejectedValueOnce(new Error('Permission denied'));
+  jest.spyOn(File.prototype, 'bytes').mockRejectedValueOnce(new Error('Permission denied'));
+
+  await expect(files.readText('queue.json')).rejects.toThrow('Permission denied');
 });
 
 test('replaces the whole content on a second write', async () => {
