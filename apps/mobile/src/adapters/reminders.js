@@ -14,6 +14,13 @@ async function createAndroidChannel() {
   }
 }
 
+/** Android lets the user turn off a channel, and then still reports the permission as granted. */
+async function isChannelBlocked() {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 /** @returns {object} One daily local notification. No push token is ever requested. */
 export function createRemindersAdapter() {
   // Without a handler, a notification that fires while the app is open is discarded.
@@ -27,9 +34,14 @@ export function createRemindersAdapter() {
   });
 
   return {
-    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    async hasPermission() {
+      const { granted } = await Notifications.getPermissionsAsync();
+      return granted && !(await isChannelBlocked());
+    },
 
     async requestPermission() {
+      if (await isChannelBlocked()) return { granted: false, canAskAgain: false };
+
       // Android 13 shows the permission dialog only once the app has a channel.
       await createAndroidChannel();
       const { granted, canAskAgain } = await Notifications.requestPermissionsAsync({

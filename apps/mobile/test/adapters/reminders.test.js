@@ -1,3 +1,4 @@
+import { AndroidImportance } from 'expo-notifications';
 import nativeChannels from 'expo-notifications/build/NotificationChannelManager';
 import nativePermissions from 'expo-notifications/build/NotificationPermissionsModule';
 import nativeScheduler from 'expo-notifications/build/NotificationScheduler';
@@ -17,20 +18,21 @@ const REMINDER = { hour: 19, minute: 30, title: 'Time to settle', body: 'Add tod
 
 const reminders = createRemindersAdapter();
 const notificationsById = new Map();
-const channelIds = new Set();
+const channelsById = new Map();
 
 const getScheduledNotifications = () => [...notificationsById.values()];
 
 beforeEach(() => {
   notificationsById.clear();
-  channelIds.clear();
+  channelsById.clear();
   nativeScheduler.scheduleNotificationAsync = async (id, content, trigger) =>
     notificationsById.set(id, { content, trigger });
   nativeScheduler.cancelScheduledNotificationAsync = async id => notificationsById.delete(id);
-  nativeChannels.setNotificationChannelAsync = async id => channelIds.add(id);
+  nativeChannels.setNotificationChannelAsync = async (id, channel) => channelsById.set(id, channel);
+  nativeChannels.getNotificationChannelAsync = async id => channelsById.get(id) ?? null;
   // Android 13 shows no dialog, and so grants nothing, until the app has a channel.
   nativePermissions.requestPermissionsAsync = async () => ({
-    granted: Platform.OS === 'ios' || channelIds.size > 0,
+    granted: Platform.OS === 'ios' || channelsById.size > 0,
     canAskAgain: true,
   });
 });
@@ -53,6 +55,26 @@ test('reports a permanent denial', async () => {
   });
 
   expect(await reminders.requestPermission()).toEqual({ granted: false, canAskAgain: false });
+});
+
+describe('with every channel turned off, which only Android has', () => {
+  const isGranted = Platform.select({ ios: true, android: false });
+
+  beforeEach(async () => {
+    nativePermissions.getPermissionsAsync = async () => ({ granted: true });
+    await reminders.scheduleDaily(REMINDER);
+    channelsById.forEach(channel => {
+      channel.importance = AndroidImportance.NONE;
+    });
+  });
+
+  test(`the current permission is ${isGranted}`, async () => {
+    expect(await reminders.hasPermission()).toBe(isGranted);
+  });
+
+  test(`a requested permission is ${isGranted}`, async () => {
+    expect(await reminders.requestPermission()).toMatchObject({ granted: isGranted });
+  });
 });
 
 test('schedules a notification that repeats daily at the given time', async () => {
