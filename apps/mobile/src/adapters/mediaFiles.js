@@ -53,7 +53,10 @@ export function createMediaFilesAdapter() {
     list: async () => (directory.exists ? directory.list().map(file => file.name) : []),
     remove: async fileName => deleteIfExists(getFile(fileName)),
 
-    /** Streams the file from disk. Resolves with `{status, body}` for any HTTP status. */
+    /**
+     * Streams the file from disk. Resolves with `{status, body}` for any HTTP status. On iOS the
+     * transfer continues while the app is suspended, and waits for a lost connection to return.
+     */
     upload: (fileName, { uri, headers, signal, onProgress }) =>
       getFile(fileName).upload(uri, {
         httpMethod: 'PUT',

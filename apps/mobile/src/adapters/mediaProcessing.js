@@ -52,19 +52,22 @@ export async function processPhoto(uri) {
 
 /**
  * @param {string} uri A video from the camera.
- * @returns {Promise<ProcessedCapture>} A video whose first frame cannot be read is kept without a
- *   thumbnail and a duration.
+ * @returns {Promise<ProcessedCapture>} A video that cannot be decoded is kept without a thumbnail
+ *   and a duration.
  */
 export async function processVideo(uri) {
   const player = createVideoPlayer(null);
+  let frame;
   try {
     const { duration } = await loadVideo(player, uri);
-    const [firstFrame] = await player.generateThumbnailsAsync([0]);
-    const thumbnailUri = await saveScaledJpeg(firstFrame, THUMBNAIL_LONG_EDGE_PX);
+    // iOS takes the frame at exactly this time, and a recording's first frame can come after 0.
+    [frame] = await player.generateThumbnailsAsync([duration / 2 || 0]);
+    const thumbnailUri = await saveScaledJpeg(frame, THUMBNAIL_LONG_EDGE_PX);
     return { contentUri: uri, thumbnailUri, durationSec: Math.round(duration) || null };
   } catch {
     return { contentUri: uri, thumbnailUri: null, durationSec: null };
   } finally {
+    frame?.release();
     player.release();
   }
 }

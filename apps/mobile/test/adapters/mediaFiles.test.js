@@ -53,14 +53,17 @@ function createManipulatorContext(source) {
   return context;
 }
 
-/** Like the iOS player, it has no frame until after `replaceAsync` has resolved. */
+/** Like the iOS player, it loads only after `replaceAsync` has resolved. It has no frame at 0 s. */
 function createPlayer(eventName = 'sourceLoad', payload = { duration: 30.04 }) {
   const player = createSharedObject(new EventEmitter());
-  let frames = [];
-  player.generateThumbnailsAsync = async () => frames;
+  let isLoaded = false;
+  player.generateThumbnailsAsync = async ([timeSeconds]) => {
+    if (timeSeconds === 0) throw new Error('No frame at 0 s');
+    return isLoaded ? [createSharedObject({ width: 720, height: 1280 })] : [];
+  };
   player.replaceAsync = async () => {
     setTimeout(() => {
-      frames = [{ width: 720, height: 1280 }];
+      isLoaded = true;
       player.emit(eventName, payload);
     });
   };
@@ -125,7 +128,7 @@ describe('a video', () => {
     expect(video).toMatchObject({ sizeBytes: '"frames"'.length, durationSec: 30 });
   });
 
-  test('gets a thumbnail of its first frame', async () => {
+  test('gets a thumbnail', async () => {
     const { fileNames } = await importVideo();
 
     expect(readImportedFile(fileNames.thumbnail)).toMatchObject({ width: 180, height: 320 });
