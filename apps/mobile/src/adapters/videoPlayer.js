@@ -10,7 +10,8 @@ function PlayerView({ source, label, onError, style }) {
 
   return (
     <VideoView
-      aria-label={label}
+      // Only React Native's own components translate `aria-label` for the native view.
+      accessibilityLabel={label}
       player={player}
       nativeControls
       contentFit="contain"

@@ -1,10 +1,10 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { EventEmitter } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 
 import { createVideoPlayerAdapter } from '../../src/adapters/videoPlayer';
 
-jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 
 const SOURCE = { uri: 'https://kudojar.test/v1/media/1/content', headers: { 'X-Device-Id': 'a' } };
 const { PlayerView } = createVideoPlayerAdapter();
@@ -13,7 +13,7 @@ function renderPlayer() {
   const player = new EventEmitter();
   const onError = jest.fn();
   useVideoPlayer.mockReturnValue(player);
-  render(<PlayerView source={SOURCE} onError={onError} />);
+  render(<PlayerView source={SOURCE} label="Video of Tidy room" onError={onError} />);
   return { player, onError };
 }
 
@@ -21,6 +21,12 @@ test("streams with the device's headers", () => {
   renderPlayer();
 
   expect(useVideoPlayer).toHaveBeenLastCalledWith(SOURCE);
+});
+
+test('labels the native view for screen readers', () => {
+  renderPlayer();
+
+  expect(screen.root).toHaveProp('accessibilityLabel', 'Video of Tidy room');
 });
 
 test.each([
