@@ -1,6 +1,7 @@
 import { ignoreAppError } from '../AppError';
 import { createRetryingTask } from '../sync/createRetryingTask';
 import { createUploadSender } from './createUploadSender';
+import { selectSendableUploads } from './selectSendableUploads';
 
 export const MAX_UPLOAD_ATTEMPTS = 8;
 
@@ -15,15 +16,6 @@ const UNCOUNTED_CODES = [
 ];
 const PERMANENT_CODES = ['media_too_large', 'media_quota_exceeded', 'unsupported_media_type'];
 
-/** An upload waits until the server has answered every op about its entry or its media. */
-function selectSendableUploads({ uploads, pendingOps, isOffline }) {
-  if (isOffline) return [];
-  return Object.values(uploads).filter(
-    ({ id, entryId, errorCode }) =>
-      !errorCode && !pendingOps.some(({ payload }) => payload.id === entryId || payload.id === id)
-  );
-}
-
 /**
  * Sends the store's `uploads` one at a time, independently of the op queue.
  *
@@ -34,6 +26,7 @@ export function createUploadQueue(dependencies) {
   const sendUpload = createUploadSender(dependencies);
   const task = createRetryingTask(sendNextUpload);
   const failureCounts = new Map();
+  let sendableCount = 0;
   let transfer = null;
   let unsubscribe = null;
 
@@ -97,14 +90,15 @@ export function createUploadQueue(dependencies) {
     task.requestRun();
   }
 
-  function handleStoreChange(state, previousState) {
-    if (selectSendableUploads(state).length > selectSendableUploads(previousState).length) {
-      task.retryNow();
-    }
+  function handleStoreChange(state) {
+    const previousCount = sendableCount;
+    sendableCount = selectSendableUploads(state).length;
+    if (sendableCount > previousCount) task.retryNow();
   }
 
   return {
     start() {
+      sendableCount = selectSendableUploads(store.getState()).length;
       unsubscribe = store.subscribe(handleStoreChange);
       task.start();
     },
