@@ -1,19 +1,46 @@
 import { findSettledEntry } from '../../src/services/findSettledEntry';
-import { createTestFamily, settleLog } from '../support/createTestFamily';
+import { createTestFamily } from '../support/createTestFamily';
+import { seedSettlement } from '../support/seedEntries';
 
-test('finds an entry that was settled in an earlier month', async () => {
-  const { device, child } = await createTestFamily({ balance: 10 });
-  const fields = { childId: child.id, kind: 'deposit', title: 'Helped', icon: '⭐', points: 5 };
-  const entryId = await device.services.entries.addEntry({ ...fields, day: '2020-03-14' });
-  await settleLog(device);
+const MONTHS = ['2020-01', '2020-02', '2020-06', '2021-06'];
 
-  const entry = await findSettledEntry(device.services, entryId);
+let services;
+let entryIdsByMonth;
+let recentEntryId;
+let readMonth;
 
-  expect(entry).toMatchObject({ id: entryId, titleSnapshot: 'Helped' });
+beforeEach(async () => {
+  const family = await createTestFamily();
+  const times = [...MONTHS.map(month => `${month}-14T12:00:00Z`), new Date().toISOString()];
+  const entryIds = await seedSettlement(
+    family,
+    times.map(time => ({ time }))
+  );
+  services = family.device.services;
+  entryIdsByMonth = Object.fromEntries(MONTHS.map((month, index) => [month, entryIds[index]]));
+  recentEntryId = entryIds.at(-1);
+  readMonth = jest.spyOn(services.history, 'readMonth');
+});
+
+test.each(MONTHS)('finds an entry of %s from another month', async month => {
+  const entry = await findSettledEntry(services, entryIdsByMonth[month], '2020-04');
+
+  expect(entry).toMatchObject({ id: entryIdsByMonth[month], status: 'settled' });
+});
+
+test('reads no month that is further from the start than the entry', async () => {
+  await findSettledEntry(services, entryIdsByMonth['2020-01'], '2020-02');
+
+  expect(readMonth.mock.calls).toEqual([['2020-02'], ['2020-01']]);
+});
+
+test('reads no month for a recent entry', async () => {
+  const entry = await findSettledEntry(services, recentEntryId, '2020-01');
+
+  expect(entry.id).toBe(recentEntryId);
+  expect(readMonth).not.toHaveBeenCalled();
 });
 
 test('resolves with null for an unknown entry', async () => {
-  const { device } = await createTestFamily({ balance: 10 });
-
-  expect(await findSettledEntry(device.services, 'unknown')).toBeNull();
+  expect(await findSettledEntry(services, 'unknown', '2020-02')).toBeNull();
 });

@@ -20,7 +20,8 @@ export function LinkedEntry({ entry }) {
   const linkedEntryId = entry.correctedEntryId ?? correctionId;
   const { data: linkedEntry, error } = useQuery({
     queryKey: ['settledEntry', linkedEntryId],
-    queryFn: () => findSettledEntry(services, linkedEntryId),
+    // A mistake is usually corrected within days.
+    queryFn: () => findSettledEntry(services, linkedEntryId, getEntryMonth(entry)),
     enabled: Boolean(linkedEntryId),
   });
 
