@@ -4,7 +4,6 @@ import { createTestFamily, getLogIds, TEST_PIN } from '../support/createTestFami
 
 const hasNoFamily = state => state.status === 'no_family';
 const isReady = state => state.status === 'ready';
-const getStoredKeys = ({ storage }) => [...storage.files.keys(), ...storage.secureValues.keys()];
 
 function refuseCredentials(device) {
   const data = { code: 'invalid_credentials', message: 'Unknown device' };
@@ -14,10 +13,15 @@ function refuseCredentials(device) {
 }
 
 describe('start-up', () => {
-  test('a fresh install has no family and sends nothing', async () => {
+  test('a fresh install has no family', async () => {
     const device = await startTestDevice();
 
     expect(device.getState().status).toBe('no_family');
+  });
+
+  test('a fresh install sends nothing', async () => {
+    const device = await startTestDevice();
+
     expect(device.network.getRequests()).toEqual([]);
   });
 
@@ -83,18 +87,26 @@ describe('start-up', () => {
 
     await device.restart();
 
-    expect(getStoredKeys(device)).toEqual([]);
+    expect(device.storage.getStoredKeys()).toEqual([]);
   });
 
-  test('a failed keychain read clears nothing', async () => {
-    const { device } = await createTestFamily({ balance: 40 });
-    const storedKeys = getStoredKeys(device);
+  test('a failed keychain read is reported', async () => {
+    const { device } = await createTestFamily();
     device.storage.setKeychainLocked(true);
 
     await device.restart();
 
     expect(device.getState().status).toBe('load_failed');
-    expect(getStoredKeys(device)).toEqual(storedKeys);
+  });
+
+  test('a failed keychain read clears nothing', async () => {
+    const { device } = await createTestFamily({ balance: 40 });
+    const storedKeys = device.storage.getStoredKeys();
+    device.storage.setKeychainLocked(true);
+
+    await device.restart();
+
+    expect(device.storage.getStoredKeys()).toEqual(storedKeys);
   });
 
   test('a failed start can be retried', async () => {
@@ -137,7 +149,9 @@ describe('a removed device', () => {
   });
 
   test('keeps no file and no secret', async () => {
-    expect(getStoredKeys(await createRemovedDevice())).toEqual([]);
+    const tablet = await createRemovedDevice();
+
+    expect(tablet.storage.getStoredKeys()).toEqual([]);
   });
 
   test('cancels its reminder', async () => {
@@ -165,7 +179,7 @@ describe('a removed device', () => {
     await tablet.restart();
     await tablet.waitForState(hasNoFamily);
 
-    expect(getStoredKeys(tablet)).toEqual([]);
+    expect(tablet.storage.getStoredKeys()).toEqual([]);
   });
 });
 
@@ -194,7 +208,7 @@ describe('invalid credentials', () => {
 
     await device.services.session.startOver();
 
-    expect(getStoredKeys(device)).toEqual([]);
+    expect(device.storage.getStoredKeys()).toEqual([]);
   });
 
   test('in reply to leaving mean that the device has left', async () => {

@@ -18,8 +18,7 @@ const MEDIA_FILE_NAMES = JSON.parse(readFixture('mediaFileNames.json'));
 
 /** The names of the stored files and secure values, with one name for all month files. */
 function getStoredNames({ storage }) {
-  const names = [...storage.files.keys(), ...storage.secureValues.keys()];
-  return new Set(names.map(name => name.replace(/\d{4}-\d\d/, 'YYYY-MM')));
+  return new Set(storage.getStoredKeys().map(name => name.replace(/\d{4}-\d\d/, 'YYYY-MM')));
 }
 
 async function startFixtureDevice() {

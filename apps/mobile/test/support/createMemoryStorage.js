@@ -76,6 +76,7 @@ export function createMemoryStorage() {
     /** The name of every file read or written, in order. */
     accessedFileNames,
     startProcess,
+    getStoredKeys: () => [...files.keys(), ...secureValues.keys()],
 
     setDiskFull(value) {
       isDiskFull = value;

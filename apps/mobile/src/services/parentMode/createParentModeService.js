@@ -17,6 +17,7 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
   const runSerially = createSerialRunner();
   const lockout = createLockout({ store, platformAdapters, clock });
   const countdown = createCountdown({ clock, onEnd: lock });
+  // The session can end while a PIN is being verified. The outcome is then not recorded.
   let isStarted = false;
 
   store.subscribe(({ data }, { data: previousData }) => {
@@ -26,10 +27,15 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
     }
   });
 
+  async function cachePin(hashedPin) {
+    if (isStarted) {
+      await pinCache.save(hashedPin);
+    }
+  }
+
   /** Starts parent mode with a PIN that has already been verified. */
   async function activate(hashedPin) {
-    await Promise.all([pinCache.save(hashedPin), lockout.clear()]);
-    // The session can end while a PIN is being verified.
+    await Promise.all([cachePin(hashedPin), lockout.clear()]);
     if (isStarted) {
       countdown.start(PARENT_MODE_DURATION_MS);
       store.setState({ isParentMode: true });
@@ -57,7 +63,7 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
         return result;
       } catch (error) {
         const isWrongPin = WRONG_PIN_CODES.includes(error.code);
-        throw isWrongPin ? await lockout.recordFailure(error.details) : error;
+        throw isWrongPin && isStarted ? await lockout.recordFailure(error.details) : error;
       }
     });
   }
@@ -129,7 +135,7 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
     await runWithPin(currentPin, ({ pinHash }) =>
       runAsParent(() => api.changePin({ currentPinHash: pinHash, ...newPin }))
     );
-    await pinCache.save(newPin);
+    await cachePin(newPin);
     await sync.refreshIfPossible();
   }
 
@@ -143,7 +149,10 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
     activate,
     runWithPin,
     runAsParent,
-    clear: () => Promise.all([pinCache.clear(), lockout.clear()]),
+    async clear() {
+      isStarted = false;
+      await Promise.all([pinCache.clear(), lockout.clear()]);
+    },
     async start() {
       await Promise.all([pinCache.load(), lockout.load()]);
       isStarted = true;

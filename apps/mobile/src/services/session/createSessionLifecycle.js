@@ -16,10 +16,10 @@ export function createSessionLifecycle(dependencies) {
   const savedCredentials = createSecureValue(platformAdapters.secureStorage, 'credentials');
   const runSerially = createSerialRunner();
   const stopListeners = [];
-  const wipeListeners = new Set([
+  const wipeListeners = [
     () => platformAdapters.reminders.cancel(),
     () => platformAdapters.sharing.removeSharedFiles(),
-  ]);
+  ];
 
   store.subscribe(state => {
     if (state.isParentMode && state.preferences.canStartOver) {
@@ -53,7 +53,9 @@ export function createSessionLifecycle(dependencies) {
 
   /** Whatever fails here is tried again at the next start-up. */
   async function clearFamilyData() {
-    await Promise.allSettled([...wipeListeners].map(async listener => listener()));
+    // A request that is still in progress must not write a file afterwards.
+    jsonFiles.setWritable(false);
+    await Promise.allSettled(wipeListeners.map(async listener => listener()));
     await Promise.allSettled([parentMode.clear(), jsonFiles.removeAll()]);
   }
 
@@ -77,6 +79,7 @@ export function createSessionLifecycle(dependencies) {
   async function enterFamily(credentials, hashedPin) {
     await jsonFiles.removeAll();
     await savedCredentials.write(credentials);
+    jsonFiles.setWritable(true);
     store.setState({ exitReason: null });
     await openFamily(credentials, hashedPin);
   }
@@ -105,10 +108,7 @@ export function createSessionLifecycle(dependencies) {
     /** `listener` stops background work that runs outside sync. */
     addStopListener: listener => stopListeners.push(listener),
 
-    /** `listener` removes family data kept outside the JSON files. Returns an unsubscribe. */
-    addWipeListener(listener) {
-      wipeListeners.add(listener);
-      return () => wipeListeners.delete(listener);
-    },
+    /** `listener` removes family data kept outside the JSON files. */
+    addWipeListener: listener => wipeListeners.push(listener),
   };
 }

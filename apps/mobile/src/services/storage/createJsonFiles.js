@@ -1,4 +1,5 @@
 import { createSerialRunner } from '../../utils/createSerialRunner';
+import { AppError } from '../AppError';
 import { runStorageTask } from './runStorageTask';
 
 const FORMAT_VERSION = 1;
@@ -26,6 +27,7 @@ export function createJsonFiles(files) {
   const runTask = task => runSerially(() => runStorageTask(task));
   // The files whose temporary file is known not to be their only complete copy.
   const recoveredNames = new Set();
+  let isWritable = true;
 
   async function readAndRecover(fileName) {
     let content = parseFile(await files.readText(fileName));
@@ -73,7 +75,16 @@ export function createJsonFiles(files) {
     /** Resolves with the stored object, or null when the file is missing or damaged. */
     read: fileName => runTask(() => readFile(fileName)),
     /** `value` is an object that the caller does not modify afterwards. */
-    write: (fileName, value) => runTask(() => writeFile(fileName, value)),
+    async write(fileName, value) {
+      if (!isWritable) {
+        throw new AppError('aborted');
+      }
+      await runTask(() => writeFile(fileName, value));
+    },
+    /** While false, `write` rejects with `aborted`. */
+    setWritable(value) {
+      isWritable = value;
+    },
     remove: fileName => runTask(() => removeFiles([getTemporaryName(fileName), fileName])),
     isEmpty: () => runTask(async () => (await files.list()).length === 0),
     removeAll: () => runTask(async () => removeFiles(await files.list())),
