@@ -1,6 +1,8 @@
 import { getLogIds } from '../support/createTestFamily';
 import { createFamilyWithHistory, readEntryIds, settleDays } from '../support/history';
 
+jest.useFakeTimers();
+
 describe('after the server is restored from a backup', () => {
   async function settleAfterBackup() {
     const family = await createFamilyWithHistory();
@@ -25,6 +27,14 @@ describe('after the server is restored from a backup', () => {
     await device.syncNow();
 
     expect(await readEntryIds(device, '2026-11')).toEqual([entryIds[0]]);
+  });
+
+  test('the file of a month that the backup lacks is removed', async () => {
+    const { device, restoreBackup } = await settleAfterBackup();
+
+    restoreBackup();
+    await device.syncNow();
+
     expect(device.storage.files.has('history-2026-12.json')).toBe(false);
   });
 
@@ -53,5 +63,23 @@ describe('after the server is restored from a backup', () => {
 
     expect(getLogIds(device).sort()).toEqual([lostEntryId, laterEntryId].sort());
     expect(device.getState().pendingOps).toEqual([]);
+  });
+
+  test('a failed flush during the download does not stop the queue from being sent', async () => {
+    const { server, device, logCard, restoreBackup } = await settleAfterBackup();
+    device.platformAdapters.lifecycle.setForeground(false);
+    const entryId = await logCard();
+    await device.services.sync.flush();
+    restoreBackup();
+    device.network.failNextRequest('POST /ops');
+    device.network.intercept('GET /changes', async (forwardRequest, { params }) => {
+      if (!params.cursor) await Promise.allSettled([device.services.sync.flush()]);
+      return forwardRequest();
+    });
+
+    device.platformAdapters.lifecycle.setForeground(true);
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(server.getFamilyData().entries).toHaveProperty(entryId);
   });
 });

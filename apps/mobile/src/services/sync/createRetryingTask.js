@@ -19,7 +19,7 @@ export function createRetryingTask(task) {
   let failureCount = 0;
   let retryTimer;
 
-  async function run() {
+  async function runTask() {
     isRunning = true;
     isRunRequested = false;
     try {
@@ -42,7 +42,7 @@ export function createRetryingTask(task) {
     clearTimeout(retryTimer);
     isRunRequested = isStarted;
     if (isRunRequested && !isRunning) {
-      run();
+      runTask();
     }
   }
 
@@ -55,6 +55,7 @@ export function createRetryingTask(task) {
   return {
     requestRun,
     retryNow,
+    hasFailed: () => failureCount > 0,
     start() {
       isStarted = true;
       retryNow();

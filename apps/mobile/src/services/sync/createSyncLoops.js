@@ -28,8 +28,8 @@ export function createSyncLoops({ store, platformAdapters, pusher, puller }) {
 
   async function pull(options) {
     await monitor.trackRequest('pull', puller.pull(options));
-    // After `cursor_invalid` the whole queue has to be sent again.
-    if (!monitor.hasFailed('push')) {
+    // After `cursor_invalid` the whole queue has to be sent again. A failed task retries by itself.
+    if (!pushTask.hasFailed()) {
       pushTask.requestRun();
     }
   }
