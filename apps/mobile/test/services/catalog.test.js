@@ -21,6 +21,14 @@ test('an edit keeps the fields that it leaves out', async () => {
   expect(getCard(device, cards[0])).toMatchObject({ archived: true, dailyLimit: 2 });
 });
 
+test('an edit keeps a field that it gives as undefined', async () => {
+  const { device, cards } = await createTestFamily({ cards: [{ archived: true }] });
+
+  await device.services.catalog.saveCard({ id: cards[0].id, archived: undefined });
+
+  expect(getCard(device, cards[0]).archived).toBe(true);
+});
+
 test('an edit from a device with a slow clock wins over the version that it edits', async () => {
   const { cards, joinDevice } = await createTestFamily({ cards: [{}] });
   const tablet = await joinDevice({ clock: createTestClock('2020-01-01T00:00:00Z') });

@@ -1,3 +1,7 @@
+import isUndefined from 'lodash/isUndefined';
+import omitBy from 'lodash/omitBy';
+import pick from 'lodash/pick';
+
 /**
  * @param {object} dependencies The `store`, `platformAdapters`, `clock` and `sync` service.
  * @param {object} options
@@ -19,13 +23,10 @@ export function createRowSaver(dependencies, { opType, tableName, fieldNames }) 
   return async function saveRow(row) {
     const id = row.id ?? platformAdapters.crypto.createUuid();
     const currentRow = store.getState().data[tableName][id];
-    const fields = Object.entries({ ...currentRow, ...row }).filter(
-      ([name, value]) => fieldNames.includes(name) && value !== undefined
-    );
+    const editedRow = { archived: false, ...currentRow, ...omitBy(row, isUndefined) };
     await sync.enqueueOp(opType, {
       id,
-      archived: false,
-      ...Object.fromEntries(fields),
+      ...pick(editedRow, fieldNames),
       updatedAt: getUpdatedAt(currentRow),
     });
     return id;
