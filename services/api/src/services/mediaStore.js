@@ -8,6 +8,12 @@ import { fileTypeFromFile } from 'file-type';
 // Above the request timeout, so no process can still be writing the file.
 const ABANDONED_UPLOAD_AGE_MS = 60 * 60_000;
 
+/** A new or renamed entry survives a power failure only once its directory is flushed. */
+async function flushDirectory(directory) {
+  const handle = await fs.open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
 /**
  * Keeps media at `<directory>/<familyId>/<mediaId>.content` and `.thumbnail`. An upload is written
  * under `<directory>/partial` and renamed when complete, so a partial file is never served.
@@ -34,8 +40,11 @@ export async function openMediaStore(directory) {
     const partialPath = path.join(partialDirectory, randomUUID());
 
     async function moveTo(filePath) {
-      await fs.mkdir(path.dirname(filePath), { recursive: true });
+      const familyDirectory = path.dirname(filePath);
+      await fs.mkdir(familyDirectory, { recursive: true });
       await fs.rename(partialPath, filePath);
+      await flushDirectory(familyDirectory);
+      await flushDirectory(directory);
     }
 
     try {

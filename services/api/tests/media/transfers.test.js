@@ -1,3 +1,5 @@
+import fs from 'node:fs/promises';
+import { jest } from '@jest/globals';
 import { setUpApi } from '../support/api.js';
 import { countOutcomes, runConcurrently } from '../support/client.js';
 import { createFamily, joinDevice } from '../support/families.js';
@@ -18,6 +20,15 @@ beforeEach(async () => {
   parent = await createFamily(api);
   tablet = await joinDevice(parent);
 });
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Write streams do not use `FileHandle.sync`, so the flush of the file itself still succeeds. */
+async function failDirectoryFlushes() {
+  const handle = await fs.open(api.mediaDirectory);
+  await handle.close();
+  jest.spyOn(Object.getPrototypeOf(handle), 'sync').mockRejectedValue(new Error('EIO'));
+}
 
 describe('content', () => {
   test.each([
@@ -42,6 +53,26 @@ describe('content', () => {
     await parent.put(`/media/${media.id}/content`, buildFile());
 
     expect((await poll.response).body.media).toEqual([{ ...media, uploadState: 'uploaded' }]);
+  });
+
+  test('is not acknowledged unless its directory entry is on disk', async () => {
+    const media = await createPendingMedia(parent);
+    await failDirectoryFlushes();
+
+    const response = await parent.put(`/media/${media.id}/content`, buildFile());
+
+    expect(response.body.code).toBe('internal_error');
+  });
+
+  test('is refused with a reason while most of it is still unsent', async () => {
+    const media = await createPendingMedia(parent, { sizeBytes: 2000 });
+
+    const response = await parent.put(
+      `/media/${media.id}/content`,
+      buildFile('image/jpeg', 20_000_000)
+    );
+
+    expect(response.body.code).toBe('media_size_mismatch');
   });
 
   test('is not served while it is arriving', async () => {
