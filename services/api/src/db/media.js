@@ -24,12 +24,12 @@ export async function findMediaFiles(connection, familyId, id) {
   return media;
 }
 
-/** @returns {Promise<number>} The family's stored and pending bytes, without `excludedId`. */
+/** Sums the family's stored and pending bytes, except for the content of `excludedId`. */
 export async function sumMediaBytes(transaction, excludedId) {
   const [{ byteCount }] = await transaction.query(
-    `SELECT coalesce(sum(size_bytes) FILTER (WHERE upload_state <> 'failed'), 0)
+    `SELECT coalesce(sum(size_bytes) FILTER (WHERE upload_state <> 'failed' AND id <> $2), 0)
        + coalesce(sum(thumbnail_size_bytes), 0) AS "byteCount"
-     FROM media WHERE family_id = $1 AND id <> $2`,
+     FROM media WHERE family_id = $1`,
     [transaction.familyId, excludedId]
   );
   return byteCount;

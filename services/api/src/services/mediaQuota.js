@@ -2,7 +2,7 @@ import { sumMediaBytes } from '../db/media.js';
 import { LimitError } from '../errors.js';
 
 /**
- * @param {{id: string, sizeBytes: number}} media `sizeBytes` replaces what `id` takes up now.
+ * @param {{id: string, sizeBytes: number}} media `sizeBytes` replaces the declared size of `id`.
  * @throws {LimitError} `media_quota_exceeded`.
  */
 export async function assertWithinQuota(transaction, { id, sizeBytes }, quotaBytes) {

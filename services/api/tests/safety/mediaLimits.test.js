@@ -84,6 +84,17 @@ test('counts a thumbnail toward the quota', async () => {
   expect(response.body.code).toBe('media_quota_exceeded');
 });
 
+test('counts the stored thumbnail of media that is declared again', async () => {
+  const media = await createPendingMedia(parent, { sizeBytes: 10 * MEBIBYTE });
+  await parent.put(`/media/${media.id}/thumbnail`, buildFile());
+  await applyOp(parent, 'media.fail', { id: media.id });
+  await declareMedia(LARGEST_VIDEO);
+
+  const response = await parent.post('/media', media);
+
+  expect(response.body.code).toBe('media_quota_exceeded');
+});
+
 test('frees the quota of an upload that has failed', async () => {
   const media = await createPendingMedia(parent, LARGEST_VIDEO);
 
