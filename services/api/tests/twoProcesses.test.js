@@ -5,7 +5,7 @@ import { createFamily, enterWrongPins, joinDevice } from './support/families.js'
 import { addSettledEntry, redeemReward } from './support/ledger.js';
 import { buildFile, createUploadedPhoto } from './support/media.js';
 import { createCard, createReward, tapCard } from './support/ops.js';
-import { startIdlePoll } from './support/sync.js';
+import { pullState, startIdlePoll } from './support/sync.js';
 
 const startApiProcess = setUpApiProcesses(setUpStorage(), afterAll);
 let firstApi;
@@ -25,6 +25,19 @@ beforeEach(async () => {
 test('a tap sent to one process answers a poll that waits on the other', async () => {
   const card = await createCard(parent);
   const poll = await startIdlePoll(tablet);
+
+  const tap = await tapCard(parent, card);
+
+  expect((await poll.response).body.entries).toMatchObject([{ id: tap.id }]);
+});
+
+test('a poll keeps waiting after a late notification of a revision that it has', async () => {
+  const card = await createCard(parent);
+  const poll = await startIdlePoll(tablet);
+  await firstApi.database.query("SELECT pg_notify('family_changes', $1)", [
+    `another-process ${parent.familyId} 1`,
+  ]);
+  await pullState(tablet);
 
   const tap = await tapCard(parent, card);
 

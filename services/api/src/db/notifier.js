@@ -13,12 +13,12 @@ export async function startNotifier({ database, logger }) {
   let isStopped = false;
 
   function wakeAllWaiters(hasChanged) {
-    for (const familyId of waiters.eventNames()) waiters.emit(familyId, hasChanged);
+    for (const familyId of waiters.eventNames()) waiters.emit(familyId, hasChanged, Infinity);
   }
 
   function handleNotification({ payload }) {
-    const [senderId, familyId] = payload.split(' ');
-    if (senderId !== processId) waiters.emit(familyId, true);
+    const [senderId, familyId, revision] = payload.split(' ');
+    if (senderId !== processId) waiters.emit(familyId, true, Number(revision));
   }
 
   function scheduleReconnect() {
@@ -46,18 +46,24 @@ export async function startNotifier({ database, logger }) {
   }
 
   /**
+   * @param {number} afterRevision A notification from another process can arrive after its commit
+   *   was read, so those up to this revision are ignored.
    * @returns {{hasChanged: Promise<boolean>, cancel: () => void}} `hasChanged` is false after
    *   `timeoutMs`, and at shutdown.
    */
-  function subscribe(familyId, timeoutMs) {
+  function subscribe(familyId, afterRevision, timeoutMs) {
     let finish;
     const hasChanged = new Promise(resolve => (finish = resolve));
     const timer = setTimeout(finish, isStopped ? 0 : timeoutMs, false);
-    waiters.on(familyId, finish);
+    waiters.on(familyId, handleEvent);
+
+    function handleEvent(isChange, revision) {
+      if (revision > afterRevision) finish(isChange);
+    }
 
     function cancel() {
       clearTimeout(timer);
-      waiters.off(familyId, finish);
+      waiters.off(familyId, handleEvent);
     }
     return { hasChanged, cancel };
   }
@@ -66,10 +72,10 @@ export async function startNotifier({ database, logger }) {
    * Call after the commit: NOTIFY inside a transaction serialises all commits on a global lock.
    * A lost notification delays a device until its next poll.
    */
-  function publish(familyId) {
-    waiters.emit(familyId, true);
+  function publish(familyId, revision) {
+    waiters.emit(familyId, true, revision);
     database
-      .query('SELECT pg_notify($1, $2)', [CHANNEL, `${processId} ${familyId}`])
+      .query('SELECT pg_notify($1, $2)', [CHANNEL, `${processId} ${familyId} ${revision}`])
       .catch(error => logger.warn({ error }, 'NOTIFY failed'));
   }
 

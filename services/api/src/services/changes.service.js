@@ -42,7 +42,7 @@ export function createChangesService({ database, notifier }) {
 
   /** Subscribes before it reads the head, so that a commit between the two is not missed. */
   async function waitForPage(device, position, timeoutMs) {
-    const subscription = notifier.subscribe(device.familyId, timeoutMs);
+    const subscription = notifier.subscribe(device.familyId, position.revision, timeoutMs);
     try {
       const head = await findHead(database, device);
       assertReadable(head, position);

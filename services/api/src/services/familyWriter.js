@@ -48,13 +48,14 @@ export function createFamilyWriter({ database, notifier, fileCleanup, clock }) {
     let transaction;
     let result;
     await database.runTransaction(async connection => {
-      const family = await acquireFamily(connection);
-      transaction = createTransaction(connection, family, clock.now());
+      const lockedFamily = await acquireFamily(connection);
+      transaction = createTransaction(connection, lockedFamily, clock.now());
       result = await work(transaction);
-      if (transaction.hasChanges) await saveFamilyCounters(connection, family);
+      if (transaction.hasChanges) await saveFamilyCounters(connection, lockedFamily);
     });
-    if (transaction.hasChanges) notifier.publish(transaction.familyId);
-    await fileCleanup.deleteFiles(transaction.fileDeletions);
+    const { family, hasChanges, fileDeletions } = transaction;
+    if (hasChanges) notifier.publish(family.id, family.lastRevision);
+    await fileCleanup.deleteFiles(fileDeletions);
     return result;
   }
 
