@@ -3,13 +3,21 @@ import { getTextLength } from './text';
 
 // Plain digits, or groups of three after one separator: "1,500", "1.500", "1 500" or "1'500".
 const WHOLE_NUMBER_PATTERN = /^\+?\s*(\d+|[1-9]\d{0,2}([,.\s'’]\d{3})+)$/;
+// Arabic and Persian keyboards type their own digits. Both ranges start at a multiple of 16.
+const ARABIC_INDIC_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9]/g;
+
+function normalizeDigits(text) {
+  return text
+    .normalize('NFKC')
+    .replace(ARABIC_INDIC_DIGIT_PATTERN, digit => String(digit.charCodeAt(0) % 16));
+}
 
 /**
  * @param {string} text Typed or pasted input.
  * @returns {number | null} null when `text` is not an unsigned whole number.
  */
 export function parseWholeNumber(text) {
-  const normalizedText = text.normalize('NFKC').trim();
+  const normalizedText = normalizeDigits(text).trim();
   if (!WHOLE_NUMBER_PATTERN.test(normalizedText)) return null;
   return Number(normalizedText.replace(/\D/g, ''));
 }

@@ -5,6 +5,13 @@ describe('parseWholeNumber', () => {
     expect(parseWholeNumber(text)).toBe(15);
   });
 
+  test.each([
+    ['Arabic', '١٠٩'],
+    ['Persian', '۱۰۹'],
+  ])('reads the digits of the %s number pad', (_, text) => {
+    expect(parseWholeNumber(text)).toBe(109);
+  });
+
   test.each(['1,500', '1.500', '1 500', "1'500"])('reads the grouped "%s" as 1500', text => {
     expect(parseWholeNumber(text)).toBe(1500);
   });
