@@ -9,16 +9,20 @@ import Animated, {
 
 import { radii, spacing } from '../../../styles';
 import { PIN_LENGTH } from '../../config/limits';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/useTheme';
 
 const SHAKE_OFFSETS = [-10, 10, -6, 6, 0];
 const SHAKE_STEP_MS = 50;
 
-/** Shakes when `hasError` becomes true. */
+/** With `hasError` the dots turn red and, unless Reduce Motion is on, shake once. */
 export function PinDots({ digitCount, hasError }) {
   const styles = useStyles();
   const offset = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const label = `${digitCount} of ${PIN_LENGTH} digits entered`;
+  // The count returns to 0 with every error, whose own announcement must not be interrupted.
+  useAnnouncement(digitCount > 0 ? label : null);
 
   useEffect(() => {
     if (!hasError) return;
@@ -27,14 +31,12 @@ export function PinDots({ digitCount, hasError }) {
   }, [hasError, offset]);
 
   return (
-    <Animated.View
-      accessible
-      role="img"
-      aria-label={`${digitCount} of ${PIN_LENGTH} digits entered`}
-      style={[styles.row, animatedStyle]}
-    >
+    <Animated.View accessible role="img" aria-label={label} style={[styles.row, animatedStyle]}>
       {Array.from({ length: PIN_LENGTH }, (_, index) => (
-        <View key={index} style={[styles.dot, index < digitCount && styles.filled]} />
+        <View
+          key={index}
+          style={[styles.dot, index < digitCount && styles.filled, hasError && styles.invalid]}
+        />
       ))}
     </Animated.View>
   );
@@ -50,4 +52,5 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.pill,
   },
   filled: { backgroundColor: colors.text },
+  invalid: { borderColor: colors.fee },
 }));

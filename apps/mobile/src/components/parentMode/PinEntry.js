@@ -18,9 +18,13 @@ export function PinEntry({ onSubmit, onCancel }) {
 
   const submission = useMutation({
     mutationFn: pin => onSubmit(pin),
-    onError: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+    onError() {
+      Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+    },
     onSettled: () => setValue('pin', ''),
   });
+  const hasLockoutEnded = submission.error?.code === 'pin_locked' && !isPinLocked;
+  const error = hasLockoutEnded ? null : submission.error;
 
   function appendDigit(digit) {
     const pin = getValues('pin') + digit;
@@ -34,13 +38,17 @@ export function PinEntry({ onSubmit, onCancel }) {
 
   function deleteDigit() {
     const pin = getValues('pin');
-    if (pin.length < PIN_LENGTH) setValue('pin', pin.slice(0, -1));
+    const isSubmitted = pin.length === PIN_LENGTH;
+    if (pin === '' || isSubmitted) return;
+
+    Haptics.selectionAsync();
+    setValue('pin', pin.slice(0, -1));
   }
 
   return (
     <View style={styles.container}>
-      <PinDots digitCount={digitCount} hasError={submission.isError} />
-      <PinStatus isLocked={isPinLocked} isPending={submission.isPending} error={submission.error} />
+      <PinDots digitCount={digitCount} hasError={Boolean(error)} />
+      <PinStatus isLocked={isPinLocked} isPending={submission.isPending} error={error} />
       <PinKeypad
         disabled={isPinLocked}
         onDigit={appendDigit}

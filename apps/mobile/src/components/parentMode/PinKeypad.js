@@ -49,7 +49,12 @@ export function PinKeypad({ disabled, onDigit, onBackspace, onCancel }) {
           </AppText>
         </PressableScale>
         {renderDigitKey('0')}
-        <PressableScale aria-label="Delete digit" onPress={onBackspace} style={keyStyle}>
+        <PressableScale
+          aria-label="Delete digit"
+          disabled={disabled}
+          onPress={onBackspace}
+          style={[keyStyle, disabled && styles.disabled]}
+        >
           <Icon name="backspace-outline" size={26} />
         </PressableScale>
       </View>

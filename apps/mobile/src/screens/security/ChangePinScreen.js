@@ -4,7 +4,7 @@ import { Button } from '../../components/common/Button';
 import { ErrorMessage } from '../../components/common/ErrorMessage';
 import { Screen } from '../../components/common/Screen';
 import { ScreenIntro } from '../../components/common/ScreenIntro';
-import { LockoutCountdown } from '../../components/parentMode/PinStatus';
+import { LockoutCountdown } from '../../components/parentMode/LockoutCountdown';
 import { NEW_PIN_DEFAULTS, NewPinFields } from '../../components/pinForm/NewPinFields';
 import { PinField } from '../../components/pinForm/PinField';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -14,8 +14,8 @@ import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { createIconKey } from '../../utils/icons';
 
-// These appear beside the field and as the lockout countdown.
-const WRONG_PIN_CODES = ['pin_incorrect', 'pin_locked'];
+// These appear beside the field and as the lockout countdown, so the footer leaves them out.
+const isWrongPinError = error => ['pin_incorrect', 'pin_locked'].includes(error?.code);
 
 export function ChangePinScreen({ navigation }) {
   const { parentMode } = useServices();
@@ -23,24 +23,24 @@ export function ChangePinScreen({ navigation }) {
   const isPinLocked = useAppStore(state => state.isPinLocked);
   const form = useForm({ defaultValues: { currentPin: '', ...NEW_PIN_DEFAULTS } });
 
-  const change = useSubmission({
+  const pinChange = useSubmission({
     mutationFn: ({ currentPin, pin }) => parentMode.changePin({ currentPin, pin }),
     onSuccess: () => showToast({ icon: createIconKey('checkmark-circle'), message: 'PIN changed' }),
     onError(error) {
+      if (isWrongPinError(error)) form.setValue('currentPin', '');
       if (error.code === 'pin_incorrect') {
-        form.setValue('currentPin', '');
         form.setError('currentPin', { message: getErrorMessage(error) }, { shouldFocus: true });
       }
     },
   });
   const submitForm = form.handleSubmit(values =>
-    change.submit(values, { onSuccess: () => navigation.goBack() })
+    pinChange.submit(values, { onSuccess: () => navigation.goBack() })
   );
 
   const footer = (
     <>
       {isPinLocked && <LockoutCountdown />}
-      {!WRONG_PIN_CODES.includes(change.error?.code) && <ErrorMessage error={change.error} />}
+      {!isWrongPinError(pinChange.error) && <ErrorMessage error={pinChange.error} />}
       <Button label="Save new PIN" disabled={isPinLocked} onPress={submitForm} />
     </>
   );

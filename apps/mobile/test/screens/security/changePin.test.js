@@ -5,6 +5,7 @@ import { TEST_PIN } from '../../support/createTestFamily';
 import { setOffline } from '../../support/deviceEvents';
 import { findButton } from '../../support/queries';
 import { renderSetting } from '../../support/settings';
+import { skipTime } from '../../support/time';
 
 const NEW_PIN = '8642';
 
@@ -37,16 +38,25 @@ test('refuses a wrong current PIN', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('Wrong PIN. 4 tries left.');
 });
 
-test('locks after the fifth wrong current PIN', async () => {
-  for (const attemptsLeft of [4, 3, 2, 1]) {
+describe('the fifth wrong current PIN', () => {
+  beforeEach(async () => {
+    for (const attemptsLeft of [4, 3, 2, 1]) {
+      await submitCurrentPin('0000');
+      await screen.findByText(new RegExp(`Wrong PIN. ${attemptsLeft}`));
+    }
     await submitCurrentPin('0000');
-    await screen.findByText(new RegExp(`Wrong PIN. ${attemptsLeft}`));
-  }
+    await screen.findByText(/Too many wrong tries. Try again in/);
+  });
 
-  await submitCurrentPin('0000');
+  test('disables saving during the lockout', () => {
+    expect(screen.getByRole('button', { name: 'Save new PIN' })).toBeDisabled();
+  });
 
-  expect(await screen.findByText(/Too many wrong tries. Try again in/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Save new PIN' })).toBeDisabled();
+  test('is cleared, so that it cannot use up a try after the lockout', async () => {
+    await skipTime(60_000);
+
+    expect(screen.getByLabelText('Current PIN')).toHaveDisplayValue('');
+  });
 });
 
 test('needs a connection', async () => {
