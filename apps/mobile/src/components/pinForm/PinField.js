@@ -6,10 +6,19 @@ import { radii, sizes, spacing } from '../../../styles';
 import { PIN_LENGTH } from '../../config/limits';
 import { createStylesHook } from '../../hooks/useTheme';
 import { FieldError } from '../common/FieldError';
+import { FieldFrame } from '../common/FieldFrame';
 import { SectionLabel } from '../common/SectionLabel';
 
 // The plain iOS number pad types the locale's digits, which the PIN keypad cannot enter.
 const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable-number-pad', default: 'number-pad' });
+
+// A digit typed after a complete PIN starts a new one. `selectTextOnFocus` cannot do this: on iOS
+// it applies to the `focus` command, and not reliably to a tap.
+function getNextPin(currentPin, text) {
+  const digits = text.replace(/\D/g, '');
+  const startsNewPin = digits.length > PIN_LENGTH && currentPin === digits.slice(0, PIN_LENGTH);
+  return (startsNewPin ? digits.slice(PIN_LENGTH) : digits).slice(0, PIN_LENGTH);
+}
 
 /**
  * One box per digit, bound to the react-hook-form field `name`. `validate` runs on a complete PIN,
@@ -29,7 +38,7 @@ export function PinField({ control, name, label, validate, onComplete }) {
   }
 
   function handleChangeText(text) {
-    const pin = text.replace(/\D/g, '').slice(0, PIN_LENGTH);
+    const pin = getNextPin(value, text);
     onChange(pin);
     if (pin.length === PIN_LENGTH) onComplete?.();
   }
@@ -39,12 +48,14 @@ export function PinField({ control, name, label, validate, onComplete }) {
       <SectionLabel aria-hidden>{label}</SectionLabel>
       <View style={styles.row}>
         {Array.from({ length: PIN_LENGTH }, (_, index) => (
-          <View
+          <FieldFrame
             key={index}
-            style={[styles.box, error && styles.invalid, index === focusedIndex && styles.focused]}
+            isFocused={index === focusedIndex}
+            isInvalid={Boolean(error) && index !== focusedIndex}
+            style={styles.box}
           >
             <View style={[styles.dot, index < value.length && styles.filled]} />
-          </View>
+          </FieldFrame>
         ))}
         <TextInput
           ref={ref}
@@ -56,7 +67,7 @@ export function PinField({ control, name, label, validate, onComplete }) {
           keyboardType={KEYBOARD_TYPE}
           secureTextEntry
           caretHidden
-          selectTextOnFocus
+          contextMenuHidden
           autoComplete="off"
           // Keeps iOS from offering a generated password for a pair of secure fields.
           textContentType="oneTimeCode"
@@ -70,20 +81,14 @@ export function PinField({ control, name, label, validate, onComplete }) {
 
 const useStyles = createStylesHook(colors => ({
   row: { flexDirection: 'row', gap: spacing.sm },
-  box: {
-    flex: 1,
-    height: sizes.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: colors.controlBorder,
-    borderRadius: radii.field,
-    backgroundColor: colors.surface,
-  },
-  focused: { borderColor: colors.link },
-  invalid: { borderColor: colors.fee },
+  box: { flex: 1, height: sizes.control, alignItems: 'center', justifyContent: 'center' },
   dot: { width: 14, height: 14, borderRadius: radii.pill, backgroundColor: colors.divider },
   filled: { backgroundColor: colors.text },
-  // iOS sends no touches to a view with an opacity of 0.01 or less.
-  input: { opacity: 0.02, color: colors.surface },
+  input: {
+    // iOS sends no touches to a view with an opacity of 0.01 or less.
+    opacity: 0.02,
+    // The text takes almost no width, so a tap on any box puts the hidden caret after it.
+    fontSize: 1,
+    color: colors.surface,
+  },
 }));
