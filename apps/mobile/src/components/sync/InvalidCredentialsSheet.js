@@ -20,6 +20,11 @@ export function InvalidCredentialsSheet({ isVisible, onClose }) {
     onSuccess: () => sync.retryNow(),
   });
 
+  function resetState() {
+    retry.reset();
+    setIsConfirming(false);
+  }
+
   const footer = (
     <>
       <ErrorMessage error={retry.error} />
@@ -31,7 +36,13 @@ export function InvalidCredentialsSheet({ isVisible, onClose }) {
 
   return (
     <>
-      <Sheet label={TITLE} isVisible={isVisible} onClose={onClose} footer={footer}>
+      <Sheet
+        label={TITLE}
+        isVisible={isVisible}
+        onClose={onClose}
+        onHidden={resetState}
+        footer={footer}
+      >
         <SheetHeading
           illustration={<IconBadge name="sync" size={56} />}
           title={TITLE}

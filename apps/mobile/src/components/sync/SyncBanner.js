@@ -1,63 +1,23 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { maxFontScales, radii, sizes, spacing } from '../../../styles';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
-import { createStylesHook } from '../../hooks/useTheme';
 import { selectWaitingChangeCount } from '../../store/selectors/sync';
 import { formatCount } from '../../utils/points';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { PressableScale } from '../common/PressableScale';
+import { Banner } from './Banner';
 import { InvalidCredentialsSheet } from './InvalidCredentialsSheet';
+
+const STORAGE_ERROR_MESSAGE = 'Not syncing — free up some space';
 
 /** Shows while the device cannot sync. It brings its own bottom margin. */
 export function SyncBanner() {
-  const isOffline = useAppStore(state => state.isOffline);
   const hasInvalidCredentials = useAppStore(state => state.hasInvalidCredentials);
-  const hasStorageError = useAppStore(state => state.pullErrorCode === 'storage_failed');
-
-  if (hasInvalidCredentials) return <InvalidCredentialsBanner />;
-  if (hasStorageError) return <StorageErrorBanner />;
-  return isOffline ? <WaitingChangesBanner /> : null;
-}
-
-function WaitingChangesBanner() {
-  const styles = useStyles();
-  const changeCount = useAppStore(selectWaitingChangeCount);
-  const detail =
-    changeCount > 0 ? `${formatCount(changeCount, 'change')} waiting` : 'you can keep logging';
-  // Every mounted tab has a banner, and only the visible one speaks.
-  useAnnouncement(useIsFocused() ? 'Offline' : null);
-
-  return (
-    <View accessible style={styles.banner}>
-      <BannerContent icon="cloud-offline" color="link" message={`Offline — ${detail}`} />
-    </View>
-  );
-}
-
-function StorageErrorBanner() {
-  const styles = useStyles();
-
-  return (
-    <View accessible style={[styles.banner, styles.error]}>
-      <BannerContent icon="alert-circle" color="fee" message="Not syncing — free up some space" />
-    </View>
-  );
-}
-
-function InvalidCredentialsBanner() {
-  const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  if (isSheetVisible && !hasInvalidCredentials) setIsSheetVisible(false);
 
+  // The sheet stays mounted without the banner, so that it has closed before the next one opens.
   return (
     <>
-      <PressableScale onPress={() => setIsSheetVisible(true)} style={[styles.banner, styles.error]}>
-        <BannerContent icon="alert-circle" color="fee" message="Not syncing — tap to fix" />
-      </PressableScale>
+      <CurrentBanner onFixCredentials={() => setIsSheetVisible(true)} />
       <InvalidCredentialsSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
@@ -66,43 +26,38 @@ function InvalidCredentialsBanner() {
   );
 }
 
-function BannerContent({ icon, color, message }) {
-  const styles = useStyles();
+function CurrentBanner({ onFixCredentials }) {
+  const isOffline = useAppStore(state => state.isOffline);
+  const hasInvalidCredentials = useAppStore(state => state.hasInvalidCredentials);
+  const hasStorageError = useAppStore(state => state.pullErrorCode === 'storage_failed');
 
-  return (
-    <>
-      <Icon name={icon} size={18} color={color} />
-      <AppText
-        variant="detail"
-        weight="medium"
-        color={color}
-        maxFontSizeMultiplier={maxFontScales.compact}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
-    </>
-  );
+  if (hasInvalidCredentials) {
+    return (
+      <Banner
+        isError
+        icon="alert-circle"
+        message="Not syncing — tap to fix"
+        onPress={onFixCredentials}
+      />
+    );
+  }
+  if (hasStorageError) {
+    return (
+      <Banner
+        isError
+        icon="alert-circle"
+        message={STORAGE_ERROR_MESSAGE}
+        announcement={STORAGE_ERROR_MESSAGE}
+      />
+    );
+  }
+  return isOffline ? <OfflineBanner /> : null;
 }
 
-const useStyles = createStylesHook(colors => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    marginBottom: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.primaryEdge,
-    borderRadius: radii.field,
-    backgroundColor: colors.primaryTint,
-  },
-  error: {
-    minHeight: sizes.touchTarget,
-    borderColor: colors.feeEdge,
-    backgroundColor: colors.surface,
-  },
-  message: { flexShrink: 1 },
-}));
+function OfflineBanner() {
+  const changeCount = useAppStore(selectWaitingChangeCount);
+  const detail =
+    changeCount > 0 ? `${formatCount(changeCount, 'change')} waiting` : 'you can keep logging';
+
+  return <Banner icon="cloud-offline" message={`Offline — ${detail}`} announcement="Offline" />;
+}

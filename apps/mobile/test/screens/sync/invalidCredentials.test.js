@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/actions';
 import { getLogRowNames, renderHome, tapCard } from '../../support/home';
-import { findHeading } from '../../support/queries';
+import { findHeading, waitForSheetToClose } from '../../support/queries';
 
 const TITLE = "This device can't sync";
 const RESPONSE = { status: 401, data: { code: 'invalid_credentials', message: 'Unknown device' } };
@@ -34,7 +34,7 @@ test('Try again sends the waiting change once the server accepts the device', as
 
   await pressButton('Try again');
 
-  await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
+  await waitForSheetToClose(TITLE);
   expect(Object.values(device.server.getFamilyData().entries)).toHaveLength(1);
 });
 
@@ -52,11 +52,29 @@ test('a confirmed Start over wipes the device', async () => {
   expect([...device.storage.files.keys(), ...device.storage.secureValues.keys()]).toEqual([]);
 });
 
-test('the banner reopens the dismissed message', async () => {
-  await pressButton('Not now');
-  await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
+describe('after the message is dismissed', () => {
+  const BANNER_TEXT = 'Not syncing — tap to fix';
 
-  await pressButton('Not syncing — tap to fix');
+  beforeEach(async () => {
+    await pressButton('Not now');
+    await waitForSheetToClose(TITLE);
+  });
 
-  expect(await findHeading(TITLE)).toBeOnTheScreen();
+  test('the banner reopens it', async () => {
+    await pressButton(BANNER_TEXT);
+
+    expect(await findHeading(TITLE)).toBeOnTheScreen();
+  });
+
+  test('the reopened sheet closes normally when the banner is removed', async () => {
+    await pressButton(BANNER_TEXT);
+    await findHeading(TITLE);
+    device.network.removeInterceptors();
+
+    await act(() => device.services.sync.refresh());
+
+    expect(screen.queryByText(BANNER_TEXT)).not.toBeOnTheScreen();
+    expect(screen.getByText(TITLE)).toBeOnTheScreen();
+    await waitForSheetToClose(TITLE);
+  });
 });

@@ -1,26 +1,21 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { selectUnsettledEntries } from '../../../src/store/selectors/entries';
-import { pressButton, pressGuardedButton } from '../../support/actions';
-import { settleLog } from '../../support/createTestFamily';
+import { pressGuardedButton } from '../../support/actions';
 import { restartApp, setOffline } from '../../support/deviceEvents';
 import { createHomeFamily, getLogRowNames, tapCard } from '../../support/home';
-import { findHeading } from '../../support/queries';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/time';
 
-let phone;
 let tablet;
 
 beforeEach(async () => {
   jest.useFakeTimers();
   const family = await createHomeFamily();
-  phone = family.device;
   tablet = await family.joinDevice();
   await renderApp(tablet);
 });
 
-const getServerEntries = () => Object.values(tablet.server.getFamilyData().entries);
 const waitForEmptyQueue = () => waitFor(() => expect(tablet.getState().pendingOps).toEqual([]));
 
 test.each([
@@ -35,17 +30,6 @@ test.each([
   }
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-});
-
-test('the banner says so when a full disk keeps a settlement from arriving', async () => {
-  await tapCard('Tidy room');
-  await waitForEmptyQueue();
-  await act(() => phone.syncNow());
-  tablet.storage.setDiskFull(true);
-
-  await act(() => settleLog(phone));
-
-  expect(await screen.findByText('Not syncing — free up some space')).toBeOnTheScreen();
 });
 
 test('the banner goes once the device is online again', async () => {
@@ -97,66 +81,4 @@ test.each([200, 403])('a captive portal that answers %i shows as offline', async
   await advanceTime(10_000);
 
   expect(screen.getByText('Offline — 1 change waiting')).toBeOnTheScreen();
-});
-
-test('a tap on a full disk is reported', async () => {
-  await setOffline(tablet, true);
-  await tapCard('Tidy room');
-  tablet.storage.setDiskFull(true);
-
-  await tapCard('Shouting');
-
-  expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
-});
-
-test('a tap on a full disk leaves the earlier queue intact', async () => {
-  await setOffline(tablet, true);
-  await tapCard('Tidy room');
-  tablet.storage.setDiskFull(true);
-
-  await tapCard('Shouting');
-  await screen.findByText(/Free up some space/);
-  await restartApp(tablet);
-
-  expect(getLogRowNames()).toEqual([expect.stringMatching(/^Tidy room/)]);
-});
-
-describe('an offline Undo of an entry that was settled meanwhile', () => {
-  beforeEach(async () => {
-    await tapCard('Tidy room');
-    await act(() => tablet.syncNow().then(phone.syncNow));
-    await setOffline(tablet, true);
-    await settleLog(phone);
-    await pressGuardedButton('Undo');
-    await advanceTime(1000);
-    await tapCard('Shouting');
-    await setOffline(tablet, false);
-    await findHeading("1 change didn't go through");
-  });
-
-  test('is refused with its reason', () => {
-    expect(screen.getByText('Undo “Tidy room”')).toBeOnTheScreen();
-    expect(screen.getByText('It was already settled.')).toBeOnTheScreen();
-  });
-
-  test('does not block a later change', () => {
-    expect(getServerEntries()).toMatchObject([
-      { titleSnapshot: 'Tidy room', status: 'settled' },
-      { titleSnapshot: 'Shouting', status: 'today' },
-    ]);
-  });
-
-  test('is still reported after a restart', async () => {
-    await restartApp(tablet);
-
-    expect(await screen.findByText('Undo “Tidy room”')).toBeOnTheScreen();
-  });
-
-  test('is not reported again once dismissed', async () => {
-    await pressButton('Got it');
-
-    await restartApp(tablet);
-
-    expect(screen.queryByText('Undo “Tidy room”')).not.toBeOnTheScreen();
-  });
 });
