@@ -1,6 +1,6 @@
 import { enterPin, unlockParentMode } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton } from './support/locators.js';
+import { getButton, getRow } from './support/locators.js';
 import { createRecoveryCode, fillNewPin, fillRecoveryForm } from './support/membership.js';
 import { openSetting } from './support/settings.js';
 
@@ -58,7 +58,7 @@ test('a recovery code moves the family from a lost phone to a new one', async ({
   await getButton(newPhone, 'Use a recovery code').click();
   await fillRecoveryForm(newPhone, { recoveryCode, pin: NEW_PIN });
   await getButton(newPhone, 'Recover family').click();
-  await getButton(newPhone, "Remove Mum's phone").click();
+  await getRow(newPhone, "Remove Mum's phone").click();
   await getButton(newPhone, 'Remove').click();
 
   await expect(newPhone.getByLabel('Balance: 40 points')).toBeVisible();

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormTextField } from '../../components/common/FormTextField';
@@ -11,9 +12,11 @@ import { useServices } from '../../hooks/useServices';
 import { selectHasSiblings } from '../../store/selectors/children';
 import { normalizeText } from '../../utils/text';
 import { createTextRules } from '../../utils/validation';
+import { AssignedChildField } from './AssignedChildField';
 import { DeviceIcon } from './DeviceIcon';
-import { AssignedChildField, FeesNeedPinField } from './DeviceSettingsFields';
+import { FeesNeedPinField } from './FeesNeedPinField';
 import { RemoveDeviceRow } from './RemoveDeviceRow';
+import { RemoveDeviceSheet } from './RemoveDeviceSheet';
 import { useDeviceStatus } from './useDeviceStatus';
 
 const LABEL_RULES = createTextRules({
@@ -23,18 +26,42 @@ const LABEL_RULES = createTextRules({
 
 /** Closes by itself once the device is removed, from here or from another device. */
 export function DeviceEditorScreen({ navigation, route }) {
-  const device = useAppStore(state => state.data.devices[route.params.deviceId]);
-  // Restoring a server backup drops the row of a device that joined after the backup.
-  const isRemoved = device?.removed ?? true;
+  const device = useDevice(route.params.deviceId);
+  const isFocused = useIsFocused();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [isSheetHidden, setIsSheetHidden] = useState(true);
 
+  // `goBack` closes whichever screen is on top, and would unmount a sheet that is still closing.
   useEffect(() => {
-    if (isRemoved) navigation.goBack();
-  }, [isRemoved, navigation]);
+    if (device.removed && isFocused && isSheetHidden) navigation.goBack();
+  }, [device.removed, isFocused, isSheetHidden, navigation]);
 
-  return device ? <DeviceForm device={device} /> : null;
+  function confirmRemoval() {
+    setIsConfirming(true);
+    setIsSheetHidden(false);
+  }
+
+  return (
+    <>
+      <DeviceForm device={device} onRemove={confirmRemoval} />
+      <RemoveDeviceSheet
+        device={device}
+        isVisible={isConfirming && !device.removed}
+        onClose={() => setIsConfirming(false)}
+        onHidden={() => setIsSheetHidden(true)}
+      />
+    </>
+  );
 }
 
-function DeviceForm({ device }) {
+// Restoring a server backup drops the row of a device that joined after the backup.
+function useDevice(deviceId) {
+  const device = useAppStore(state => state.data.devices[deviceId]);
+  const [initialDevice] = useState(device);
+  return device ?? { ...initialDevice, removed: true };
+}
+
+function DeviceForm({ device, onRemove }) {
   const { devices } = useServices();
   const hasSiblings = useAppStore(selectHasSiblings);
   const status = useDeviceStatus(device);
@@ -79,7 +106,7 @@ function DeviceForm({ device }) {
       />
       {hasSiblings && <AssignedChildField control={control} />}
       <FeesNeedPinField control={control} />
-      <RemoveDeviceRow device={device} />
+      <RemoveDeviceRow device={device} onRemove={onRemove} />
     </EditorScreen>
   );
 }

@@ -5,7 +5,8 @@ import { getChildName } from '../../utils/children';
 import { DeviceIcon } from './DeviceIcon';
 import { useDeviceStatus } from './useDeviceStatus';
 
-export function DeviceRow({ device, ...props }) {
+/** `actionLabel` replaces the device's name for screen readers; its status and settings follow. */
+export function DeviceRow({ device, actionLabel = device.label, ...props }) {
   const status = useDeviceStatus(device);
   const child = useAppStore(selectActiveChildren).find(({ id }) => id === device.childId);
   const settings = [
@@ -17,7 +18,7 @@ export function DeviceRow({ device, ...props }) {
 
   return (
     <ListRow
-      aria-label={[device.label, status, settings].filter(Boolean).join(', ')}
+      aria-label={[actionLabel, status, settings].filter(Boolean).join(', ')}
       title={device.label}
       subtitle={settings ? `${status}\n${settings}` : status}
       leading={<DeviceIcon device={device} />}

@@ -76,7 +76,7 @@ function OtherDeviceList({ onSelect }) {
         <ListCell key={device.id} isFirst={index === 0} isLast={index === devices.length - 1}>
           <DeviceRow
             device={device}
-            aria-label={`Remove ${device.label}`}
+            actionLabel={`Remove ${device.label}`}
             trailing={<Icon name="trash-outline" color="fee" />}
             onPress={() => onSelect(device)}
           />

@@ -5,7 +5,7 @@ import { useSubmission } from '../../hooks/useSubmission';
 import { useToast } from '../../hooks/useToast';
 
 /** Confirms the removal of `device`, which is not this one. */
-export function RemoveDeviceSheet({ device, isVisible, onRemoved, onClose }) {
+export function RemoveDeviceSheet({ device, isVisible, onRemoved, onClose, onHidden }) {
   const { devices } = useServices();
   const { showToast } = useToast();
   const requireParentMode = useRequireParentMode();
@@ -22,6 +22,11 @@ export function RemoveDeviceSheet({ device, isVisible, onRemoved, onClose }) {
     if (await requireParentMode('to remove a device')) await removal.submit();
   }
 
+  function handleHidden() {
+    removal.reset();
+    onHidden?.();
+  }
+
   return (
     <ConfirmSheet
       isVisible={isVisible}
@@ -33,7 +38,7 @@ export function RemoveDeviceSheet({ device, isVisible, onRemoved, onClose }) {
       error={removal.error}
       onConfirm={removeDevice}
       onClose={onClose}
-      onHidden={removal.reset}
+      onHidden={handleHidden}
     />
   );
 }

@@ -3,9 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { selectCurrentDevice } from '../../../src/store/selectors/family';
 import { fillField, openTab, pressButton, pressByRole, pressRow } from '../../support/actions';
 import { createTestFamily } from '../../support/createTestFamily';
-import { setOffline } from '../../support/deviceEvents';
+import { openLink, setOffline } from '../../support/deviceEvents';
 import { findButton, findHeading } from '../../support/queries';
 import { renderApp } from '../../support/renderApp';
+import { advanceTime } from '../../support/time';
 
 let phone;
 let tablet;
@@ -17,6 +18,10 @@ beforeEach(async () => {
   ({ device: phone, children } = family);
   tablet = await family.joinDevice({ label: 'Kitchen tablet' });
 });
+
+function removeTablet() {
+  return act(() => phone.services.devices.removeDevice(tablet.getState().deviceId));
+}
 
 async function renderDeviceList() {
   await renderApp(phone);
@@ -45,7 +50,7 @@ test('offers Leave family in place of removing this device', async () => {
 test('Welcome tells a removed device why it is back there', async () => {
   await renderApp(tablet);
 
-  await act(() => phone.services.devices.removeDevice(tablet.getState().deviceId));
+  await removeTablet();
 
   expect(await screen.findByText('This device was removed from the family.')).toBeOnTheScreen();
 });
@@ -107,6 +112,24 @@ describe("another device's editor", () => {
     await pressButton('Remove');
 
     expect(await findHeading('1 device in your family')).toBeOnTheScreen();
+  });
+
+  test('stays open after a removal until its confirmation sheet has closed', async () => {
+    await pressButton('Remove device');
+    await advanceTime(1000);
+
+    await removeTablet();
+
+    expect(screen.getByLabelText('Device name', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(await findHeading('1 device in your family')).toBeOnTheScreen();
+  });
+
+  test('does not close a screen above it after a removal', async () => {
+    await openLink(phone, `kudojar://join/${'a'.repeat(32)}`);
+
+    await removeTablet();
+
+    expect(await findButton('Stay in this family')).toBeOnTheScreen();
   });
 
   test('needs a connection to remove it', async () => {

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterPin, fillField, fillNewPin, pressButton } from '../../support/actions';
+import { enterPin, fillField, fillNewPin, pressButton, pressRow } from '../../support/actions';
 import { TEST_PIN } from '../../support/createTestFamily';
 import { restartApp } from '../../support/deviceEvents';
 import { createInvitedDevice } from '../../support/membership';
-import { findHeading } from '../../support/queries';
+import { findButton, findHeading } from '../../support/queries';
 import { renderApp } from '../../support/renderApp';
 
 const NEW_PIN = '8642';
@@ -36,8 +36,12 @@ test("shows the family's balance on the new device", async () => {
   expect(await screen.findByLabelText('Balance: 40 points')).toBeOnTheScreen();
 });
 
+test('tells a screen reader when each device was last seen', async () => {
+  expect(await findButton('Remove Test phone, Last seen just now')).toBeOnTheScreen();
+});
+
 test('removes the lost device after a confirmation', async () => {
-  await pressButton('Remove Test phone');
+  await pressRow('Remove Test phone');
   await pressButton('Remove');
 
   await screen.findByText('Test phone removed');
@@ -47,7 +51,7 @@ test('removes the lost device after a confirmation', async () => {
 test('still offers the removal after a restart, behind the new PIN', async () => {
   await restartApp(newDevice);
 
-  await pressButton('Remove Test phone');
+  await pressRow('Remove Test phone');
   await pressButton('Remove');
   await enterPin(NEW_PIN);
 

@@ -5,7 +5,6 @@ import { IconBadge } from '../../components/common/IconBadge';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { SelectionMark } from '../../components/common/SelectionMark';
-import { SwitchRow } from '../../components/common/SwitchRow';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectActiveChildren } from '../../store/selectors/children';
 import { getChildName } from '../../utils/children';
@@ -41,23 +40,6 @@ export function AssignedChildField({ control }) {
           onPress={() => onChange(id)}
         />
       ))}
-    </ListGroup>
-  );
-}
-
-export function FeesNeedPinField({ control }) {
-  const {
-    field: { value, onChange },
-  } = useController({ control, name: 'feesNeedPin' });
-
-  return (
-    <ListGroup footnote="Only a parent can then log a fee on this device. Deposits still take one tap.">
-      <SwitchRow
-        title="Fees need the PIN"
-        leading={<IconBadge name="lock-closed" size={40} />}
-        value={value}
-        onValueChange={onChange}
-      />
     </ListGroup>
   );
 }
