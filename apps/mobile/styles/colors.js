@@ -18,7 +18,9 @@ const sharedColors = {
 export const lightColors = {
   ...sharedColors,
   background: '#FEDFCE',
+  backgroundEnd: '#FFF5E8',
   backgroundGradient: ['#FEDFCE', '#FFF5E8'],
+  backgroundFade: ['#FFF5E800', '#FFF5E8'],
   surface: '#FFFFFF',
   surfaceDimmed: '#FFFAF3',
   surfaceMuted: '#F7EEE6',
@@ -47,7 +49,9 @@ export const lightColors = {
 export const darkColors = {
   ...sharedColors,
   background: '#2D1B0E',
+  backgroundEnd: '#1A130E',
   backgroundGradient: ['#2D1B0E', '#1A130E'],
+  backgroundFade: ['#1A130E00', '#1A130E'],
   backdrop: '#000000',
   surface: '#33261D',
   surfaceDimmed: '#291E16',

@@ -12,8 +12,11 @@ export const sizes = {
   tabletGutter: 28,
   tabletMinWidth: 700,
   contentMaxWidth: 600,
+  sidePaneWidth: 320,
   sheetMaxWidth: 460,
 };
+
+export const opacities = { disabled: 0.4, backdrop: 0.6 };
 
 /** Milliseconds. */
 export const durations = { fast: 120, medium: 220, slow: 320 };

@@ -29,6 +29,10 @@ export const maxFontScales = {
   caption: 2,
   // Buttons, chips, notices and toasts, which can be pinned and must leave room for the content.
   control: 1.5,
+  // The same, across a window of 360 dp or more: a label wraps no more than `control` at 320 dp.
+  wideControl: 1.75,
   // Labels that share one line or a fixed grid, such as the tab bar and the calendar.
   compact: 1.3,
+  // The title of a tab, which is already large and shares its line with the header actions.
+  tabTitle: 1.1,
 };

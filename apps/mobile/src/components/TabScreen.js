@@ -1,15 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../styles';
+import { maxFontScales, sizes, spacing } from '../../styles';
 import { useColumnStyle } from '../hooks/useColumnStyle';
 import { useLayout } from '../hooks/useLayout';
 import { AppText } from './common/AppText';
 import { ScreenBackground } from './common/ScreenBackground';
 import { SyncBanner } from './sync/SyncBanner';
 
-// The title shares its line with the header actions.
 const MIN_TITLE_SCALE = 0.75;
-const MAX_TITLE_SCALE = 1.1;
 
 /**
  * The frame of a tab: a large title, `headerActions`, the offline banner and a scrolling column.
@@ -37,7 +35,7 @@ export function TabScreen({
             numberOfLines={1}
             adjustsFontSizeToFit
             minimumFontScale={MIN_TITLE_SCALE}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            maxFontSizeMultiplier={maxFontScales.tabTitle}
             style={styles.title}
           >
             {title}

@@ -81,7 +81,7 @@ function Tab({ name, badgeCount, isSelected, onPress }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  background: { backgroundColor: colors.backgroundGradient[1] },
+  background: { backgroundColor: colors.backgroundEnd },
   bar: {
     flexDirection: 'row',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import { maxFontScales, radii, sizes, spacing } from '../../../styles';
+import { maxFontScales, opacities, radii, sizes, spacing } from '../../../styles';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -56,6 +56,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.inverseSurface },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
 }));

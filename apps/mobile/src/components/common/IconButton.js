@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, sizes } from '../../../styles';
+import { opacities, radii, sizes } from '../../../styles';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  disabled: { opacity: 0.35 },
+  disabled: { opacity: opacities.disabled },
 });
