@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useId, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { createStore, useStore } from 'zustand';
@@ -27,7 +28,7 @@ function releasePresentation(id) {
 
 /**
  * Shows only the most recently requested sheet, and only after the previous modal has closed.
- * A covered sheet returns when the one above it closes.
+ * A covered sheet returns when the sheet or screen above it closes.
  *
  * @param {boolean} isRequested
  * @param {() => void} [onHidden] Called once the sheet has closed and is no longer requested.
@@ -35,6 +36,7 @@ function releasePresentation(id) {
  */
 export function useSheetPresentation(isRequested, onHidden) {
   const id = useId();
+  const isScreenFocused = useIsFocused();
   const isModalOpen = useRef(false);
   const isCovered = useRef(false);
   const notifyHidden = useEffectEvent(() => onHidden?.());
@@ -42,12 +44,13 @@ export function useSheetPresentation(isRequested, onHidden) {
   const isOnTop = useStore(sheetStack, state => state.requestedIds.at(-1) === id);
   const isPresented = ownsPresentation && isOnTop;
 
+  // Android dismisses the modal of a covered screen without an event, and does not restore it.
   useEffect(() => {
-    if (!isRequested) return undefined;
+    if (!isRequested || !isScreenFocused) return undefined;
     Keyboard.dismiss();
     pushSheet(id);
     return () => removeSheet(id);
-  }, [id, isRequested]);
+  }, [id, isRequested, isScreenFocused]);
 
   useEffect(() => {
     if (isPresented) isModalOpen.current = true;

@@ -1,20 +1,19 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, ScrollView, Text, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Sheet } from '../../src/components/common/Sheet';
-import { advanceTime } from '../support/time';
+import { renderSheet } from '../support/renderSheet';
 import { LANDSCAPE_PHONE_WINDOW, PHONE_WINDOW, setWindow } from '../support/window';
 
-async function renderSheet({ window = PHONE_WINDOW, isKeyboardVisible = false } = {}) {
+async function renderNoteSheet({ window = PHONE_WINDOW, isKeyboardVisible = false } = {}) {
   setWindow(window);
   useKeyboardState.mockImplementation(selector => selector({ isVisible: isKeyboardVisible }));
-  render(
+  await renderSheet(
     <Sheet label="Add a note" isVisible footer={<Text>Save</Text>}>
       <TextInput aria-label="Note" />
     </Sheet>
   );
-  await advanceTime(1000);
 }
 
 beforeEach(() => {
@@ -25,7 +24,7 @@ beforeEach(() => {
 test('opening a sheet dismisses the keyboard of the screen below', async () => {
   jest.spyOn(Keyboard, 'dismiss');
 
-  await renderSheet();
+  await renderNoteSheet();
 
   expect(Keyboard.dismiss).toHaveBeenCalledTimes(1);
 });
@@ -34,7 +33,7 @@ test.each([
   ['scrolls to its field when the keyboard shrinks it', true, 1],
   ['keeps its scroll position when it is resized without a keyboard', false, 0],
 ])('a sheet %s', async (_, isKeyboardVisible, expectedScrollCount) => {
-  await renderSheet({ isKeyboardVisible });
+  await renderNoteSheet({ isKeyboardVisible });
 
   fireEvent(screen.getByLabelText('Note'), 'layout');
 
@@ -42,13 +41,13 @@ test.each([
 });
 
 test('the footer stays above the keyboard on a portrait phone', async () => {
-  await renderSheet({ isKeyboardVisible: true });
+  await renderNoteSheet({ isKeyboardVisible: true });
 
   expect(screen.getByText('Save')).toBeOnTheScreen();
 });
 
 test('the footer leaves the space above the keyboard to the field on a landscape phone', async () => {
-  await renderSheet({ window: LANDSCAPE_PHONE_WINDOW, isKeyboardVisible: true });
+  await renderNoteSheet({ window: LANDSCAPE_PHONE_WINDOW, isKeyboardVisible: true });
 
   expect(screen.queryByText('Save')).toBeNull();
 });

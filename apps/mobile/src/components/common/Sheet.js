@@ -2,7 +2,7 @@ import { Pressable } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { durations } from '../../../styles';
+import { durations, opacities } from '../../../styles';
 import { useLayout } from '../../hooks/useLayout';
 import { useSheetPresentation } from '../../hooks/useSheetPresentation';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -15,9 +15,9 @@ const MINIMUM_DURATION_MS = 1;
 /**
  * A bottom sheet on a phone and a centred dialog on a tablet; the only user of react-native-modal.
  *
- * Another sheet may open at any time: this one then closes, unmounts its children and returns
- * afterwards, so keep state in the component that renders the `Sheet`. `onHidden` runs once the
- * sheet has closed for good. `header` and `footer` stay fixed while `children` scroll; pass
+ * Another sheet or screen may open at any time: this one then closes, unmounts its children and
+ * returns afterwards, so keep state in the component that renders the `Sheet`. `onHidden` runs once
+ * the sheet has closed for good. `header` and `footer` stay fixed while `children` scroll; pass
  * `isScrollable={false}` when `children` is a list.
  *
  * A text field goes in `header` or last in `children`. Focus it in `onShown`: Android opens no
@@ -56,7 +56,7 @@ export function Sheet({ isVisible, onClose, onShown, onHidden, ...panelProps }) 
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
       customBackdrop={backdrop}
-      backdropOpacity={0.6}
+      backdropOpacity={opacities.backdrop}
       deviceWidth={width}
       deviceHeight={height}
       useNativeDriver
