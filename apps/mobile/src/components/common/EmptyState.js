@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../../styles';
-import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
+import { TitleBlock } from './TitleBlock';
 
 /**
  * An empty, error, locked or success state. `children` are the buttons for the next step.
@@ -14,16 +14,12 @@ export function EmptyState({ icon, illustration, title, message, isOnSurface = f
       {illustration ?? (
         <IconBadge name={icon} size={72} tint={isOnSurface ? 'primaryTint' : 'surface'} />
       )}
-      <View style={styles.text}>
-        <AppText role="heading" variant={isOnSurface ? 'titleSmall' : 'title'} align="center">
-          {title}
-        </AppText>
-        {message && (
-          <AppText color="textMuted" align="center">
-            {message}
-          </AppText>
-        )}
-      </View>
+      <TitleBlock
+        title={title}
+        titleVariant={isOnSurface ? 'titleSmall' : 'title'}
+        message={message}
+        style={styles.text}
+      />
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
@@ -40,11 +36,6 @@ const styles = StyleSheet.create({
     gap: spacing.base,
     paddingVertical: spacing.md,
   },
-  text: {
-    alignSelf: 'stretch',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
+  text: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
   actions: { alignSelf: 'stretch', gap: spacing.md },
 });
