@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { maxFontScales, radii, sizes, spacing } from '../../../styles';
+import { maxFontScales, opacities, radii, sizes, spacing } from '../../../styles';
+import { useControlFontScale } from '../../hooks/useControlFontScale';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = useControlFontScale();
   const { handlePress, isPending } = useSinglePress(onPress);
   const isBusy = isLoading || isPending;
   const color = LABEL_COLORS[variant];
@@ -61,7 +63,7 @@ export function Button({
           weight="bold"
           color={color}
           align="center"
-          maxFontSizeMultiplier={maxFontScales.control}
+          maxFontSizeMultiplier={isCompact ? maxFontScales.control : maxFontScale}
           style={styles.label}
         >
           {label}
@@ -106,7 +108,7 @@ const useStyles = createStylesHook(colors => ({
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.controlBorder },
   danger: { backgroundColor: colors.fee },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: opacities.disabled },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

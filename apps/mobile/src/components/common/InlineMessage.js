@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { maxFontScales, radii, spacing } from '../../../styles';
+import { radii, spacing } from '../../../styles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useControlFontScale } from '../../hooks/useControlFontScale';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -15,6 +16,7 @@ const VARIANTS = {
 /** Renders nothing without a `message`. An error is also announced to screen readers. */
 export function InlineMessage({ message, variant = 'info', icon }) {
   const { colors } = useTheme();
+  const maxFontScale = useControlFontScale();
   const isError = variant === 'error';
   useAnnouncement(isError ? message : null);
   if (!message) return null;
@@ -28,7 +30,7 @@ export function InlineMessage({ message, variant = 'info', icon }) {
         variant="detail"
         weight="medium"
         color={color}
-        maxFontSizeMultiplier={maxFontScales.control}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.message}
       >
         {message}

@@ -16,7 +16,7 @@ export function StackHeader({ title, action }) {
         variant="titleSmall"
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={maxFontScales.compact}
+        maxFontSizeMultiplier={maxFontScales.control}
         style={styles.title}
       >
         {title}
