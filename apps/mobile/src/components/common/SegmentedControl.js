@@ -1,6 +1,8 @@
+import * as Haptics from 'expo-haptics';
 import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../../styles';
+import { useControlFontScale } from '../../hooks/useControlFontScale';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
@@ -9,6 +11,12 @@ import { PressableScale } from './PressableScale';
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = useControlFontScale();
+
+  function selectValue(selectedValue) {
+    Haptics.selectionAsync();
+    onChange(selectedValue);
+  }
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -20,13 +28,14 @@ export function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => selectValue(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: colors[tint] }]}
           >
             <AppText
               weight={isSelected ? 'bold' : 'medium'}
               color={isSelected ? color : 'textMuted'}
               align="center"
+              maxFontSizeMultiplier={maxFontScale}
             >
               {option.label}
             </AppText>

@@ -1,3 +1,4 @@
+import * as Haptics from 'expo-haptics';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -7,6 +8,11 @@ import { ListRow } from './ListRow';
 export function SwitchRow({ title, value, onValueChange, ...props }) {
   const { colors } = useTheme();
 
+  function toggleValue() {
+    Haptics.selectionAsync();
+    onValueChange(!value);
+  }
+
   return (
     <ListRow
       role="switch"
@@ -14,7 +20,7 @@ export function SwitchRow({ title, value, onValueChange, ...props }) {
       aria-checked={value}
       accessibilityHint={props.subtitle}
       title={title}
-      onPress={() => onValueChange(!value)}
+      onPress={toggleValue}
       trailing={
         <View aria-hidden style={styles.indicator}>
           <Switch
