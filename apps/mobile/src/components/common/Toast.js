@@ -51,7 +51,7 @@ export function Toast({ message, icon, action, footer, durationMs, onDismiss }) 
                 <AppText
                   weight="bold"
                   color="inverseLink"
-                  maxFontSizeMultiplier={maxFontScales.compact}
+                  maxFontSizeMultiplier={maxFontScales.control}
                 >
                   {action.label}
                 </AppText>
@@ -113,5 +113,5 @@ const useStyles = createStylesHook(colors => ({
     marginRight: -spacing.base,
     paddingHorizontal: spacing.base,
   },
-  timer: { height: 3, marginTop: -3, transformOrigin: 'left', backgroundColor: colors.primary },
+  timer: { height: 3, marginTop: -3, transformOrigin: 'left', backgroundColor: colors.inverseLink },
 }));
