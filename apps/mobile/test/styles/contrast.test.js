@@ -1,19 +1,27 @@
 import { childColors, darkColors, entryKindColors, lightColors } from '../../styles';
+import { getContrastRatio } from '../support/colorContrast';
 
 const MIN_TEXT_CONTRAST = 4.5;
-const SURFACES = ['backgroundGradient', 'surface', 'surfaceDimmed', 'surfaceMuted'];
+const SURFACES = [
+  'backgroundGradient',
+  'backgroundEnd',
+  'surface',
+  'surfaceDimmed',
+  'surfaceMuted',
+];
+const PRIMARY_SURFACES = ['primary', 'primaryGradient', 'balanceGradient'];
 const TINTS = Object.values(entryKindColors).map(({ tint }) => tint);
 
 /** Each text colour token, with the tokens that it is drawn on. */
 const BACKGROUNDS_BY_TEXT_COLOR = {
-  text: [...SURFACES, ...TINTS],
+  text: [...SURFACES, ...TINTS, 'primaryEdge'],
   textMuted: [...SURFACES, ...TINTS],
   link: [...SURFACES, 'primaryTint'],
   deposit: [...SURFACES, 'depositTint', 'primaryTint'],
   fee: [...SURFACES, 'feeTint', 'primaryTint'],
   redemption: [...SURFACES, 'redemptionTint', 'primaryTint'],
   surface: ['deposit', 'fee', 'redemption', 'link'],
-  onPrimary: ['primary', 'primaryGradient', 'balanceGradient'],
+  onPrimary: PRIMARY_SURFACES,
   onInverse: ['inverseSurface'],
   inverseLink: ['inverseSurface'],
   onMedia: ['mediaBackground'],
@@ -23,23 +31,12 @@ const TOKEN_PAIRS = Object.entries(BACKGROUNDS_BY_TEXT_COLOR).flatMap(([textToke
   backgrounds.map(backgroundToken => [textToken, backgroundToken])
 );
 
-// The formulas are WCAG 2's definitions of relative luminance and contrast ratio.
-function getLuminance(hexColor) {
-  const [red, green, blue] = hexColor.match(/\w\w/g).map(hexChannel => {
-    const channel = parseInt(hexChannel, 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrast(firstColor, secondColor) {
-  const luminances = [getLuminance(firstColor), getLuminance(secondColor)];
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
-
-/** `background` is a colour, or the stops of a gradient. */
-function getLowestContrast(textColor, background) {
-  return Math.min(...[background].flat().map(color => getContrast(textColor, color)));
+/** `background` is a colour, or the stops of a gradient. `overlays` lie between it and the text. */
+function getLowestContrast(textColor, background, overlays = []) {
+  const ratios = [background]
+    .flat()
+    .map(color => getContrastRatio(textColor, [...overlays, color]));
+  return Math.min(...ratios);
 }
 
 describe.each([
@@ -53,8 +50,27 @@ describe.each([
   });
 
   test.each(Object.entries(childColors))('onPrimary on a %s avatar meets 4.5:1', (_name, color) => {
-    expect(getContrast(colors.onPrimary, color)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    expect(getLowestContrast(colors.onPrimary, color)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
+
+  test.each(PRIMARY_SURFACES)('onPrimary on primaryOverlay over %s meets 4.5:1', token => {
+    const contrast = getLowestContrast(colors.onPrimary, colors[token], [colors.primaryOverlay]);
+
+    expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  test('onMedia on mediaOverlay over a white photo meets 4.5:1', () => {
+    const contrast = getLowestContrast(colors.onMedia, '#FFFFFF', [colors.mediaOverlay]);
+
+    expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+});
+
+test.each([
+  ['white', ['#FFFFFF'], 21],
+  ['60% black over white', ['#00000099', '#FFFFFF'], 3.66],
+])('getContrastRatio gives the WCAG ratio of black text on %s', (_, layers, expectedRatio) => {
+  expect(getContrastRatio('#000000', layers)).toBeCloseTo(expectedRatio);
 });
 
 test('both themes define the same tokens', () => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 
 import { fontFamilies, maxFontScales, sizes, spacing, typography } from '../../../styles';
 import { useTheme } from '../../hooks/useTheme';
@@ -22,7 +22,10 @@ export function FramedInput({ leading, trailing, isInvalid, onBlur, frameStyle, 
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
+        // iOS derives the cursor and a translucent highlight from it; Android draws it opaque.
+        selectionColor={Platform.select({ ios: colors.link, default: colors.primaryEdge })}
+        cursorColor={colors.link}
+        selectionHandleColor={colors.link}
         maxFontSizeMultiplier={maxFontScales.body}
         style={[styles.input, { color: colors.text }, style]}
         {...props}
