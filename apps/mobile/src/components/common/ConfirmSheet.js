@@ -14,6 +14,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  isConfirmDisabled = false,
   isLoading,
   error,
   onConfirm,
@@ -29,6 +30,7 @@ export function ConfirmSheet({
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
+        disabled={isConfirmDisabled}
         isLoading={isLoading}
         onPress={onConfirm}
       />
