@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 
+import { getApiUrl } from './src/adapters/apiUrl';
 import { createNativeAdapters } from './src/adapters/createNativeAdapters';
 import { createRootComponent } from './src/App';
-import { getApiUrl } from './src/adapters/apiUrl';
 
 registerRootComponent(
   createRootComponent({ platformAdapters: createNativeAdapters(), apiUrl: getApiUrl() })

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { ignoreAppError } from '../services/AppError';
 import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
+import { ignoreAppError } from '../services/AppError';
 
 /**
  * Reopens Evidence capture when the app was killed between opening the camera and logging.
