@@ -101,6 +101,18 @@ test('the backdrop ignores the second half of the double tap that opened the she
   expect(onClose).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['shows a divider below content that overflows', 600, 1],
+  ['shows no divider below content that fits', 400, 0],
+])('a sheet %s', (_, contentHeight, expectedDividerCount) => {
+  const content = screen.getByText('Lower sheet');
+
+  fireEvent(content, 'layout', { nativeEvent: { layout: { height: 400 } } });
+  fireEvent(content, 'contentSizeChange', 390, contentHeight);
+
+  expect(screen.queryAllByTestId('sheet-overflow-divider')).toHaveLength(expectedDividerCount);
+});
+
 describe('after the native modal has been shown', () => {
   const getLowerModalProps = () => screen.UNSAFE_getAllByType(Modal)[0].props;
 

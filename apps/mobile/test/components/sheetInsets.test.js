@@ -35,5 +35,5 @@ test('a bottom sheet keeps its content above the home indicator', async () => {
 test('a centred dialog ends above the home indicator', async () => {
   const panel = await renderPanel(TABLET_WINDOW, { bottom: 20 });
 
-  expect(panel).toHaveStyle({ marginBottom: 20 + spacing.base });
+  expect(panel).toHaveStyle({ marginBottom: 20 + spacing.xl });
 });

@@ -35,7 +35,7 @@ test.each([
 ])('a sheet %s', async (_, isKeyboardVisible, expectedScrollCount) => {
   await renderNoteSheet({ isKeyboardVisible });
 
-  fireEvent(screen.getByLabelText('Note'), 'layout');
+  fireEvent(screen.getByLabelText('Note'), 'layout', { nativeEvent: { layout: { height: 200 } } });
 
   expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(expectedScrollCount);
 });

@@ -1,11 +1,11 @@
-import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, sizes, spacing } from '../../../styles';
 import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
+import { SheetScrollView } from './SheetScrollView';
 
 /** The surface of a `Sheet`, clear of the keyboard and the system bars. */
 export function SheetPanel({ label, onClose, header, footer, isScrollable = true, children }) {
@@ -14,10 +14,14 @@ export function SheetPanel({ label, onClose, header, footer, isScrollable = true
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const hasFooter = Boolean(footer) && !(isVeryShort && isKeyboardVisible);
-  const bottomInset = insets.bottom + spacing.base;
+  const margin = isTablet && !isVeryShort ? spacing.xl : spacing.sm;
   const insetStyle = isTablet
-    ? { marginBottom: bottomInset }
-    : { paddingBottom: bottomInset, paddingLeft: insets.left, paddingRight: insets.right };
+    ? { marginBottom: insets.bottom + margin }
+    : {
+        paddingBottom: insets.bottom + spacing.base,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      };
 
   return (
     <KeyboardAvoidingView
@@ -25,7 +29,7 @@ export function SheetPanel({ label, onClose, header, footer, isScrollable = true
       // The keyboard covers the bottom inset.
       keyboardVerticalOffset={-insets.bottom}
       pointerEvents="box-none"
-      style={[styles.frame, isTablet && styles.centered, { paddingTop: insets.top + spacing.sm }]}
+      style={[styles.frame, isTablet && styles.centered, { paddingTop: insets.top + margin }]}
     >
       <View
         role="group"
@@ -37,36 +41,13 @@ export function SheetPanel({ label, onClose, header, footer, isScrollable = true
         {!isTablet && <View style={styles.handle} />}
         {header && <View style={styles.header}>{header}</View>}
         {isScrollable ? (
-          <ScrollingContent isKeyboardVisible={isKeyboardVisible}>{children}</ScrollingContent>
+          <SheetScrollView isKeyboardVisible={isKeyboardVisible}>{children}</SheetScrollView>
         ) : (
           children
         )}
         {hasFooter && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
-  );
-}
-
-function ScrollingContent({ isKeyboardVisible, children }) {
-  const styles = useStyles();
-  const scrollViewRef = useRef(null);
-
-  // iOS does not keep the focused field in view when the keyboard shrinks a scroll view.
-  function revealTextField() {
-    if (isKeyboardVisible) scrollViewRef.current?.scrollToEnd({ animated: false });
-  }
-
-  return (
-    <ScrollView
-      ref={scrollViewRef}
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      onLayout={revealTextField}
-      onContentSizeChange={revealTextField}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
   );
 }
 
@@ -96,6 +77,5 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.divider,
   },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  content: { gap: spacing.base, paddingHorizontal: spacing.lg },
   footer: { gap: spacing.sm, paddingTop: spacing.base, paddingHorizontal: spacing.lg },
 }));
