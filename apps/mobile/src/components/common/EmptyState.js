@@ -1,19 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../../styles';
+import { useLayout } from '../../hooks/useLayout';
 import { IconBadge } from './IconBadge';
 import { TitleBlock } from './TitleBlock';
 
 /**
  * An empty, error, locked or success state. `children` are the buttons for the next step.
- * `isOnSurface` is for one inside a panel or a sheet.
+ * `isOnSurface` is for one inside a panel or a sheet. Large text in a short window leaves out the
+ * `icon` or `illustration`, so that the next step stays in view.
  */
 export function EmptyState({ icon, illustration, title, message, isOnSurface = false, children }) {
+  const { hasLargeText, isShort } = useLayout();
+  const isPictureHidden = hasLargeText && isShort;
+  const picture = illustration ?? (
+    <IconBadge name={icon} size={72} tint={isOnSurface ? 'primaryTint' : 'surface'} />
+  );
+
   return (
     <View style={styles.container}>
-      {illustration ?? (
-        <IconBadge name={icon} size={72} tint={isOnSurface ? 'primaryTint' : 'surface'} />
-      )}
+      {!isPictureHidden && picture}
       <TitleBlock
         title={title}
         titleVariant={isOnSurface ? 'titleSmall' : 'title'}
