@@ -46,17 +46,25 @@ describe('a page', () => {
     });
   });
 
-  test('covers at most 2,000 revisions, and reports progress', async () => {
+  test('covers at most 2,000 revisions', async () => {
     // The family, its child and its device hold the first three revisions.
     await insertUnsettledEntries(parent, 4997);
 
     const pages = await pullPages(parent);
 
-    expect(pages.map(page => [page.entries.length, page.progress, page.hasMore])).toEqual([
-      [1997, 0.4, true],
-      [2000, 0.8, true],
-      [1000, 1, false],
+    expect(pages.map(page => [page.entries.length, page.hasMore])).toEqual([
+      [1997, true],
+      [2000, true],
+      [1000, false],
     ]);
+  });
+
+  test('reports the fraction of revisions downloaded', async () => {
+    await insertUnsettledEntries(parent, 4997);
+
+    const pages = await pullPages(parent);
+
+    expect(pages.map(page => page.progress)).toEqual([0.4, 0.8, 1]);
   });
 
   test('repeats a row that changed after an earlier page', async () => {

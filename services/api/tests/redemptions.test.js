@@ -153,17 +153,25 @@ describe('a pending request', () => {
 
   const pullStatus = async ({ id }) => (await pullRow(tablet, 'rewardRequests', id)).status;
 
-  test('is approved by a redemption of its child, with or without requestId', async () => {
-    const siblingRequest = await requestReward(tablet, reward, {
-      childId: (await createChild(parent)).id,
-    });
+  test('is approved by a redemption with its requestId', async () => {
+    await redeemReward(parent, reward, { requestId: request.id });
+
+    expect(await pullStatus(request)).toBe('approved');
+  });
+
+  test('is approved by a redemption without requestId', async () => {
+    await redeemReward(parent, reward);
+
+    expect(await pullStatus(request)).toBe('approved');
+  });
+
+  test('stays pending when a sibling redeems the reward', async () => {
+    const sibling = await createChild(parent);
+    const siblingRequest = await requestReward(tablet, reward, { childId: sibling.id });
 
     await redeemReward(parent, reward);
 
-    expect([await pullStatus(request), await pullStatus(siblingRequest)]).toEqual([
-      'approved',
-      'pending',
-    ]);
+    expect(await pullStatus(siblingRequest)).toBe('pending');
   });
 
   test('is charged once when two parents approve it', async () => {

@@ -109,15 +109,24 @@ test.each([{ expectedNet: 20 }, { expectedEntryCount: 3 }])(
   }
 );
 
-test('answers a repeat with the first settlement, and leaves newer entries unsettled', async () => {
+test('answers a repeat with the first settlement', async () => {
   const id = randomUUID();
   const entry = await addEntry(parent);
   const firstResponse = await settleEntries(parent, [entry], { id });
-  const newerEntry = await addEntry(parent);
 
   const response = await settleEntries(parent, [entry], { id });
 
   expect(response.body).toEqual(firstResponse.body);
+});
+
+test('settles no newer entry on a repeat', async () => {
+  const id = randomUUID();
+  const entry = await addEntry(parent);
+  await settleEntries(parent, [entry], { id });
+  const newerEntry = await addEntry(parent);
+
+  await settleEntries(parent, [entry], { id });
+
   expect((await pullRow(parent, 'entries', newerEntry.id)).status).toBe('today');
 });
 

@@ -7,6 +7,7 @@ import {
   createPendingMedia,
   createUploadedPhoto,
   listFiles,
+  listStoredAndPartialFiles,
   startPartialUpload,
 } from '../support/media.js';
 import { applyOp } from '../support/ops.js';
@@ -43,10 +44,7 @@ test('an upload leaves no file when its entry is undone during the transfer', as
   const { status } = await upload.finish();
 
   expect(status).toBe(404);
-  expect([
-    ...(await listFiles(api, parent.familyId)),
-    ...(await listFiles(api, 'partial')),
-  ]).toEqual([]);
+  expect(await listStoredAndPartialFiles(parent)).toEqual([]);
 });
 
 test('an upload leaves no file when the device disconnects', async () => {

@@ -7,7 +7,7 @@ import {
   buildFile,
   createPendingMedia,
   createUploadedPhoto,
-  listFiles,
+  listStoredAndPartialFiles,
   startPartialUpload,
 } from '../support/media.js';
 import { startIdlePoll } from '../support/sync.js';
@@ -111,10 +111,7 @@ describe('content', () => {
     );
 
     expect(countOutcomes(responses)).toEqual({ ok: 4 });
-    expect([
-      ...(await listFiles(api, parent.familyId)),
-      ...(await listFiles(api, 'partial')),
-    ]).toHaveLength(1);
+    expect(await listStoredAndPartialFiles(parent)).toHaveLength(1);
   });
 
   test('is served by byte range', async () => {

@@ -135,16 +135,22 @@ describe.each([
 });
 
 describe('card.save', () => {
-  test('clears a daily limit with null, and keeps the weekdays that it omits', async () => {
-    const card = buildCard(parent);
-    await applyOp(parent, 'card.save', { ...card, dailyLimit: 2, weekdays: [1, 5] });
+  test('clears a daily limit with null', async () => {
+    const card = await createCard(parent, { dailyLimit: 2 });
 
     await applyOp(parent, 'card.save', { ...card, dailyLimit: null });
 
-    expect(await pullRow(parent, 'cards', card.id)).toMatchObject({
-      dailyLimit: null,
-      weekdays: [1, 5],
-    });
+    expect((await pullRow(parent, 'cards', card.id)).dailyLimit).toBeNull();
+  });
+
+  test('keeps the daily limit and weekdays that it omits', async () => {
+    const card = buildCard(parent);
+    const optionalFields = { dailyLimit: 2, weekdays: [1, 5] };
+    await applyOp(parent, 'card.save', { ...card, ...optionalFields });
+
+    await applyOp(parent, 'card.save', card);
+
+    expect(await pullRow(parent, 'cards', card.id)).toMatchObject(optionalFields);
   });
 
   test.each([

@@ -64,18 +64,25 @@ describe('after SIGKILL under load', () => {
 });
 
 describe('when the database drops its connections', () => {
-  test('an interrupted batch answers 503, and its retry is applied', async () => {
-    const ops = [buildTapOp(parent, card)];
-    let request;
-
-    await withFamilyLock(api.database, parent.familyId, async () => {
-      request = parent.post('/ops', { ops });
+  function pushInterruptedBatch(ops) {
+    return withFamilyLock(api.database, parent.familyId, async () => {
+      const request = parent.post('/ops', { ops });
       await waitForLockWaiters(api.database, 1);
       await dropApiConnections(api.database);
-      await request;
+      return request;
     });
+  }
 
-    expect((await request).body.code).toBe('service_unavailable');
+  test('an interrupted batch answers 503', async () => {
+    const response = await pushInterruptedBatch([buildTapOp(parent, card)]);
+
+    expect([response.status, response.body.code]).toEqual([503, 'service_unavailable']);
+  });
+
+  test('the retry of an interrupted batch is applied', async () => {
+    const ops = [buildTapOp(parent, card)];
+    await pushInterruptedBatch(ops);
+
     expect(await pushWithRetries(ops)).toMatchObject([{ status: 'applied' }]);
   });
 

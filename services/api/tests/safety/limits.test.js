@@ -68,23 +68,29 @@ test('admits 10 of 13 concurrent joins with one invite', async () => {
   );
 });
 
-test.each([
-  { limit: 'cards', maximum: 500, opCount: 501, type: 'card.save', buildPayload: buildCard },
-  { limit: 'rewards', maximum: 500, opCount: 501, type: 'reward.save', buildPayload: buildReward },
-  { limit: 'children', maximum: 12, opCount: 12, type: 'child.save', buildPayload: buildChild },
-])(
-  'at $maximum $limit rejects a new row but not an edit',
-  async ({ limit, maximum, opCount, type, buildPayload }) => {
-    const creations = buildOps(opCount, type, buildPayload);
-    const edit = buildOp(parent, type, creations[0].payload);
+describe.each([
+  { limit: 'cards', maximum: 500, opCount: 500, type: 'card.save', buildPayload: buildCard },
+  { limit: 'rewards', maximum: 500, opCount: 500, type: 'reward.save', buildPayload: buildReward },
+  // A new family already has one child.
+  { limit: 'children', maximum: 12, opCount: 11, type: 'child.save', buildPayload: buildChild },
+])('with $maximum $limit', ({ limit, maximum, opCount, type, buildPayload }) => {
+  let lastRow;
 
-    const rejections = await collectRejections([...creations, edit]);
+  beforeEach(async () => {
+    await collectRejections(buildOps(opCount - 1, type, buildPayload));
+    lastRow = await applyOp(parent, type, buildPayload(parent));
+  });
 
-    expect(rejections).toMatchObject([
-      { opId: creations.at(-1).opId, code: 'limit_exceeded', limit, maximum },
+  test('rejects another', async () => {
+    expect(await collectRejections(buildOps(1, type, buildPayload))).toMatchObject([
+      { code: 'limit_exceeded', limit, maximum },
     ]);
-  }
-);
+  });
+
+  test('accepts an edit', async () => {
+    expect(await pushOp(parent, type, lastRow)).toBe('applied');
+  });
+});
 
 describe('with 50 active devices', () => {
   const expectedError = { code: 'limit_exceeded', limit: 'devices', maximum: 50 };

@@ -46,8 +46,9 @@ test('no operation or op logs a secret, a code, an address or family text', asyn
   await fetch(`${api.url}/join/${inviteCode}`);
   await parent.get(`/unknown/${inviteCode}`);
   await parent.post('/ops', `{"title": ${card.title}`, { 'Content-Type': 'application/json' });
-  for (const testCase of CASES.toReversed())
+  for (const testCase of CASES.toReversed()) {
     await sendCase(parent, testCase, testCase.build(scenario));
+  }
 
   const logLines = await readLogLines();
 

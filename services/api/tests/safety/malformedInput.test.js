@@ -59,8 +59,9 @@ const anyValues = fc.oneof(
 /** Half of the replacements have the type of `value`, so that they get past the type check. */
 function getReplacements(value, [section]) {
   if (Buffer.isBuffer(value)) return files;
-  if (section !== 'body')
+  if (section !== 'body') {
     return fc.oneof(numbers.map(String), strings).map(text => text.toWellFormed());
+  }
   if (typeof value === 'number') return fc.oneof(numbers, anyValues);
   return fc.oneof(/^\d{4}-\d\d-/.test(value) ? dates : strings, anyValues);
 }

@@ -37,10 +37,15 @@ describe('behind one proxy', () => {
     api = await startApi(storage, { RATE_LIMIT_MULTIPLIER: '1', TRUST_PROXY: '1' });
   });
 
-  test('an address creates 20 families an hour, and is told when to retry', async () => {
+  test('an address creates 20 families an hour', async () => {
     const responses = await runSerially(21, () => createFamilyFrom('192.0.2.1'));
 
     expect(countOutcomes(responses)).toEqual({ ok: 20, rate_limited: 1 });
+  });
+
+  test('a refusal says when to retry', async () => {
+    const responses = await runSerially(21, () => createFamilyFrom('192.0.2.1'));
+
     expect(responses.at(-1).body.retryAfterSeconds).toBe(3600);
   });
 

@@ -81,7 +81,7 @@ export async function dumpFamilyData(database, familyId) {
 export function withFamilyLock(database, familyId, work) {
   return database.runTransaction(async connection => {
     await connection.query('SELECT FROM families WHERE id = $1 FOR UPDATE', [familyId]);
-    await work();
+    return work();
   });
 }
 

@@ -59,6 +59,11 @@ export async function listFiles(api, directoryName) {
   return existsSync(directory) ? (await fs.readdir(directory)).sort() : [];
 }
 
+/** Lists the stored files of the device's family, and the partial uploads of every family. */
+export async function listStoredAndPartialFiles({ api, familyId }) {
+  return [...(await listFiles(api, familyId)), ...(await listFiles(api, 'partial'))];
+}
+
 /** Sends half of `file` in chunked encoding, and waits until the server is writing it. */
 export async function startPartialUpload(device, media, file) {
   const request = http.request(`${device.api.url}/v1/media/${media.id}/content`, {

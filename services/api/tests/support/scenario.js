@@ -9,7 +9,7 @@ import {
   joinParent,
 } from './families.js';
 import { addSettledEntry } from './ledger.js';
-import { createPendingMedia, createUploadedPhoto, listFiles } from './media.js';
+import { createPendingMedia, createUploadedPhoto, listStoredAndPartialFiles } from './media.js';
 import { createCard, createChild, createReward, requestReward, tapCard } from './ops.js';
 import { pullState } from './sync.js';
 
@@ -41,9 +41,9 @@ export async function createScenario(api) {
 }
 
 /** Returns the rows and files of a scenario that a refused request must leave as they are. */
-export async function takeSnapshot({ parent: { api, familyId } }) {
+export async function takeSnapshot({ parent }) {
   return {
-    rows: await dumpFamilyData(api.database, familyId),
-    files: [...(await listFiles(api, familyId)), ...(await listFiles(api, 'partial'))],
+    rows: await dumpFamilyData(parent.api.database, parent.familyId),
+    files: await listStoredAndPartialFiles(parent),
   };
 }
