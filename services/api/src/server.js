@@ -23,9 +23,8 @@ async function startHttpServer(app, { host, port }) {
   try {
     await once(httpServer.listen({ host, port }), 'listening');
   } catch (cause) {
-    throw new Error(`Cannot listen on port ${port} (${cause.code}); set PORT to a free port.`, {
-      cause,
-    });
+    const advice = 'set PORT to a free port, and HOST, if any, to an address of this machine';
+    throw new Error(`Cannot listen on port ${port} (${cause.code}); ${advice}.`, { cause });
   }
   return httpServer;
 }
