@@ -213,6 +213,36 @@ describe('changing the PIN', () => {
     expect(tablet.getState().rejectedOps).toMatchObject([{ code: 'pin_changed' }]);
   });
 
+  test('keeps a waiting edit valid when the app restarts before the next pull', async () => {
+    const { server, device, cards } = await createTestFamily({ cards: [{}] });
+    device.platformAdapters.lifecycle.setForeground(false);
+    device.network.failNextRequest('GET /changes');
+    await changePin(device);
+    device.setOffline(true);
+    await device.services.catalog.saveCard({ ...cards[0], title: 'Edited' });
+
+    await device.restart();
+    await jest.advanceTimersByTimeAsync(6 * MINUTE_MS);
+    device.setOffline(false);
+    await device.syncNow();
+
+    expect(server.getFamilyData().cards[cards[0].id].title).toBe('Edited');
+  });
+
+  test('lets the new PIN unlock a device that restarted with the old hash', async () => {
+    const { device, tablet } = await createUnlockedDevices();
+    tablet.storage.setKeychainLocked(true);
+    await changePin(device);
+    await tablet.syncNow();
+    tablet.storage.setKeychainLocked(false);
+    await tablet.restart();
+    await tablet.syncNow();
+
+    await tablet.services.parentMode.unlock(NEW_PIN);
+
+    expect(tablet.getState().isParentMode).toBe(true);
+  });
+
   test('can be repeated after a lost reply', async () => {
     const { device } = await createTestFamily();
     device.network.dropNextReply('PUT /pin');

@@ -19,12 +19,15 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
   const countdown = createCountdown({ clock, onEnd: lock });
   // The session can end while a PIN is being verified. The outcome is then not recorded.
   let isStarted = false;
+  let pulledPinSalt = null;
 
-  store.subscribe(({ data }, { data: previousData }) => {
-    const pinSalt = data.family?.pinSalt;
-    if (pinSalt && pinSalt !== previousData.family?.pinSalt && pinCache.applyPinSalt(pinSalt)) {
+  // Only a pull can outdate the cached hash: the saved state may predate this device's PIN change.
+  sync.addChangesListener(changes => {
+    const { pinSalt } = changes.family ?? store.getState().data.family;
+    if (pinSalt !== pulledPinSalt && pinCache.applyPinSalt(pinSalt)) {
       deactivate();
     }
+    pulledPinSalt = pinSalt;
   });
 
   async function cachePin(hashedPin) {
