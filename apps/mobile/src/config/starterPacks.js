@@ -25,7 +25,7 @@ const TOO_MUCH_SCREEN = createFee('📵', 'Too much screen', 10, { dailyLimit: 1
 const ICE_CREAM = createReward('🍦', 'Ice cream', 80);
 const FILM_NIGHT = createReward('🍿', 'Pick the family film', 120);
 
-/** A week in which a child earns two thirds of a pack's deposits pays for its dearest reward. */
+/** No reward costs more than two thirds of the points that its pack's deposits offer in a week. */
 export const STARTER_PACKS = [
   {
     ageRange: '3–5',

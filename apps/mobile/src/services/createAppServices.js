@@ -33,27 +33,33 @@ export function createAppServices({ platformAdapters, apiUrl, httpAdapter, clock
   const store = createAppStore();
   const api = createApiClient({ apiUrl, httpAdapter });
   const jsonFiles = createJsonFiles(platformAdapters.files);
-  const base = { store, api, apiUrl, jsonFiles, platformAdapters, clock };
+  const dependencies = { store, api, apiUrl, jsonFiles, platformAdapters, clock };
 
-  const pinCache = createPinCache(base);
-  const history = createHistoryService(base);
-  const preferences = createPreferencesService(base);
-  const sync = createSyncService({ ...base, pinCache, history });
-  const parentMode = createParentModeService({ ...base, pinCache, sync });
-  const session = createSessionService({ ...base, pinCache, sync, parentMode, preferences });
-  const core = { ...base, history, preferences, sync, parentMode, session };
+  const pinCache = createPinCache(dependencies);
+  const history = createHistoryService(dependencies);
+  const preferences = createPreferencesService(dependencies);
+  const sync = createSyncService({ ...dependencies, pinCache, history });
+  const parentMode = createParentModeService({ ...dependencies, pinCache, sync });
+  const session = createSessionService({
+    ...dependencies,
+    pinCache,
+    sync,
+    parentMode,
+    preferences,
+  });
+  const coreServices = { ...dependencies, history, preferences, sync, parentMode, session };
 
   return {
-    ...core,
-    entries: createEntryService(core),
-    catalog: createCatalogService(core),
-    children: createChildService(core),
-    devices: createDeviceService(core),
-    rewardRequests: createRewardRequestService(core),
-    ledger: createLedgerService(core),
-    media: createMediaService(core),
-    statementExport: createStatementExport(core),
-    invites: createInviteService(core),
-    recovery: createRecoveryService({ ...core, pinCache }),
+    ...coreServices,
+    entries: createEntryService(coreServices),
+    catalog: createCatalogService(coreServices),
+    children: createChildService(coreServices),
+    devices: createDeviceService(coreServices),
+    rewardRequests: createRewardRequestService(coreServices),
+    ledger: createLedgerService(coreServices),
+    media: createMediaService(coreServices),
+    statementExport: createStatementExport(coreServices),
+    invites: createInviteService(coreServices),
+    recovery: createRecoveryService({ ...coreServices, pinCache }),
   };
 }

@@ -43,9 +43,9 @@ export function createChildNameRules(siblings) {
   });
 
   function validateUniqueness(name, { firstChildName }) {
-    const takenNames = [...siblings.map(child => child.name), firstChildName].filter(Boolean);
-    const isTaken = takenNames.some(takenName => isSameText(takenName, name));
-    return !isTaken || 'Another child has this name.';
+    const siblingNames = [...siblings.map(child => child.name), firstChildName].filter(Boolean);
+    const isDuplicate = siblingNames.some(siblingName => isSameText(siblingName, name));
+    return !isDuplicate || 'Another child has this name.';
   }
 
   return { validate: { length: textRules.validate, unique: validateUniqueness } };

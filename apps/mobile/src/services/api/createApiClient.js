@@ -12,15 +12,15 @@ import { createHttpClient } from './createHttpClient';
  */
 export function createApiClient({ apiUrl, httpAdapter }) {
   const baseUrl = `${apiUrl.replace(/\/+$/, '')}/v1`;
-  const sendRequest = createHttpClient({ baseUrl, httpAdapter });
+  const sendHttpRequest = createHttpClient({ baseUrl, httpAdapter });
   let authHeaders = {};
 
-  function request(method, url, config) {
-    return sendRequest({ method, url, headers: authHeaders, ...config });
+  function sendRequest(method, url, config) {
+    return sendHttpRequest({ method, url, headers: authHeaders, ...config });
   }
 
-  function post(url, data, expectedField) {
-    return request('POST', url, { data, expectedField });
+  function postJson(url, data, expectedField) {
+    return sendRequest('POST', url, { data, expectedField });
   }
 
   const getInvitePath = code => `/invites/${encodeURIComponent(code)}`;
@@ -34,43 +34,44 @@ export function createApiClient({ apiUrl, httpAdapter }) {
     },
 
     /** @returns {Promise<Schemas['Credentials']>} */
-    createFamily: body => post('/families', body, 'deviceSecret'),
-    deleteFamily: body => post('/family/delete', body),
-    removeDevice: deviceId => request('DELETE', `/devices/${deviceId}`),
+    createFamily: body => postJson('/families', body, 'deviceSecret'),
+    deleteFamily: body => postJson('/family/delete', body),
+    removeDevice: deviceId => sendRequest('DELETE', `/devices/${deviceId}`),
 
     /** @returns {Promise<Schemas['Invite']>} */
-    createInvite: () => request('POST', '/invites', { expectedField: 'expiresAt' }),
+    createInvite: () => sendRequest('POST', '/invites', { expectedField: 'expiresAt' }),
     /** @returns {Promise<Schemas['Invite']>} */
-    getCurrentInvite: () => request('GET', '/invites/current', { expectedField: 'expiresAt' }),
-    getInviteFamily: code => request('GET', getInvitePath(code), { expectedField: 'familyName' }),
+    getCurrentInvite: () => sendRequest('GET', '/invites/current', { expectedField: 'expiresAt' }),
+    getInviteFamily: code =>
+      sendRequest('GET', getInvitePath(code), { expectedField: 'familyName' }),
     /** @returns {Promise<Schemas['Credentials']>} */
-    joinFamily: (code, body) => post(`${getInvitePath(code)}/join`, body, 'deviceSecret'),
+    joinFamily: (code, body) => postJson(`${getInvitePath(code)}/join`, body, 'deviceSecret'),
 
     /** @returns {Promise<{results: Schemas['OpResult'][]}>} */
     pushOps: (body, { signal } = {}) =>
-      request('POST', '/ops', { data: body, signal, expectedField: 'results' }),
+      sendRequest('POST', '/ops', { data: body, signal, expectedField: 'results' }),
     /** @returns {Promise<Schemas['Changes']>} */
     getChanges: (params, { signal } = {}) =>
-      request('GET', '/changes', { params, signal, expectedField: 'cursor' }),
+      sendRequest('GET', '/changes', { params, signal, expectedField: 'cursor' }),
 
-    startParentMode: body => post('/parent-mode', body, 'expiresInSeconds'),
-    endParentMode: () => request('DELETE', '/parent-mode'),
-    changePin: body => request('PUT', '/pin', { data: body }),
+    startParentMode: body => postJson('/parent-mode', body, 'expiresInSeconds'),
+    endParentMode: () => sendRequest('DELETE', '/parent-mode'),
+    changePin: body => sendRequest('PUT', '/pin', { data: body }),
 
     /** @returns {Promise<{settlement: Schemas['Settlement']}>} */
-    createSettlement: body => post('/settlements', body, 'settlement'),
+    createSettlement: body => postJson('/settlements', body, 'settlement'),
     /** @returns {Promise<{entry: Schemas['Entry'], settlement: Schemas['Settlement']}>} */
-    createRedemption: body => post('/redemptions', body, 'settlement'),
+    createRedemption: body => postJson('/redemptions', body, 'settlement'),
     /** @returns {Promise<{entry: Schemas['Entry'], settlement: Schemas['Settlement']}>} */
-    createCorrection: body => post('/corrections', body, 'settlement'),
+    createCorrection: body => postJson('/corrections', body, 'settlement'),
 
-    createRecoveryCode: body => post('/recovery-code', body, 'recoveryCode'),
-    resetPin: body => post('/recovery/pin', body, 'expiresInSeconds'),
+    createRecoveryCode: body => postJson('/recovery-code', body, 'recoveryCode'),
+    resetPin: body => postJson('/recovery/pin', body, 'expiresInSeconds'),
     /** @returns {Promise<Schemas['Credentials']>} */
-    recoverFamily: body => post('/recovery/join', body, 'deviceSecret'),
+    recoverFamily: body => postJson('/recovery/join', body, 'deviceSecret'),
 
     /** @returns {Promise<{media: Schemas['Media']}>} */
-    createMedia: body => post('/media', body, 'media'),
+    createMedia: body => postJson('/media', body, 'media'),
     /**
      * Native modules transfer the bytes, so they need the address and the credentials.
      *

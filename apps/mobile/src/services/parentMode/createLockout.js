@@ -20,7 +20,7 @@ export function createLockout({ store, platformAdapters, clock }) {
 
   const getAttemptsLeft = () => ATTEMPTS_PER_LOCK - (failureCount % ATTEMPTS_PER_LOCK);
 
-  function save(lockMs = 0) {
+  function saveLockout(lockMs = 0) {
     return savedLockout.write({ failureCount, lockMs, lockedUntil: clock.now() + lockMs });
   }
 
@@ -36,7 +36,7 @@ export function createLockout({ store, platformAdapters, clock }) {
 
   function handleLockEnd() {
     stopLock();
-    save().catch(ignoreAppError);
+    saveLockout().catch(ignoreAppError);
   }
 
   function createLockedError() {
@@ -49,10 +49,10 @@ export function createLockout({ store, platformAdapters, clock }) {
     stop: countdown.stop,
 
     async load() {
-      const saved = await savedLockout.read();
-      failureCount = saved?.failureCount ?? 0;
+      const record = await savedLockout.read();
+      failureCount = record?.failureCount ?? 0;
       // A clock that was set back must not lock for longer than the lock's own duration.
-      const remainingMs = saved ? Math.min(saved.lockedUntil - clock.now(), saved.lockMs) : 0;
+      const remainingMs = record ? Math.min(record.lockedUntil - clock.now(), record.lockMs) : 0;
       if (remainingMs > 0) {
         startLock(remainingMs);
       }
@@ -77,13 +77,13 @@ export function createLockout({ store, platformAdapters, clock }) {
         : Math.min(getAttemptsLeft() - 1, serverAttemptsLeft);
       failureCount += getAttemptsLeft() - attemptsLeft;
       if (attemptsLeft > 0) {
-        await save();
+        await saveLockout();
         return new AppError('pin_incorrect', { attemptsLeft });
       }
       const localLockMs = failureCount >= LONG_LOCK_FAILURE_COUNT ? LONG_LOCK_MS : SHORT_LOCK_MS;
       const lockMs = retryAfterSeconds ? retryAfterSeconds * 1000 : localLockMs;
       startLock(lockMs);
-      await save(lockMs);
+      await saveLockout(lockMs);
       return createLockedError();
     },
 

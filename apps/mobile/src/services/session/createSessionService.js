@@ -34,7 +34,7 @@ export function createSessionService(dependencies) {
     }
   });
 
-  async function leave(sendRequest) {
+  async function endMembership(sendRequest) {
     leaveStatus = 'sending';
     try {
       await sync.flush();
@@ -67,8 +67,8 @@ export function createSessionService(dependencies) {
     },
 
     /** Sends the waiting changes first. Rejects with `last_device` on the only device. */
-    leaveFamily: () => leave(() => api.removeDevice(store.getState().deviceId)),
-    deleteFamily: ({ familyName }) => leave(() => api.deleteFamily({ familyName })),
+    leaveFamily: () => endMembership(() => api.removeDevice(store.getState().deviceId)),
+    deleteFamily: ({ familyName }) => endMembership(() => api.deleteFamily({ familyName })),
 
     /** Wipes this device without telling the server. */
     startOver: () => wipe(),

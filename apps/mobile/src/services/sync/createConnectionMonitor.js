@@ -22,7 +22,7 @@ export function createConnectionMonitor({ store, onReconnect }) {
   const errorListeners = new Set();
   let errorCodes = { push: null, pull: null };
 
-  function publish() {
+  function publishStatus() {
     store.setState({
       isOffline: Object.values(errorCodes).some(isOfflineCode),
       pullErrorCode: errorCodes.pull,
@@ -32,7 +32,7 @@ export function createConnectionMonitor({ store, onReconnect }) {
   function setErrorCode(direction, code) {
     if (errorCodes[direction] !== code) {
       errorCodes[direction] = code;
-      publish();
+      publishStatus();
     }
   }
 
@@ -67,7 +67,7 @@ export function createConnectionMonitor({ store, onReconnect }) {
 
     reset() {
       errorCodes = { push: null, pull: null };
-      publish();
+      publishStatus();
     },
   };
 }

@@ -11,22 +11,22 @@ const POLL_TIMEOUT_SECONDS = 3;
  */
 export function createSyncLoops({ store, platformAdapters, pusher, puller }) {
   const { lifecycle, network } = platformAdapters;
-  const pushTask = createRetryingTask(push);
-  const pollTask = createRetryingTask(poll);
+  const pushTask = createRetryingTask(pushOps);
+  const pollTask = createRetryingTask(pollChanges);
   const monitor = createConnectionMonitor({
     store,
     onReconnect: direction => (direction === 'pull' ? pushTask : pollTask).retryNow(),
   });
-  // Stays aborted after `stop`, so that a late `push` or `refresh` sends nothing.
+  // Stays aborted after `stop`, so that a late `pushOps` or `refresh` sends nothing.
   let sessionController = new AbortController();
   let pollController = null;
   let subscriptions = [];
 
-  function push() {
+  function pushOps() {
     return monitor.trackRequest('push', pusher.push({ signal: sessionController.signal }));
   }
 
-  async function pull(options) {
+  async function pullChanges(options) {
     await monitor.trackRequest('pull', puller.pull(options));
     // After `cursor_invalid` the whole queue has to be sent again. A failed task retries by itself.
     if (!pushTask.hasFailed()) {
@@ -34,7 +34,7 @@ export function createSyncLoops({ store, platformAdapters, pusher, puller }) {
     }
   }
 
-  async function poll() {
+  async function pollChanges() {
     if (!lifecycle.isForeground()) {
       return;
     }
@@ -42,7 +42,7 @@ export function createSyncLoops({ store, platformAdapters, pusher, puller }) {
     // After a failure, an immediate answer ends the offline state without a poll's wait.
     const timeoutSeconds = monitor.hasFailed('pull') ? 0 : POLL_TIMEOUT_SECONDS;
     try {
-      await pull({ timeoutSeconds, signal: pollController.signal });
+      await pullChanges({ timeoutSeconds, signal: pollController.signal });
     } catch (error) {
       if (error.code !== 'aborted') {
         throw error;
@@ -53,7 +53,7 @@ export function createSyncLoops({ store, platformAdapters, pusher, puller }) {
 
   function refresh() {
     pollController?.abort();
-    return pull({ timeoutSeconds: 0, signal: sessionController.signal });
+    return pullChanges({ timeoutSeconds: 0, signal: sessionController.signal });
   }
 
   function retryNow() {
@@ -84,7 +84,7 @@ export function createSyncLoops({ store, platformAdapters, pusher, puller }) {
   return {
     start,
     stop,
-    push,
+    pushOps,
     refresh,
     retryNow,
     requestPush: pushTask.requestRun,

@@ -69,7 +69,7 @@ export function createSyncService(dependencies) {
     /** Resolves once the server has answered every op enqueued so far. */
     async flush() {
       await queue.waitUntilIdle();
-      await loops.push();
+      await loops.pushOps();
     },
 
     /** Resolves once the store shows everything that the server committed before this call. */

@@ -77,31 +77,31 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
 
   function waitForChanges(config) {
     return new Promise(resolve => {
-      function finish() {
+      function endWait() {
         clearTimeout(timer);
-        waitingPolls.delete(finishIfChanged);
+        waitingPolls.delete(endWaitIfChanged);
         resolve();
       }
-      function finishIfChanged() {
+      function endWaitIfChanged() {
         if (getResponse(config).data.cursor !== config.params.cursor) {
-          finish();
+          endWait();
         }
       }
-      const timer = setTimeout(finish, config.params.timeoutSeconds * 1000);
-      config.signal?.addEventListener('abort', finish);
-      waitingPolls.add(finishIfChanged);
-      finishIfChanged();
+      const timer = setTimeout(endWait, config.params.timeoutSeconds * 1000);
+      config.signal?.addEventListener('abort', endWait);
+      waitingPolls.add(endWaitIfChanged);
+      endWaitIfChanged();
     });
   }
 
-  const wakePolls = () => waitingPolls.forEach(finishIfChanged => finishIfChanged());
+  const notifyPolls = () => waitingPolls.forEach(endWaitIfChanged => endWaitIfChanged());
 
   async function serveRequest(config) {
     if (config.params?.timeoutSeconds > 0) {
       await waitForChanges(config);
     }
     const response = getResponse(config);
-    wakePolls();
+    notifyPolls();
     return response;
   }
 
@@ -119,7 +119,7 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
         for (const [record, backup] of backups) {
           Object.assign(record, deserialize(backup), { epoch: randomUUID() });
         }
-        wakePolls();
+        notifyPolls();
       };
     },
   };
