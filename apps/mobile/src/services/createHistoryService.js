@@ -1,3 +1,5 @@
+import mapValues from 'lodash/mapValues';
+
 import { createEmptyMonth, mergeMonthChanges } from '../store/reducers/history';
 import { createSerialRunner } from '../utils/createSerialRunner';
 import { AppError } from './AppError';
@@ -53,8 +55,8 @@ export function createHistoryService({ store, jsonFiles }) {
   }
 
   function publishMonths(months, getMonthData) {
-    const loadedMonths = Object.fromEntries(
-      Object.keys(store.getState().loadedMonths).map(month => [month, getMonthData(month)])
+    const loadedMonths = mapValues(store.getState().loadedMonths, (_, month) =>
+      getMonthData(month)
     );
     store.setState({ historyMonths: [...new Set(months)].sort(), loadedMonths });
   }

@@ -1,3 +1,5 @@
+import orderBy from 'lodash/orderBy';
+
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -75,17 +77,15 @@ export function getMostFrequent(entries, { kind, lastDay }) {
       : previousMonth + lastDay.slice(MONTH_FORMAT.length);
 
   const kindEntries = entries.filter(entry => entry.kind === kind);
-  const current = countBySource(filterByDays(kindEntries, `${month}-01`, lastDay));
-  const previous = countBySource(filterByDays(kindEntries, `${previousMonth}-01`, previousLastDay));
+  const currentSources = countBySource(filterByDays(kindEntries, `${month}-01`, lastDay));
+  const previousSources = countBySource(
+    filterByDays(kindEntries, `${previousMonth}-01`, previousLastDay)
+  );
 
-  return [...new Map([...previous, ...current]).values()]
-    .map(source => ({
-      ...source,
-      count: current.get(source.key)?.count ?? 0,
-      previousCount: previous.get(source.key)?.count ?? 0,
-    }))
-    .sort(
-      (first, second) => second.count - first.count || second.previousCount - first.previousCount
-    )
-    .slice(0, MAX_RANKED_COUNT);
+  const sources = [...new Map([...previousSources, ...currentSources]).values()].map(source => ({
+    ...source,
+    count: currentSources.get(source.key)?.count ?? 0,
+    previousCount: previousSources.get(source.key)?.count ?? 0,
+  }));
+  return orderBy(sources, ['count', 'previousCount'], ['desc', 'desc']).slice(0, MAX_RANKED_COUNT);
 }

@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 const MINUS_SIGN = '−';
 const numberFormat = new Intl.NumberFormat();
 
@@ -49,7 +51,7 @@ export function getSignedPoints({ kind, points }) {
  * @returns {number}
  */
 export function sumPoints(entries) {
-  return entries.reduce((total, entry) => total + entry.points, 0);
+  return sumBy(entries, 'points');
 }
 
 /**

@@ -1,5 +1,7 @@
+import countBy from 'lodash/countBy';
+import keyBy from 'lodash/keyBy';
+
 import { selectUnsettledEntries } from '../../src/store/selectors/entries';
-import { upsertRows } from '../../src/store/tables';
 import { sumPoints } from '../../src/utils/points';
 
 const ENTRY_CONFLICTS = ['entry_settled', 'entry_not_found'];
@@ -18,7 +20,7 @@ const ALLOWED_REJECTION_CODES = {
   'request.decline': REQUEST_CONFLICTS,
 };
 
-const indexById = rows => upsertRows({}, rows);
+const indexById = rows => keyBy(rows, 'id');
 const filterByStatus = (rows, status) => rows.filter(row => row.status === status);
 
 async function readHistory(device) {
@@ -114,24 +116,25 @@ function expectNoOverdraft(server) {
   const getSequence = entry => settlements[entry.settlementId].sequence;
 
   for (const redemption of settledEntries.filter(entry => entry.kind === 'redemption')) {
-    const entriesSoFar = settledEntries.filter(
+    const entriesThroughRedemption = settledEntries.filter(
       entry => entry.childId === redemption.childId && getSequence(entry) <= getSequence(redemption)
     );
-    expect(sumPoints(entriesSoFar)).toBeGreaterThanOrEqual(0);
+    expect(sumPoints(entriesThroughRedemption)).toBeGreaterThanOrEqual(0);
   }
 }
 
 function expectNoDoubledRedemption(server, journal) {
-  const intendedKeys = journal.intendedRedemptions.map(
+  const intendedCounts = countBy(
+    journal.intendedRedemptions,
     ({ deviceId, childId, rewardId }) => `${deviceId}:${childId}:${rewardId}`
   );
-  const actualKeys = server.entries
-    .filter(entry => entry.kind === 'redemption')
-    .map(({ deviceId, childId, sourceId }) => `${deviceId}:${childId}:${sourceId}`);
-  const countKey = (keys, key) => keys.filter(candidate => candidate === key).length;
+  const actualCounts = countBy(
+    server.entries.filter(entry => entry.kind === 'redemption'),
+    ({ deviceId, childId, sourceId }) => `${deviceId}:${childId}:${sourceId}`
+  );
 
-  for (const key of actualKeys) {
-    expect(countKey(actualKeys, key)).toBeLessThanOrEqual(countKey(intendedKeys, key));
+  for (const [key, count] of Object.entries(actualCounts)) {
+    expect(count).toBeLessThanOrEqual(intendedCounts[key] ?? 0);
   }
 }
 

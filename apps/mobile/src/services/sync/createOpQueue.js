@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+
 import { createSerialRunner } from '../../utils/createSerialRunner';
 import { ignoreAppError } from '../AppError';
 
@@ -75,7 +77,7 @@ export function createOpQueue({ jsonFiles }) {
 
   /** The notice closes even on a full disk; the next write then saves that. */
   async function removeRejectedOps(rejections) {
-    file = { ...file, rejectedOps: file.rejectedOps.filter(item => !rejections.includes(item)) };
+    file = { ...file, rejectedOps: difference(file.rejectedOps, rejections) };
     await jsonFiles.write(FILE_NAME, file).catch(ignoreAppError);
   }
 

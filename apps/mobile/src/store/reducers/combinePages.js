@@ -25,7 +25,7 @@ function getLatestRows(pages, tableName) {
  */
 export function combinePages(pages) {
   const changes = {
-    ...pages[pages.length - 1],
+    ...pages.at(-1),
     family: pages.reduce((family, page) => page.family ?? family, null),
   };
   for (const tableName of TABLE_NAMES) {

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { createSelector } from 'reselect';
 
 /** The family, or null until the first download has finished. */
@@ -8,7 +9,5 @@ export const selectCurrentDevice = state => state.data.devices[state.deviceId] ?
 
 /** The devices that have not been removed, in the order they joined. */
 export const selectActiveDevices = createSelector([state => state.data.devices], devices =>
-  Object.values(devices)
-    .filter(device => !device.removed)
-    .sort((first, second) => Date.parse(first.joinedAt) - Date.parse(second.joinedAt))
+  sortBy(devices, 'joinedAt').filter(device => !device.removed)
 );

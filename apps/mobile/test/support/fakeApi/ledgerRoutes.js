@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getEntryDay } from '../../../src/utils/dates';
 import { getMissingPoints, sumPoints } from '../../../src/utils/points';
+import { isRewardAvailable } from '../../../src/utils/rewards';
 import { buildEntry } from '../rowFactories';
 import { assertAllowed } from './apiError';
 import { commitChanges } from './familyRecord';
@@ -66,11 +67,10 @@ function createSettlement(request) {
 }
 
 function checkRedemption({ children, rewards, rewardRequests }, body) {
-  const { cost, archived, deleted, childIds } = rewards[body.rewardId];
-  const isForChild = childIds.length === 0 || childIds.includes(body.childId);
-  const isUnchanged = cost === body.expectedCost && isForChild && !archived && !deleted;
+  const reward = rewards[body.rewardId];
+  const isUnchanged = reward.cost === body.expectedCost && isRewardAvailable(reward, body.childId);
   const isRequestPending = rewardRequests[body.requestId]?.status === 'pending';
-  const missingPoints = getMissingPoints({ cost }, children[body.childId].balance);
+  const missingPoints = getMissingPoints(reward, children[body.childId].balance);
   assertAllowed(!body.requestId || isRequestPending, 409, 'request_resolved');
   assertAllowed(isUnchanged, 409, 'reward_changed');
   assertAllowed(missingPoints === 0, 422, 'insufficient_balance', { missingPoints });
