@@ -18,10 +18,15 @@ describe('a first download that is interrupted after one page', () => {
     return tablet;
   }
 
-  test('publishes its progress but no data', async () => {
+  test('publishes no data', async () => {
     const tablet = await interruptDownload();
 
     expect(tablet.getState()).toMatchObject({ status: 'downloading', data: { family: null } });
+  });
+
+  test('publishes its progress', async () => {
+    const tablet = await interruptDownload();
+
     expect(tablet.getState().downloadProgress).toBeGreaterThan(0);
   });
 

@@ -88,40 +88,47 @@ describe('a redemption', () => {
     const clock = createTestClock();
     const family = await createTestFamily({ clock, balance: 100, rewards: [{ cost: 30 }] });
     const tablet = await family.joinDevice();
-    const redeem = (pin = TEST_PIN) =>
+    const redeemReward = (pin = TEST_PIN) =>
       tablet.services.ledger.redeem({ childId: family.child.id, reward: family.rewards[0], pin });
-    return { ...family, clock, tablet, redeem };
+    return { ...family, clock, tablet, redeemReward };
   }
 
   /** The user is told "Needs connection", although the server has applied the redemption. */
   async function redeemAndDisconnect() {
     const family = await createFamily();
     disconnectAfterRequest(family.tablet, 'POST /redemptions');
-    await expect(family.redeem()).rejects.toThrow('offline');
+    await expect(family.redeemReward()).rejects.toThrow('offline');
     return family;
   }
 
   test('takes the cost each time that it is made', async () => {
-    const { tablet, redeem } = await createFamily();
+    const { tablet, redeemReward } = await createFamily();
 
-    await redeem();
-    await redeem();
+    await redeemReward();
+    await redeemReward();
 
     expect(getBalance(tablet)).toBe(40);
   });
 
-  test('neither starts parent mode nor stores the PIN hash', async () => {
-    const { tablet, redeem } = await createFamily();
+  test('does not start parent mode', async () => {
+    const { tablet, redeemReward } = await createFamily();
 
-    await redeem();
+    await redeemReward();
 
     expect(tablet.getState().isParentMode).toBe(false);
+  });
+
+  test('does not store the PIN hash', async () => {
+    const { tablet, redeemReward } = await createFamily();
+
+    await redeemReward();
+
     expect([...tablet.storage.secureValues.keys()]).toEqual(['credentials']);
   });
 
   test('with a wrong PIN counts toward the lockout', async () => {
-    const { tablet, redeem } = await createFamily();
-    await Promise.allSettled([redeem('0000')]);
+    const { tablet, redeemReward } = await createFamily();
+    await Promise.allSettled([redeemReward('0000')]);
 
     const unlock = tablet.services.parentMode.unlock('0000');
 
@@ -129,30 +136,30 @@ describe('a redemption', () => {
   });
 
   test('of a repriced reward is refused once the device shows the new cost', async () => {
-    const { device, tablet, rewards, redeem } = await createFamily();
+    const { device, tablet, rewards, redeemReward } = await createFamily();
     tablet.platformAdapters.lifecycle.setForeground(false);
     await device.services.catalog.saveReward({ ...rewards[0], cost: 50 });
     await device.syncNow();
 
-    await expect(redeem()).rejects.toThrow('reward_changed');
+    await expect(redeemReward()).rejects.toThrow('reward_changed');
 
     expect(tablet.getState().data.rewards[rewards[0].id].cost).toBe(50);
   });
 
   test('whose reply is lost succeeds, once', async () => {
-    const { tablet, redeem } = await createFamily();
+    const { tablet, redeemReward } = await createFamily();
     tablet.network.dropNextReply('POST /redemptions');
 
-    await redeem();
+    await redeemReward();
 
     expect(getBalance(tablet)).toBe(70);
   });
 
   test('is not sent when its id cannot be saved', async () => {
-    const { tablet, redeem } = await createFamily();
+    const { tablet, redeemReward } = await createFamily();
     tablet.storage.setDiskFull(true);
 
-    await expect(redeem()).rejects.toThrow('storage_failed');
+    await expect(redeemReward()).rejects.toThrow('storage_failed');
 
     expect(tablet.network.getRequests('POST /redemptions')).toEqual([]);
   });
@@ -160,25 +167,25 @@ describe('a redemption', () => {
   test.each([
     ['reconnecting', () => {}],
     ['a restart', ({ tablet }) => tablet.restart()],
-    ['a wrong PIN', ({ redeem }) => Promise.allSettled([redeem('0000')])],
+    ['a wrong PIN', ({ redeemReward }) => Promise.allSettled([redeemReward('0000')])],
     ['a pull has just shown it', ({ tablet }) => tablet.syncNow()],
   ])('that seemed to fail is charged once when retried after %s', async (_title, runStep) => {
     const family = await redeemAndDisconnect();
     family.tablet.setOffline(false);
     await runStep(family);
 
-    await family.redeem();
+    await family.redeemReward();
 
     expect(getBalance(family.tablet)).toBe(70);
   });
 
   test('is a new one when the earlier outcome has been on screen for minutes', async () => {
-    const { clock, tablet, redeem } = await redeemAndDisconnect();
+    const { clock, tablet, redeemReward } = await redeemAndDisconnect();
     tablet.setOffline(false);
     await tablet.syncNow();
     clock.advanceBy(3 * 60_000);
 
-    await redeem();
+    await redeemReward();
 
     expect(getBalance(tablet)).toBe(40);
   });

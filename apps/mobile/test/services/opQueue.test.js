@@ -70,16 +70,31 @@ describe('a tap', () => {
     expect(device.getState().data.entries[firstEntryId]).toBe(entries[firstEntryId]);
   });
 
-  test('whose reply is lost is sent again and exists once, with no failure shown', async () => {
-    const { server, device, logCard } = await createFamily();
-    device.network.dropNextReply('POST /ops');
+  describe('whose reply is lost', () => {
+    async function logCardWithRetry() {
+      const { server, device, logCard } = await createFamily();
+      device.network.dropNextReply('POST /ops');
+      const entryId = await logCard();
+      await device.waitForState(state => state.isOffline);
+      await device.syncNow();
+      return { server, device, entryId };
+    }
 
-    const entryId = await logCard();
-    await device.waitForState(state => state.isOffline);
-    await device.syncNow();
+    test('exists once after the retry', async () => {
+      const { server, entryId } = await logCardWithRetry();
 
-    expect(getServerEntryIds(server)).toEqual([entryId]);
-    expect(device.getState()).toMatchObject({ pendingOps: [], rejectedOps: [] });
+      expect(getServerEntryIds(server)).toEqual([entryId]);
+    });
+
+    test('shows no failure after the retry', async () => {
+      const { device } = await logCardWithRetry();
+
+      expect(device.getState()).toMatchObject({
+        isOffline: false,
+        pendingOps: [],
+        rejectedOps: [],
+      });
+    });
   });
 
   test.each([0, 1, 2, 3, 4, 5, 6, 7, 8])(

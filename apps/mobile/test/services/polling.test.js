@@ -110,16 +110,38 @@ test("another device's taps still show on a full disk", async () => {
   expect(getLogIds(tablet)).toEqual([entryId]);
 });
 
-test.each([200, 401, 403])(
-  'a captive portal that answers %i makes the device offline and keeps its changes',
-  async status => {
+describe.each([200, 401, 403])('a captive portal that answers %i', status => {
+  async function logCardBehindPortal() {
     const { device, logCard } = await createFamily();
     device.network.intercept('', () => ({ status, data: '<html>Hotel Wi-Fi</html>' }));
-
     await logCard();
     await jest.advanceTimersByTimeAsync(60_000);
+    return device;
+  }
+
+  test('makes the device offline instead of wiping it', async () => {
+    const device = await logCardBehindPortal();
 
     expect(device.getState()).toMatchObject({ status: 'ready', isOffline: true });
+  });
+
+  test('leaves a change waiting', async () => {
+    const device = await logCardBehindPortal();
+
     expect(selectWaitingChangeCount(device.getState())).toBe(1);
-  }
-);
+  });
+});
+
+test.each([
+  ['online', false],
+  ['offline', true],
+])('a session that stops while %s leaves no timer', async (_title, isOffline) => {
+  const { device, logCard } = await createFamily();
+  device.setOffline(isOffline);
+  await logCard();
+  await runPendingWork();
+
+  await device.services.session.stop();
+
+  expect(jest.getTimerCount()).toBe(0);
+});

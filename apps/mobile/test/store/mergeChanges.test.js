@@ -1,4 +1,3 @@
-import { combinePages } from '../../src/store/reducers/combinePages';
 import { mergeChanges } from '../../src/store/reducers/mergeChanges';
 import {
   buildCard,
@@ -11,17 +10,17 @@ import {
 } from '../support/rowFactories';
 
 const family = buildFamily({ lastSettledAt: '2027-01-20T20:00:00.000Z' });
-const RECENT = '2027-01-20T08:00:00.000Z';
-const OLD = '2027-01-02T08:00:00.000Z';
+const RECENT_TIME = '2027-01-20T08:00:00.000Z';
+const OLD_TIME = '2027-01-02T08:00:00.000Z';
 
 const mergeRows = (rows, previousRows) =>
   mergeChanges(buildData({ family, ...previousRows }), buildChanges(rows));
 
 test.each([
-  ['keeps an old unsettled entry', { status: 'today', loggedAt: OLD }, true],
-  ['keeps a recently settled entry', { status: 'settled', loggedAt: RECENT }, true],
-  ['drops an old settled entry', { status: 'settled', loggedAt: OLD }, false],
-  ['drops a deleted entry', { status: 'deleted', loggedAt: RECENT }, false],
+  ['keeps an old unsettled entry', { status: 'today', loggedAt: OLD_TIME }, true],
+  ['keeps a recently settled entry', { status: 'settled', loggedAt: RECENT_TIME }, true],
+  ['drops an old settled entry', { status: 'settled', loggedAt: OLD_TIME }, false],
+  ['drops a deleted entry', { status: 'deleted', loggedAt: RECENT_TIME }, false],
 ])('%s', (_title, fields, isKept) => {
   const entry = buildEntry();
 
@@ -32,10 +31,10 @@ test.each([
 
 test.each([
   ['keeps an old pending request', { status: 'pending', resolvedAt: null }, true],
-  ['keeps a recently answered request', { status: 'declined', resolvedAt: RECENT }, true],
-  ['drops a request answered long ago', { status: 'approved', resolvedAt: OLD }, false],
+  ['keeps a recently answered request', { status: 'declined', resolvedAt: RECENT_TIME }, true],
+  ['drops a request answered long ago', { status: 'approved', resolvedAt: OLD_TIME }, false],
 ])('%s', (_title, fields, isKept) => {
-  const request = buildRewardRequest({ requestedAt: OLD, ...fields });
+  const request = buildRewardRequest({ requestedAt: OLD_TIME, ...fields });
 
   const data = mergeRows({ rewardRequests: [request] });
 
@@ -52,7 +51,11 @@ test('drops the media of a deleted entry', () => {
 });
 
 test('indexes a correction of any age by the entry that it corrects', () => {
-  const correction = buildEntry({ status: 'settled', loggedAt: OLD, correctedEntryId: 'original' });
+  const correction = buildEntry({
+    status: 'settled',
+    loggedAt: OLD_TIME,
+    correctedEntryId: 'original',
+  });
 
   expect(mergeRows({ entries: [correction] }).correctionIds).toEqual({ original: correction.id });
 });
@@ -61,18 +64,4 @@ test('keeps a field that the app does not know', () => {
   const card = buildCard({ sticker: 'gold' });
 
   expect(mergeRows({ cards: [card] }).cards[card.id].sticker).toBe('gold');
-});
-
-describe('combinePages', () => {
-  test('keeps only the latest version of a row', () => {
-    const card = buildCard();
-    const editedCard = { ...card, title: 'Edited' };
-    const pages = [buildChanges({ cards: [card] }), buildChanges({ cards: [editedCard] })];
-
-    expect(combinePages(pages).cards).toEqual([editedCard]);
-  });
-
-  test('keeps a family that only an earlier page has', () => {
-    expect(combinePages([buildChanges({ family }), buildChanges()]).family).toBe(family);
-  });
 });

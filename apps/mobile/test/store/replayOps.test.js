@@ -123,13 +123,18 @@ describe('cards and rewards', () => {
 });
 
 describe('reward requests', () => {
-  test('a second pending request for the same reward is not shown', () => {
-    const request = buildRewardRequest();
-    const payload = { id: 'second', childId: request.childId, rewardId: request.rewardId };
+  test.each([
+    ['is not shown while the first is pending', 'pending', ['first']],
+    ['is shown once the first is declined', 'declined', ['first', 'second']],
+  ])('a second request for the same reward %s', (_title, status, expectedIds) => {
+    const child = buildChild();
+    const request = buildRewardRequest({ id: 'first', childId: child.id, status });
+    const confirmedData = buildData({ children: [child], rewardRequests: [request] });
+    const payload = { id: 'second', childId: child.id, rewardId: request.rewardId };
 
-    const data = replayOp(buildData({ rewardRequests: [request] }), 'request.create', payload);
+    const data = replayOp(confirmedData, 'request.create', payload);
 
-    expect(Object.values(data.rewardRequests)).toEqual([request]);
+    expect(Object.keys(data.rewardRequests)).toEqual(expectedIds);
   });
 
   test('an approved request cannot be cancelled', () => {

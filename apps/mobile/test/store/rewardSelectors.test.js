@@ -1,5 +1,3 @@
-import keyBy from 'lodash/keyBy';
-
 import { createInitialState } from '../../src/store/createAppStore';
 import { selectGoalReward } from '../../src/store/selectors/goals';
 import {
@@ -7,21 +5,24 @@ import {
   selectPendingRequests,
   selectRequestBadgeCount,
 } from '../../src/store/selectors/rewardRequests';
-import { buildChild, buildDevice, buildReward, buildRewardRequest } from '../support/rowFactories';
+import {
+  buildChild,
+  buildData,
+  buildDevice,
+  buildReward,
+  buildRewardRequest,
+} from '../support/rowFactories';
 
 /** Maya has asked for the zoo trip on this device. Each option overrides fields of that row. */
 function buildState({ child, device, reward, request, preferences = {} }) {
-  const state = createInitialState();
   const requestIds = { id: 'request', childId: 'maya', rewardId: 'zoo', deviceId: 'tablet' };
-  const children = [buildChild({ id: 'maya', ...child }), buildChild({ id: 'leo', sortOrder: 1 })];
-  const data = {
-    ...state.data,
-    children: keyBy(children, 'id'),
-    devices: { tablet: buildDevice({ id: 'tablet', ...device }) },
-    rewards: { zoo: buildReward({ id: 'zoo', ...reward }) },
-    rewardRequests: { request: buildRewardRequest({ ...requestIds, ...request }) },
-  };
-  return { ...state, deviceId: 'tablet', preferences, data };
+  const data = buildData({
+    children: [buildChild({ id: 'maya', ...child }), buildChild({ id: 'leo', sortOrder: 1 })],
+    devices: [buildDevice({ id: 'tablet', ...device })],
+    rewards: [buildReward({ id: 'zoo', ...reward })],
+    rewardRequests: [buildRewardRequest({ ...requestIds, ...request })],
+  });
+  return { ...createInitialState(), deviceId: 'tablet', preferences, data };
 }
 
 describe('selectGoalReward', () => {

@@ -1,4 +1,12 @@
-import { formatHoursAndMinutes } from '../../src/utils/durations';
+import { formatHoursAndMinutes, formatMinutesAndSeconds } from '../../src/utils/durations';
+
+test.each([
+  [300, '5:00'],
+  [61, '1:01'],
+  [0, '0:00'],
+])('formatMinutesAndSeconds formats %i as "%s"', (totalSeconds, expected) => {
+  expect(formatMinutesAndSeconds(totalSeconds)).toBe(expected);
+});
 
 test.each([
   [1440, '24 h'],

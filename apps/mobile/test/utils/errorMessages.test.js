@@ -4,7 +4,7 @@ test.each([
   ['offline', 'Needs connection'],
   ['nothing_to_settle', 'Nothing to settle'],
   ['already_settled', 'Already settled'],
-])('words %s as "%s"', (code, expected) => {
+])('maps %s to "%s"', (code, expected) => {
   expect(getErrorMessage({ code })).toBe(expected);
 });
 
