@@ -7,10 +7,11 @@ import { renderApp } from './renderApp';
  *
  * @param {string} title
  * @param {object} [familyOptions] Those of `createTestFamily`, whose result this returns.
+ * @param {object} [window] That of `renderApp`.
  */
-export async function renderSetting(title, familyOptions) {
+export async function renderSetting(title, familyOptions, window) {
   const family = await createTestFamily(familyOptions);
-  await renderApp(family.device);
+  await renderApp(family.device, window);
   await openTab('Settings');
   await pressRow(title);
   return family;

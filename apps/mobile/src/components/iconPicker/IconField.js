@@ -11,7 +11,7 @@ import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { Panel } from '../common/Panel';
 import { SectionLabel } from '../common/SectionLabel';
-import { IconCell } from './IconCell';
+import { IconGrid } from './IconGrid';
 import { IconLibrarySheet } from './IconLibrarySheet';
 import { IconSetTabs } from './IconSetTabs';
 import { useIconColumnCount } from './useIconColumnCount';
@@ -44,8 +44,6 @@ export function IconField({ control, suggestedEmoji }) {
   // The last cell opens the library.
   const optionCount = columnCount * ROW_COUNT - 1;
   const options = getGridOptions({ iconSet, suggestedEmoji, pinnedOption, optionCount });
-  // Rounded down, because widths that sum to just over 100% would wrap the last column.
-  const cellStyle = { width: `${Math.floor(1000 / columnCount) / 10}%` };
 
   function selectOption(option) {
     Haptics.selectionAsync();
@@ -71,25 +69,20 @@ export function IconField({ control, suggestedEmoji }) {
             style={styles.search}
           />
         </IconSetTabs>
-        <View role="radiogroup" aria-label="Suggested icons" style={styles.grid}>
-          {options.map(option => (
-            <IconCell
-              key={option.icon}
-              option={option}
-              isSelected={option.icon === value}
-              onSelect={selectOption}
-              style={cellStyle}
-            />
-          ))}
-          <View style={[styles.moreCell, cellStyle]}>
+        <IconGrid
+          label="Suggested icons"
+          options={options}
+          selectedIcon={value}
+          onSelect={selectOption}
+          trailing={
             <IconButton
               icon="ellipsis-horizontal"
               label="More icons"
               onPress={() => setLibraryMode('browse')}
               style={styles.moreButton}
             />
-          </View>
-        </View>
+          }
+        />
       </Panel>
       <IconLibrarySheet
         isVisible={libraryMode !== null}
@@ -107,7 +100,5 @@ export function IconField({ control, suggestedEmoji }) {
 const useStyles = createStylesHook(colors => ({
   panel: { gap: spacing.sm, padding: spacing.sm },
   search: { justifyContent: 'flex-start', backgroundColor: colors.surfaceMuted },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  moreCell: { alignItems: 'center', justifyContent: 'center' },
   moreButton: { borderRadius: radii.field, backgroundColor: colors.surfaceMuted },
 }));
