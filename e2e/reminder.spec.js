@@ -20,6 +20,7 @@ test('schedules the evening reminder at the chosen time', async ({ seedFamily, o
 
   await page.getByRole('switch', { name: 'Evening reminder' }).click();
   await page.getByRole('radio', { name: '8:00 PM' }).click();
+  await page.getByRole('radio', { name: '8:00 PM', checked: true }).waitFor();
   await pressButton(page, '15 minutes earlier');
 
   await expect.poll(() => readScheduledReminder(page)).toMatchObject({ hour: 19, minute: 45 });

@@ -5,6 +5,7 @@ import { InlineMessage } from '../../components/common/InlineMessage';
 import { ListGroup } from '../../components/common/ListGroup';
 import { Screen } from '../../components/common/Screen';
 import { SwitchRow } from '../../components/common/SwitchRow';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { NotificationPreview } from './NotificationPreview';
 import { ReminderTimePicker } from './ReminderTimePicker';
@@ -13,11 +14,14 @@ import { REMINDER_CONTENT, useReminder } from './useReminder';
 export function ReminderScreen() {
   const { device } = useServices().platformAdapters;
   const { reminder, canSetTime, isPermissionDenied, error, setEnabled, setTime } = useReminder();
+  const { isShort, hasLargeText } = useLayout();
+  // Without room, the preview would push the result of pressing the switch out of view.
+  const hasPreview = !(isShort && hasLargeText);
 
   return (
     <Screen title="Reminder">
-      <NotificationPreview {...REMINDER_CONTENT} />
-      <ListGroup footnote="Only this device is reminded, and it needs no connection.">
+      {hasPreview && <NotificationPreview {...REMINDER_CONTENT} />}
+      <ListGroup footnote="Only this device is reminded, even offline.">
         <SwitchRow
           title="Evening reminder"
           leading={<IconBadge name="notifications" />}
@@ -31,7 +35,7 @@ export function ReminderScreen() {
           <InlineMessage
             variant="error"
             icon="notifications-off"
-            message="Notifications are off for Kudojar. Allow them in this device's settings, then switch the reminder on."
+            message="Notifications are off for Kudojar. Allow them in the device settings."
           />
           <Button
             label="Open device settings"

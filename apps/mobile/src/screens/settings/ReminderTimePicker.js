@@ -1,3 +1,4 @@
+import * as Haptics from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../styles';
@@ -18,6 +19,11 @@ export function ReminderTimePicker({ time, onChange }) {
   const timeText = formatTimeOfDay(time, timeFormat);
   useAnnouncement(`Every day at ${timeText}`);
 
+  function selectTime(nextTime) {
+    Haptics.selectionAsync();
+    onChange(nextTime);
+  }
+
   return (
     <View>
       <SectionLabel>Every day at</SectionLabel>
@@ -25,7 +31,7 @@ export function ReminderTimePicker({ time, onChange }) {
         <IconButton
           icon="remove"
           label={`${STEP_MINUTES} minutes earlier`}
-          onPress={() => onChange(addMinutes(time, -STEP_MINUTES))}
+          onPress={() => selectTime(addMinutes(time, -STEP_MINUTES))}
         />
         <AppText variant="titleLarge" align="center" style={styles.time}>
           {timeText}
@@ -33,7 +39,7 @@ export function ReminderTimePicker({ time, onChange }) {
         <IconButton
           icon="add"
           label={`${STEP_MINUTES} minutes later`}
-          onPress={() => onChange(addMinutes(time, STEP_MINUTES))}
+          onPress={() => selectTime(addMinutes(time, STEP_MINUTES))}
         />
       </Panel>
       <View role="radiogroup" aria-label="Suggested times" style={styles.presets}>
@@ -45,7 +51,7 @@ export function ReminderTimePicker({ time, onChange }) {
               role="radio"
               label={label}
               isSelected={label === timeText}
-              onPress={() => onChange(preset)}
+              onPress={() => selectTime(preset)}
               style={styles.preset}
             />
           );
@@ -59,5 +65,5 @@ const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   time: { flex: 1 },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.sm },
-  preset: { flexGrow: 1 },
+  preset: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

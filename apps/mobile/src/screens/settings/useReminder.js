@@ -16,10 +16,16 @@ export const REMINDER_CONTENT = {
 export function useReminder() {
   const { preferences, platformAdapters } = useServices();
   const { reminders } = platformAdapters;
-  const { reminder: savedReminder, isBlocked, refreshPermission } = useSavedReminder();
+  const {
+    reminder: savedReminder,
+    hasPermission,
+    isBlocked,
+    refreshPermission,
+  } = useSavedReminder();
 
   async function applyChange({ reminder, needsPermission }) {
     if (needsPermission && !(await reminders.requestPermission()).granted) {
+      await refreshPermission();
       return { isPermissionDenied: true };
     }
     if (reminder.isEnabled) {
@@ -35,12 +41,12 @@ export function useReminder() {
   // Mutations of one scope run in order, so the last of several quick changes is the one scheduled.
   const change = useMutation({ mutationFn: applyChange, scope: { id: 'reminder' } });
   const reminder = change.isPending ? change.variables.reminder : savedReminder;
-  const wasRequestDenied = Boolean(change.data?.isPermissionDenied);
+  const isRequestDenied = Boolean(change.data?.isPermissionDenied) && !hasPermission;
 
   return {
     reminder,
     canSetTime: reminder.isEnabled && savedReminder.isEnabled,
-    isPermissionDenied: !reminder.isEnabled && (isBlocked || wasRequestDenied),
+    isPermissionDenied: !reminder.isEnabled && (isBlocked || isRequestDenied),
     error: change.error,
     setEnabled: isEnabled =>
       change.mutate({ reminder: { ...reminder, isEnabled }, needsPermission: isEnabled }),

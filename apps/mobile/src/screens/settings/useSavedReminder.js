@@ -8,8 +8,9 @@ import { selectReminder } from '../../store/selectors/reminder';
 /**
  * The permission can be revoked in the system settings, so it is read again on every resume.
  *
- * @returns {{reminder: object, isBlocked: boolean, refreshPermission: () => Promise<unknown>}}
- *   A blocked reminder stays scheduled, but reads as disabled until the permission returns.
+ * @returns {{reminder: object, hasPermission: boolean, isBlocked: boolean,
+ *   refreshPermission: () => Promise<unknown>}} A blocked reminder stays scheduled, but reads as
+ *   disabled until the permission returns.
  */
 export function useSavedReminder() {
   const { reminders, lifecycle } = useServices().platformAdapters;
@@ -26,6 +27,7 @@ export function useSavedReminder() {
 
   return {
     reminder: { isEnabled: isEnabled && hasPermission, time },
+    hasPermission,
     isBlocked: isEnabled && !hasPermission,
     refreshPermission: refetch,
   };
