@@ -23,6 +23,30 @@ export function CatalogList({ type }) {
     return <CatalogSorter type={type} items={activeItems} onDone={() => setIsSorting(false)} />;
   }
 
+  const addButton = (
+    <Button icon="add" label={`Add ${noun}`} onPress={() => type.openEditor(navigation)} />
+  );
+
+  if (items.length === 0) {
+    return (
+      <Screen title={type.listTitle}>
+        <EmptyState
+          illustration={<JarWithItems items={type.exampleItems} />}
+          title={`Add your first ${noun}`}
+          message={type.emptyMessage}
+        >
+          {addButton}
+          <Button
+            icon="sparkles"
+            label={`Choose starter ${noun}s`}
+            variant="secondary"
+            onPress={() => navigation.navigate('StarterPack')}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
   const reorderButton = (
     <IconButton
       icon="swap-vertical"
@@ -33,38 +57,20 @@ export function CatalogList({ type }) {
     />
   );
 
-  const footer =
-    items.length < maxCount ? (
-      <Button icon="add" label={`Add ${noun}`} onPress={() => type.openEditor(navigation)} />
-    ) : (
-      <InlineMessage
-        message={`A family can have up to ${maxCount} ${noun}s, archived ones included. Edit one, or delete one that was never used.`}
-      />
-    );
+  const limitMessage = (
+    <InlineMessage
+      message={`A family can have up to ${maxCount} ${noun}s, archived ones included. Delete an unused one to add more.`}
+    />
+  );
 
   return (
     <Screen
       title={type.listTitle}
       headerAction={activeItems.length > 1 && reorderButton}
-      footer={footer}
-      isScrollable={items.length === 0}
+      footer={items.length < maxCount ? addButton : limitMessage}
+      isScrollable={false}
     >
-      {items.length > 0 ? (
-        <CatalogRows type={type} items={items} />
-      ) : (
-        <EmptyState
-          illustration={<JarWithItems items={type.exampleItems} />}
-          title={`Add your first ${noun}`}
-          message={type.emptyMessage}
-        >
-          <Button
-            icon="sparkles"
-            label={`Choose starter ${noun}s`}
-            variant="secondary"
-            onPress={() => navigation.navigate('StarterPack')}
-          />
-        </EmptyState>
-      )}
+      <CatalogRows type={type} items={items} />
     </Screen>
   );
 }

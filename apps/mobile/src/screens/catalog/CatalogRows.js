@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../styles';
@@ -41,22 +41,35 @@ function createListRows(items) {
 /** The virtualized list of `items`, by kind and with archived ones last. */
 export function CatalogRows({ type, items }) {
   const columnStyle = useColumnStyle();
+  const listRef = useRef(null);
   const [query, setQuery] = useState('');
   const isSearchable = items.length >= MIN_SEARCHABLE_ITEM_COUNT || query !== '';
+
+  function handleQueryChange(text) {
+    setQuery(text);
+    listRef.current.scrollToTop({ animated: false });
+  }
 
   return (
     <>
       {isSearchable && (
         <View style={[styles.search, columnStyle]}>
-          <SearchField label={`Search ${type.noun}s`} value={query} onChangeText={setQuery} />
+          <SearchField
+            label={`Search ${type.noun}s`}
+            value={query}
+            onChangeText={handleQueryChange}
+          />
         </View>
       )}
       <VirtualList
+        ref={listRef}
         data={createListRows(filterItemsByTitle(items, query))}
         keyExtractor={row => row.item.id}
         renderItem={({ item: row }) => <CatalogRow type={type} {...row} />}
         ListEmptyComponent={
-          <EmptyState icon="search" title="Nothing found" message="Try another word." />
+          <View style={styles.empty}>
+            <EmptyState icon="search" title="Nothing found" message="Try another word." />
+          </View>
         }
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -100,5 +113,6 @@ function CatalogRow({ type, item, heading, isLast }) {
 
 const styles = StyleSheet.create({
   search: { paddingVertical: spacing.xs },
+  empty: { paddingTop: spacing.xl },
   heading: { paddingTop: spacing.base },
 });

@@ -7,6 +7,7 @@ import { maxFontScales } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -24,8 +25,9 @@ export function CatalogSorter({ type, items, onDone }) {
   const { reorderItems } = type.getActions(useServices());
   const { showErrorToast } = useToast();
   const [selectedId, setSelectedId] = useState(null);
-  // Every kind of back navigation returns to the list.
-  usePreventRemove(true, onDone);
+  const isParentMode = useAppStore(state => state.isParentMode);
+  // Back navigation returns to the list, unless the lock screen covers both.
+  usePreventRemove(isParentMode, onDone);
 
   const sections = groupItemsByKind(items);
   const isSelectedItem = item => item.id === selectedId;
@@ -68,7 +70,7 @@ export function CatalogSorter({ type, items, onDone }) {
         maxFontSizeMultiplier={maxFontScales.compact}
         style={columnStyle}
       >
-        {isDraggable ? 'Drag a handle, or tap' : 'Tap'} a {type.noun} and use the buttons.
+        {isDraggable ? 'Drag a handle, or tap' : 'Tap'} a {type.noun} to move it.
       </AppText>
       {isDraggable ? (
         <DraggableList {...listProps} onReorder={saveOrder} />

@@ -2,9 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../styles';
 import { Button } from '../../components/common/Button';
+import { useLayout } from '../../hooks/useLayout';
 
 /** The alternative to dragging. `index` is the selected item's, or -1 without a selection. */
 export function MoveButtons({ index, itemCount, onMove }) {
+  const { isNarrow, hasLargeText } = useLayout();
+  const hasIcons = !isNarrow && !hasLargeText;
   const moves = [
     { label: 'Top', description: 'Move to top', toIndex: 0 },
     { label: 'Up', description: 'Move up', icon: 'arrow-up', toIndex: index - 1 },
@@ -21,7 +24,7 @@ export function MoveButtons({ index, itemCount, onMove }) {
           key={label}
           label={label}
           aria-label={description}
-          icon={icon}
+          icon={hasIcons ? icon : undefined}
           variant="secondary"
           isCompact
           disabled={!canMoveTo(toIndex)}
@@ -34,6 +37,6 @@ export function MoveButtons({ index, itemCount, onMove }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1, paddingHorizontal: 0 },
 });
