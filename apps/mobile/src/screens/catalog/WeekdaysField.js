@@ -4,11 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../styles';
 import { Chip } from '../../components/common/Chip';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocaleSettings } from '../../hooks/useLocaleSettings';
 import { formatWeekday, getOrderedWeekdays } from '../../utils/weekdays';
 
 export function WeekdaysField({ control }) {
   const { firstWeekdayIndex } = useLocaleSettings();
+  const { isNarrow, hasLargeText } = useLayout();
+  // Seven touch targets do not fit across a narrow window.
+  const hasTwoRows = isNarrow || hasLargeText;
   const {
     field: { value, onChange },
   } = useController({ control, name: 'weekdays' });
@@ -20,17 +24,16 @@ export function WeekdaysField({ control }) {
   }
 
   return (
-    <View role="group" aria-label="Days" style={styles.row}>
+    <View role="group" aria-label="Days" style={hasTwoRows ? styles.twoRows : styles.oneRow}>
       {getOrderedWeekdays(firstWeekdayIndex).map(weekday => (
         <Chip
           key={weekday}
           role="checkbox"
-          label={formatWeekday(weekday, 'dd')}
+          label={formatWeekday(weekday, hasTwoRows ? 'ddd' : 'dd')}
           aria-label={formatWeekday(weekday, 'dddd')}
           isSelected={value.includes(weekday)}
           onPress={() => toggleWeekday(weekday)}
-          hitSlop={spacing.xs}
-          style={styles.day}
+          style={hasTwoRows ? styles.wideDay : styles.day}
         />
       ))}
     </View>
@@ -38,6 +41,8 @@ export function WeekdaysField({ control }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  day: { flex: 1, minWidth: 0, paddingHorizontal: 0 },
+  oneRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  day: { width: '13.5%', paddingHorizontal: 0 },
+  twoRows: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  wideDay: { width: '23.9%', paddingHorizontal: 0 },
 });
