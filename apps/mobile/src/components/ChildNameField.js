@@ -5,7 +5,7 @@ export function ChildNameField({ name = 'name', ...props }) {
   return (
     <FormTextField
       name={name}
-      placeholder="Name or nickname"
+      placeholder="First name"
       characterLimit={MAX_CHILD_NAME_LENGTH}
       autoCapitalize="words"
       autoComplete="off"

@@ -4,7 +4,16 @@ import { ErrorMessage } from './common/ErrorMessage';
 import { Screen } from './common/Screen';
 
 /** A form with a save button. `isSaved` and `error` come from `useEditorWrite`. */
-export function EditorScreen({ title, saveLabel, onSave, isDirty, isSaved, error, children }) {
+export function EditorScreen({
+  title,
+  preview,
+  saveLabel,
+  onSave,
+  isDirty,
+  isSaved,
+  error,
+  children,
+}) {
   const footer = (
     <>
       <ErrorMessage error={error} />
@@ -14,7 +23,7 @@ export function EditorScreen({ title, saveLabel, onSave, isDirty, isSaved, error
 
   return (
     <>
-      <Screen title={title} footer={footer}>
+      <Screen title={title} aside={preview} footer={footer}>
         {children}
       </Screen>
       <DiscardChangesGuard hasChanges={isDirty && !isSaved} />

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
+import { MAX_CHILD_NAME_LENGTH } from '../config/limits';
+import { createTextRules } from '../utils/validation';
 import { ChildAvatar } from './ChildAvatar';
 import { ChildNameField } from './ChildNameField';
 import { AppText } from './common/AppText';
 import { Panel } from './common/Panel';
-import { MAX_CHILD_NAME_LENGTH } from '../config/limits';
-import { createTextRules } from '../utils/validation';
 
 const RULES = createTextRules({
   maxLength: MAX_CHILD_NAME_LENGTH,

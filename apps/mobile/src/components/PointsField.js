@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { maxFontScales, sizes, spacing, typography } from '../../styles';
 import { MAX_CARD_POINTS } from '../config/limits';
@@ -40,7 +40,14 @@ export function PointsField({
 
   function selectNumber(nextNumber) {
     Haptics.selectionAsync();
-    onChange(String(Math.min(maximum, nextNumber)));
+    onChange(String(nextNumber));
+  }
+
+  function stepNumber(step) {
+    const nextNumber = Math.min(maximum, number + step);
+    selectNumber(nextNumber);
+    // A screen reader's focus stays on the button, which does not show the value.
+    AccessibilityInfo.announceForAccessibility(formatNumber(nextNumber));
   }
 
   return (
@@ -62,7 +69,7 @@ export function PointsField({
               icon="remove"
               label={`Decrease ${label.toLowerCase()}`}
               disabled={number <= 1}
-              onPress={() => selectNumber(number - 1)}
+              onPress={() => stepNumber(-1)}
             />
           }
           trailing={
@@ -70,13 +77,17 @@ export function PointsField({
               icon="add"
               label={`Increase ${label.toLowerCase()}`}
               disabled={number >= maximum}
-              onPress={() => selectNumber(number + 1)}
+              onPress={() => stepNumber(1)}
             />
           }
           frameStyle={[styles.stepper, { flexBasis: hasLargeText ? '100%' : minStepperWidth }]}
           style={styles.input}
         />
-        <View role="radiogroup" style={[styles.presets, { flexBasis: minPresetsWidth }]}>
+        <View
+          role="radiogroup"
+          aria-label="Suggested amounts"
+          style={[styles.presets, { flexBasis: minPresetsWidth }]}
+        >
           {presets.map(preset => (
             <Chip
               key={preset}

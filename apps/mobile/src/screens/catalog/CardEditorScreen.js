@@ -2,17 +2,16 @@ import { IconField } from '../../components/iconPicker/IconField';
 import { KindField } from '../../components/KindField';
 import { PointsField } from '../../components/PointsField';
 import { CARD_EMOJI } from '../../config/suggestedEmoji';
+import { CardPreview } from './CardPreview';
 import { CatalogEditor } from './CatalogEditor';
 import { CARD_TYPE } from './catalogTypes';
 import { ChildIdsField } from './ChildIdsField';
-import { CardPreview } from './ItemPreviews';
 import { ScheduleFields } from './ScheduleFields';
 import { TitleField } from './TitleField';
 
-function renderFields(control) {
+function CardFields({ control }) {
   return (
     <>
-      <CardPreview control={control} />
       <KindField control={control} />
       <TitleField control={control} placeholder="Name the habit" />
       <PointsField control={control} />
@@ -25,6 +24,11 @@ function renderFields(control) {
 
 export function CardEditorScreen({ route }) {
   return (
-    <CatalogEditor type={CARD_TYPE} itemId={route.params?.cardId} renderFields={renderFields} />
+    <CatalogEditor
+      type={CARD_TYPE}
+      itemId={route.params?.cardId}
+      Preview={CardPreview}
+      Fields={CardFields}
+    />
   );
 }

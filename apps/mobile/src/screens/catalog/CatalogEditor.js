@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { EditorScreen } from '../../components/EditorScreen';
@@ -10,17 +9,19 @@ import { useToast } from '../../hooks/useToast';
 import { getChangedFields } from '../../utils/changedFields';
 import { ItemActions } from './ItemActions';
 
-/** The editor screen of a catalog `type`. Without `itemId` it creates an item. */
-export function CatalogEditor({ type, itemId, renderFields }) {
+/**
+ * The editor screen of a catalog `type`. Without `itemId` it creates an item. `Preview` and
+ * `Fields` receive the form's `control`.
+ */
+export function CatalogEditor({ type, itemId, Preview, Fields }) {
   const { saveItem, deleteItem } = type.getActions(useServices());
   const { showToast } = useToast();
   const item = useAppStore(state => type.selectItems(state).find(({ id }) => id === itemId));
   const { control, handleSubmit, formState } = useForm({
     defaultValues: type.createFormValues(item),
   });
-  const { writeAndClose, isSaved, error } = useEditorWrite();
-  const [hasRequestedDelete, setHasRequestedDelete] = useState(false);
-  const isDeletedElsewhere = itemId !== undefined && !item && !hasRequestedDelete;
+  const { writeAndClose, isSaving, isSaved, error } = useEditorWrite();
+  const isDeletedElsewhere = itemId !== undefined && !item && !isSaving && !isSaved;
 
   function saveDraft(values, fields) {
     const initialFields = item ? type.parseFormValues(formState.defaultValues) : {};
@@ -37,7 +38,6 @@ export function CatalogEditor({ type, itemId, renderFields }) {
   }
 
   async function deleteUnusedItem() {
-    setHasRequestedDelete(true);
     await deleteItem(item.id);
     showToast({ icon: item.icon, message: `${item.title} deleted` });
   }
@@ -45,18 +45,19 @@ export function CatalogEditor({ type, itemId, renderFields }) {
   return (
     <EditorScreen
       title={`${itemId ? 'Edit' : 'New'} ${type.noun}`}
+      preview={<Preview control={control} />}
       saveLabel={`Save ${type.noun}`}
       onSave={handleSubmit(values => writeAndClose(() => saveDraft(values)))}
       isDirty={formState.isDirty}
       isSaved={isSaved}
       error={error}
     >
-      {isDeletedElsewhere && !isSaved && (
+      {isDeletedElsewhere && (
         <InlineMessage
           message={`This ${type.noun} was deleted on another device. Saving adds it again.`}
         />
       )}
-      {renderFields(control)}
+      <Fields control={control} />
       {item && (
         <ItemActions
           type={type}

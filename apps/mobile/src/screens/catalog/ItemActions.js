@@ -4,8 +4,10 @@ import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { IconBadge } from '../../components/common/IconBadge';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
+import { useAppStore } from '../../hooks/useAppStore';
 
 export function ItemActions({ type: { noun, tabName }, item, onToggleArchived, onDelete }) {
+  const isParentMode = useAppStore(state => state.isParentMode);
   // 'idle', 'confirming' or 'confirmed'.
   const [deleteStatus, setDeleteStatus] = useState('idle');
 
@@ -38,11 +40,11 @@ export function ItemActions({ type: { noun, tabName }, item, onToggleArchived, o
         )}
       </ListGroup>
       <ConfirmSheet
-        isVisible={deleteStatus === 'confirming' && !item.isUsed}
+        isVisible={deleteStatus === 'confirming' && isParentMode && !item.isUsed}
         isDestructive
         icon="trash"
         title={`Delete “${item.title}”?`}
-        message={`This ${noun} goes from every device, and can't be brought back.`}
+        message={`This removes the ${noun} from every device. It can't be brought back.`}
         confirmLabel="Delete"
         onConfirm={() => setDeleteStatus('confirmed')}
         onClose={() => setDeleteStatus('idle')}

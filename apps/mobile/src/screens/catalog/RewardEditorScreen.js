@@ -5,15 +5,14 @@ import { REWARD_EMOJI } from '../../config/suggestedEmoji';
 import { CatalogEditor } from './CatalogEditor';
 import { REWARD_TYPE } from './catalogTypes';
 import { ChildIdsField } from './ChildIdsField';
-import { RewardPreview } from './ItemPreviews';
+import { RewardPreview } from './RewardPreview';
 import { TitleField } from './TitleField';
 
 const COST_PRESETS = [50, 100, 250];
 
-function renderFields(control) {
+function RewardFields({ control }) {
   return (
     <>
-      <RewardPreview control={control} />
       <TitleField control={control} placeholder="Name the treat" />
       <PointsField
         control={control}
@@ -30,6 +29,11 @@ function renderFields(control) {
 
 export function RewardEditorScreen({ route }) {
   return (
-    <CatalogEditor type={REWARD_TYPE} itemId={route.params?.rewardId} renderFields={renderFields} />
+    <CatalogEditor
+      type={REWARD_TYPE}
+      itemId={route.params?.rewardId}
+      Preview={RewardPreview}
+      Fields={RewardFields}
+    />
   );
 }

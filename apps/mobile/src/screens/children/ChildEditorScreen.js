@@ -1,9 +1,6 @@
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useForm } from 'react-hook-form';
 
-import { radii, spacing } from '../../../styles';
-import { ChildAvatar } from '../../components/ChildAvatar';
 import { ChildNameField } from '../../components/ChildNameField';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FirstChildNameField } from '../../components/FirstChildNameField';
@@ -12,12 +9,13 @@ import { CHILD_EMOJI } from '../../config/suggestedEmoji';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useEditorWrite } from '../../hooks/useEditorWrite';
 import { useServices } from '../../hooks/useServices';
-import { createStylesHook } from '../../hooks/useTheme';
+import { useToast } from '../../hooks/useToast';
 import { selectAllChildren, selectHasSiblings } from '../../store/selectors/children';
 import { getChangedFields } from '../../utils/changedFields';
 import { createChildNameRules, suggestAvatar } from '../../utils/childForms';
 import { normalizeText } from '../../utils/text';
 import { ArchiveChildRow } from './ArchiveChildRow';
+import { AvatarPreview } from './AvatarPreview';
 import { ColorField } from './ColorField';
 
 function createFormValues(child, siblings) {
@@ -27,6 +25,7 @@ function createFormValues(child, siblings) {
 
 export function ChildEditorScreen({ route }) {
   const { saveChild } = useServices().children;
+  const { showToast } = useToast();
   const allChildren = useAppStore(selectAllChildren);
   const hasSiblings = useAppStore(selectHasSiblings);
   const child = allChildren.find(({ id }) => id === route.params?.childId);
@@ -47,49 +46,35 @@ export function ChildEditorScreen({ route }) {
     ]);
   }
 
-  const createSubmitHandler = fields =>
-    handleSubmit(values => writeAndClose(() => saveDraft(values, fields)));
+  async function archiveChild(values) {
+    await saveDraft(values, { archived: true });
+    showToast({ icon: values.icon, message: `${normalizeText(values.name)} archived` });
+  }
 
   return (
     <EditorScreen
       title={child ? 'Edit child' : 'New child'}
+      preview={<AvatarPreview control={control} />}
       saveLabel="Save child"
-      onSave={createSubmitHandler()}
+      onSave={handleSubmit(values => writeAndClose(() => saveDraft(values)))}
       isDirty={formState.isDirty}
       isSaved={isSaved}
       error={error}
     >
-      <AvatarPreview control={control} />
       <ChildNameField
         control={control}
         label={unnamedChild ? "New child's name" : 'Name'}
         rules={createChildNameRules(siblings)}
       />
       {unnamedChild && <FirstChildNameField control={control} child={unnamedChild} />}
-      <ColorField control={control} />
+      <ColorField control={control} label={unnamedChild ? "New child's colour" : 'Colour'} />
       <IconField control={control} suggestedEmoji={CHILD_EMOJI} />
       {child && !child.archived && hasSiblings && (
-        <ArchiveChildRow child={child} onPress={createSubmitHandler({ archived: true })} />
+        <ArchiveChildRow
+          child={child}
+          onPress={handleSubmit(values => writeAndClose(() => archiveChild(values)))}
+        />
       )}
     </EditorScreen>
   );
 }
-
-function AvatarPreview({ control }) {
-  const styles = useStyles();
-
-  return (
-    <View style={styles.avatarRing}>
-      <ChildAvatar child={useWatch({ control })} size={88} />
-    </View>
-  );
-}
-
-const useStyles = createStylesHook(colors => ({
-  avatarRing: {
-    alignSelf: 'center',
-    padding: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
-}));

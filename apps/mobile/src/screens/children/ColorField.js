@@ -1,45 +1,57 @@
+import * as Haptics from 'expo-haptics';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { childColors, radii, sizes } from '../../../styles';
-import { ChipGroup } from '../../components/common/ChipGroup';
+import { childColors, radii, sizes, spacing } from '../../../styles';
 import { Icon } from '../../components/common/Icon';
+import { Panel } from '../../components/common/Panel';
 import { PressableScale } from '../../components/common/PressableScale';
+import { SectionLabel } from '../../components/common/SectionLabel';
 import { createStylesHook } from '../../hooks/useTheme';
 
-export function ColorField({ control }) {
+export function ColorField({ control, label }) {
   const styles = useStyles();
   const {
     field: { value, onChange },
   } = useController({ control, name: 'color' });
 
+  function selectColor(color) {
+    Haptics.selectionAsync();
+    onChange(color);
+  }
+
   return (
-    <ChipGroup label="Colour">
-      {Object.entries(childColors).map(([color, backgroundColor]) => (
-        <PressableScale
-          key={color}
-          role="radio"
-          aria-label={color}
-          aria-checked={color === value}
-          onPress={() => onChange(color)}
-          hitSlop={4}
-          style={[styles.swatch, { backgroundColor }, color === value && styles.selected]}
-        >
-          {color === value && <Icon name="checkmark" color="onPrimary" />}
-        </PressableScale>
-      ))}
-    </ChipGroup>
+    <View>
+      <SectionLabel>{label}</SectionLabel>
+      <Panel role="radiogroup" aria-label={label} isPadded={false} style={styles.row}>
+        {Object.entries(childColors).map(([color, backgroundColor]) => (
+          <PressableScale
+            key={color}
+            role="radio"
+            aria-label={color}
+            aria-checked={color === value}
+            onPress={() => selectColor(color)}
+            pressedScale={0.85}
+            style={[styles.swatch, { backgroundColor }, color === value && styles.selected]}
+          >
+            {color === value && <Icon name="checkmark" color="onPrimary" />}
+          </PressableScale>
+        ))}
+      </Panel>
+    </View>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
+  row: { flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: spacing.md },
   swatch: {
-    flex: 1,
-    height: sizes.control,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 3,
     borderColor: colors.surface,
-    borderRadius: radii.button,
+    borderRadius: radii.pill,
   },
   selected: { borderColor: colors.link },
 }));

@@ -1,11 +1,11 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { selectAllCards } from '../../../src/store/selectors/catalog';
 import { enterPin, fillField, pressButton, pressByRole, pressRow } from '../../support/actions';
-import { findHeading, waitForSheetToClose } from '../../support/queries';
+import { findHeading, queryButton, waitForSheetToClose } from '../../support/queries';
 import { renderSetting } from '../../support/settings';
-import { PHONE_WINDOW } from '../../support/window';
+import { PHONE_WINDOW, setWindow, TABLET_WINDOW } from '../../support/window';
 
 const TITLE = 'Tidy room';
 
@@ -48,6 +48,14 @@ test('previews a fee with its sign while it is edited', async () => {
   expect(screen.getByText('−11', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
+test('announces the points that the stepper sets', async () => {
+  await renderDraft();
+
+  await pressButton('Decrease points');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('9');
+});
+
 test('saves a daily limit', async () => {
   const device = await renderDraft();
 
@@ -76,6 +84,15 @@ test('saves the chosen weekdays', async () => {
   expect(await saveCard(device)).toMatchObject([{ weekdays: [1, 2, 3, 4] }]);
 });
 
+test('keeps the last weekday selected', async () => {
+  await renderSetting('Cards', { cards: [{ title: TITLE, weekdays: [5] }] });
+  await pressRow(TITLE);
+
+  await pressByRole('checkbox', 'Friday');
+
+  expect(screen.getByRole('checkbox', { name: 'Friday' })).toBeChecked();
+});
+
 test('saves a built-in icon', async () => {
   const device = await renderDraft();
 
@@ -99,8 +116,7 @@ test('saves an emoji that a search found', async () => {
 test('gives the point presets a width that fits beside the stepper', async () => {
   await renderDraft();
 
-  const groups = screen.UNSAFE_getAllByProps({ role: 'radiogroup' });
-  const presetGroup = groups.find(group => within(group).queryByText('15'));
+  const presetGroup = screen.getByLabelText('Suggested amounts');
 
   expect(StyleSheet.flatten(presetGroup.props.style).flexBasis).toBeLessThan(
     PHONE_WINDOW.width / 2
@@ -141,14 +157,48 @@ test('keeps the draft while parent mode is locked', async () => {
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue(TITLE);
 });
 
-test('adds a card again that was deleted while it was being edited', async () => {
-  const { device, cards } = await renderSetting('Cards', { cards: [{ title: TITLE }] });
+test('keeps the fields mounted when a tablet turns to landscape', async () => {
+  await renderDraft();
+  const titleField = screen.getByLabelText('Title');
+
+  await act(async () => setWindow(TABLET_WINDOW));
+
+  await findHeading('Preview');
+  expect(titleField).toBeOnTheScreen();
+});
+
+test('hides the delete confirmation while parent mode is locked', async () => {
+  const { device } = await renderSetting('Cards', { cards: [{ title: TITLE }] });
   await pressRow(TITLE);
+  await pressButton('Delete card');
+  await findHeading(`Delete “${TITLE}”?`);
 
-  await act(() => device.services.catalog.deleteCard(cards[0].id));
+  await act(() => device.services.parentMode.lock());
+  await findHeading('Enter parent PIN');
+  await pressButton('Cancel');
+  await waitForSheetToClose('Enter parent PIN');
 
-  expect(screen.getByText(/was deleted on another device/)).toBeOnTheScreen();
-  expect(await saveCard(device)).toMatchObject([{ title: TITLE }]);
+  await findHeading('Parents only');
+  expect(queryButton('Delete')).not.toBeOnTheScreen();
+});
+
+describe('when the card is deleted while it is being edited', () => {
+  let device;
+
+  beforeEach(async () => {
+    const family = await renderSetting('Cards', { cards: [{ title: TITLE }] });
+    device = family.device;
+    await pressRow(TITLE);
+    await act(() => device.services.catalog.deleteCard(family.cards[0].id));
+  });
+
+  test('the editor says so', () => {
+    expect(screen.getByText(/was deleted on another device/)).toBeOnTheScreen();
+  });
+
+  test('saving adds it again', async () => {
+    expect(await saveCard(device)).toMatchObject([{ title: TITLE }]);
+  });
 });
 
 test('keeps points that changed elsewhere while the title was being edited', async () => {
