@@ -37,8 +37,11 @@ export function ChildListScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Children" footer={footer}>
-      <FamilyHeader familyChildren={activeChildren} />
+    <Screen
+      title="Children"
+      aside={<FamilyHeader familyChildren={activeChildren} />}
+      footer={footer}
+    >
       <ListGroup>{activeChildren.map(renderRow)}</ListGroup>
       {archivedChildren.length > 0 && (
         <ListGroup title="Archived">{archivedChildren.map(renderRow)}</ListGroup>

@@ -8,13 +8,15 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { Jar } from '../../components/Jar';
+import { SidePanel } from '../../components/SidePanel';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 
 const STORAGE_TOPICS = [
   {
     icon: 'phone-portrait',
     title: 'On this device',
-    text: "A copy of your family's cards, rewards and history, so the app works offline, with the photos you have seen and anything waiting to be sent. Secure storage holds this device's key and, once a parent has unlocked it, a scrambled form of the PIN.",
+    text: "A copy of your family's cards, rewards and history, so the app works offline. Also the photos you have seen, and anything waiting to be sent. Secure storage holds this device's key and, once a parent has unlocked it, a scrambled form of the PIN.",
   },
   {
     icon: 'cloud',
@@ -37,14 +39,7 @@ export function AboutScreen() {
   const { apiUrl } = useServices();
 
   return (
-    <Screen title="About">
-      <View style={styles.brand}>
-        <Jar width={72} fillRatio={1} />
-        <AppText role="heading" variant="titleLarge" weight="black" style={styles.name}>
-          Kudojar
-        </AppText>
-        <AppText color="textMuted">Version {Constants.expoConfig.version}</AppText>
-      </View>
+    <Screen title="About" aside={<AppIdentity />}>
       <ListGroup title="What is stored where">
         {STORAGE_TOPICS.map(topic => (
           <Topic key={topic.title} {...topic} />
@@ -54,6 +49,25 @@ export function AboutScreen() {
         <ListRow title="Server" subtitle={apiUrl} leading={<IconBadge name="server" />} />
       </ListGroup>
     </Screen>
+  );
+}
+
+function AppIdentity() {
+  const { isWide } = useLayout();
+  const versionText = `Version ${Constants.expoConfig.version}`;
+
+  return isWide ? (
+    <SidePanel title="Kudojar" message={versionText}>
+      <Jar width={116} fillRatio={1} />
+    </SidePanel>
+  ) : (
+    <View style={styles.identity}>
+      <Jar width={72} fillRatio={1} />
+      <AppText role="heading" variant="titleLarge" weight="black" style={styles.name}>
+        Kudojar
+      </AppText>
+      <AppText color="textMuted">{versionText}</AppText>
+    </View>
   );
 }
 
@@ -74,7 +88,7 @@ function Topic({ icon, title, text }) {
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center' },
+  identity: { alignItems: 'center' },
   name: { paddingTop: spacing.sm },
   topic: { gap: spacing.sm, padding: spacing.base },
   topicHeading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

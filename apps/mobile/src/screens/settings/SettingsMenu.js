@@ -31,6 +31,7 @@ export function SettingsMenu() {
             icon="albums"
             colors={entryKindColors.deposit}
             title="Cards"
+            description="Habits and fees"
             value={cardCount}
             routeName="CardList"
           />
@@ -38,28 +39,52 @@ export function SettingsMenu() {
             icon="gift"
             colors={entryKindColors.redemption}
             title="Rewards"
+            description="Treats to save for"
             value={rewardCount}
             routeName="RewardList"
           />
-          <SettingsRow icon="sparkles" title="Starter cards" routeName="StarterPack" />
+          <SettingsRow
+            icon="sparkles"
+            title="Starter cards"
+            description="Ideas for every age"
+            routeName="StarterPack"
+          />
         </ListGroup>
         <ListGroup title="Family">
-          <SettingsRow icon="happy" title="Children" value={childCount} routeName="ChildList" />
+          <SettingsRow
+            icon="happy"
+            title="Children"
+            description="Names and pictures"
+            value={childCount}
+            routeName="ChildList"
+          />
           <SettingsRow
             icon="phone-portrait"
             title="Devices"
+            description="Phones and tablets"
             value={deviceCount}
             routeName="DeviceList"
           />
-          <SettingsRow icon="qr-code" title="Invite" routeName="Invite" />
+          <SettingsRow
+            icon="qr-code"
+            title="Invite"
+            description="Add another device"
+            routeName="Invite"
+          />
         </ListGroup>
       </View>
       <View style={columnStyle}>
         <ListGroup title="Security">
-          <SettingsRow icon="keypad" title="Change PIN" routeName="ChangePin" />
+          <SettingsRow
+            icon="keypad"
+            title="Change PIN"
+            description="Choose four new digits"
+            routeName="ChangePin"
+          />
           <SettingsRow
             icon="key"
             title="Recovery code"
+            description="For a forgotten PIN"
             value={hasRecoveryCode ? 'Saved' : 'Not saved yet'}
             routeName="RecoveryCode"
           />
@@ -68,6 +93,7 @@ export function SettingsMenu() {
           <SettingsRow
             icon="notifications"
             title="Reminder"
+            description="A nudge to settle the day"
             value={reminder.isEnabled ? formatTimeOfDay(reminder.time, timeFormat) : 'Off'}
             routeName="Reminder"
           />
@@ -78,6 +104,7 @@ export function SettingsMenu() {
             icon="log-out"
             colors={entryKindColors.fee}
             title="Leave family"
+            description="Clears this device"
             routeName="LeaveFamily"
           />
         </ListGroup>

@@ -10,7 +10,7 @@ export function RecipientPicker({ childId, onChange }) {
   const canAddChild = useAppStore(selectCanAddChild);
 
   return (
-    <ChipGroup label="Who are they for?">
+    <ChipGroup label="Which child?">
       {children.map(child => (
         <Chip
           key={child.id}

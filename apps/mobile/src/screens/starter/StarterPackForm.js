@@ -11,8 +11,11 @@ import { InlineMessage } from '../../components/common/InlineMessage';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Screen } from '../../components/common/Screen';
 import { FirstChildNameField } from '../../components/FirstChildNameField';
+import { JarWithItems } from '../../components/JarWithItems';
+import { SidePanel } from '../../components/SidePanel';
 import { STARTER_PACKS } from '../../config/starterPacks';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { selectAllChildren } from '../../store/selectors/children';
 import { createChildNameRules } from '../../utils/childForms';
 import { formatItemCounts, isOfferAvailable } from '../../utils/starterPack';
@@ -26,6 +29,7 @@ const DEFAULT_PACK = STARTER_PACKS[1];
 
 /** An `initialChildId` of null starts with a new child. */
 export function StarterPackForm({ initialChildId, onAdded }) {
+  const { isWide } = useLayout();
   const allChildren = useAppStore(selectAllChildren);
   const [childId, setChildId] = useState(initialChildId);
   const [pack, setPack] = useState(DEFAULT_PACK);
@@ -53,6 +57,12 @@ export function StarterPackForm({ initialChildId, onAdded }) {
   const countsText = formatItemCounts(cards.acceptedItems.length, rewards.acceptedItems.length);
   const toggleTitle = title => setExcludedTitles(titles => xor(titles, [title]));
 
+  const sidePanel = isWide && (
+    <SidePanel title={`Ideas for ages ${pack.ageRange}`} message="You can change them later.">
+      <JarWithItems items={pack.cards} />
+    </SidePanel>
+  );
+
   const footer = (
     <>
       <ErrorMessage error={error} />
@@ -67,7 +77,7 @@ export function StarterPackForm({ initialChildId, onAdded }) {
 
   return (
     <>
-      <Screen title={TITLE} footer={footer}>
+      <Screen title={TITLE} aside={sidePanel} footer={footer}>
         {allChildren.some(({ name }) => name) && (
           <RecipientPicker childId={childId} onChange={setChildId} />
         )}
@@ -89,7 +99,7 @@ export function StarterPackForm({ initialChildId, onAdded }) {
         {![...cards.offers, ...rewards.offers].some(isOfferAvailable) && (
           <EmptyState
             icon="checkmark-done"
-            title="You already have all of these"
+            title="You have all of these"
             message="Try another age group for more ideas."
           />
         )}

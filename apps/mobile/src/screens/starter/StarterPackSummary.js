@@ -32,9 +32,7 @@ export function StarterPackSummary({ childName, cards, rewards, onAddChild }) {
       <EmptyState
         illustration={<JarWithItems items={[...cards, ...rewards]} />}
         title={title}
-        message={
-          countsText ? `Added ${countsText}. You can change any of them in Settings.` : undefined
-        }
+        message={countsText ? `Added ${countsText}.\nYou can change them in Settings.` : undefined}
       />
       <ListGroup title="While you're here">
         {canAddChild && (
