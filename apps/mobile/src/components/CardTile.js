@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { entryKindColors, maxFontScales, radii, spacing } from '../../styles';
+import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
 import { getSignedPoints } from '../utils/points';
 import { AppText } from './common/AppText';
@@ -14,6 +15,7 @@ import { PointsText } from './PointsText';
  */
 export function CardTile({ card, isLarge = false, isInactive = false, style }) {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const { color, tint, edge } = entryKindColors[card.kind];
 
   return (
@@ -22,10 +24,10 @@ export function CardTile({ card, isLarge = false, isInactive = false, style }) {
         colors={[colors[isInactive ? tint : 'surface'], colors[tint]]}
         start={[0.3, 0]}
         end={[0.6, 1]}
-        style={[styles.face, isLarge && styles.largeFace]}
+        style={[styles.face, isLarge && styles.largeFace, hasLargeText && styles.largeTextFace]}
       >
         <View style={styles.topRow}>
-          <ItemGlyph icon={card.icon} size={isLarge ? 46 : 30} color={color} />
+          <ItemGlyph icon={card.icon} size={isLarge || hasLargeText ? 44 : 30} color={color} />
           <PointsText
             points={getSignedPoints(card)}
             kind={card.kind}
@@ -35,7 +37,7 @@ export function CardTile({ card, isLarge = false, isInactive = false, style }) {
           />
         </View>
         <AppText
-          variant={isLarge ? 'titleSmall' : 'detail'}
+          variant={isLarge ? 'body' : 'detail'}
           weight="medium"
           color={isInactive ? color : 'text'}
           numberOfLines={3}
@@ -57,11 +59,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   largeFace: {
-    minHeight: 144,
+    minHeight: 128,
     gap: spacing.xs,
-    paddingHorizontal: spacing.base,
-    paddingVertical: spacing.base,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
   },
+  largeTextFace: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
   topRow: {
     minHeight: 40,
     flexDirection: 'row',

@@ -69,13 +69,18 @@ describe('a card at its daily limit', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
   });
 
+  test('logs no further tap', async () => {
+    await tapCard('Tidy room');
+
+    expect(getLogRowNames()).toHaveLength(1);
+  });
+
   test('explains why a later tap is not logged', async () => {
     await advanceTime(UNDO_WINDOW_MS);
 
     await tapCard('Tidy room');
 
     expect(screen.getByText('Tidy room is done for today')).toBeVisible();
-    expect(getLogRowNames()).toHaveLength(1);
   });
 
   test('is available again after Undo', async () => {

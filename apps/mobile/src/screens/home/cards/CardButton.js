@@ -6,21 +6,13 @@ import { PressableScale } from '../../../components/common/PressableScale';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { selectDailyCount } from '../../../store/selectors/dailyCounts';
 import { hasReachedDailyLimit } from '../../../utils/cardLimits';
-import { formatSignedPoints, getSignedPoints } from '../../../utils/points';
 import { useIncreaseCount } from '../useIncreaseCount';
+import { formatTileLabel } from './cardLabels';
 import { DailyCountBadge } from './DailyCountBadge';
 import { FloatingPoints } from './FloatingPoints';
-import { LIMIT_LABELS, useCardActions } from './useCardActions';
+import { useCardActions } from './useCardActions';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'captureEvidence', label: 'Log with a photo or video' }];
-
-function getAccessibilityLabel(card, dailyCount) {
-  const label = `${card.title}, ${formatSignedPoints(getSignedPoints(card))}`;
-  if (dailyCount === 0) return label;
-  if (hasReachedDailyLimit(card, dailyCount)) return `${label}, ${LIMIT_LABELS[card.kind]}`;
-  const progress = card.dailyLimit ? `${dailyCount} of ${card.dailyLimit}` : dailyCount;
-  return `${label}, ${progress} today`;
-}
 
 /** Subscribes to its own count only, so a tap renders no other tile. */
 export const CardButton = memo(function CardButton({ card, childId, day, isLarge }) {
@@ -33,7 +25,7 @@ export const CardButton = memo(function CardButton({ card, childId, day, isLarge
 
   return (
     <PressableScale
-      aria-label={getAccessibilityLabel(card, dailyCount)}
+      aria-label={formatTileLabel(card, dailyCount)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={captureEvidence}
       onPress={logEntry}

@@ -14,7 +14,7 @@ export function CardSectionHeading({ title, isLarge, hasAddPointsLink }) {
     <View style={styles.row}>
       <SectionLabel
         maxFontSizeMultiplier={maxFontScales.control}
-        style={styles.title}
+        style={[styles.title, isLarge && styles.largeTitle]}
         {...(isLarge && LARGE_LABEL_PROPS)}
       >
         {title}
@@ -48,13 +48,15 @@ function AddPointsLink() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
-  title: { flex: 1, paddingTop: spacing.md, paddingBottom: 0 },
+  title: { flex: 1, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  largeTitle: { paddingHorizontal: 0 },
   link: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingTop: spacing.xl,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
 });

@@ -7,9 +7,7 @@ import { useCooldown } from '../../../hooks/useCooldown';
 import { useLogCard } from '../../../hooks/useLogCard';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
-
-/** Completes the title of a card that has reached its daily limit, by `Card.kind`. */
-export const LIMIT_LABELS = { deposit: 'done for today', fee: "at today's limit" };
+import { formatLimitMessage } from './cardLabels';
 
 /**
  * @param {{card: object, childId: string, isAtLimit: boolean}} options
@@ -27,7 +25,7 @@ export function useCardActions({ card, childId, isAtLimit }) {
   function showLimitToast() {
     // It would replace the Undo toast of the tap that reached the limit.
     if (undoWindow.isActive()) return;
-    showToast({ icon: card.icon, message: `${card.title} is ${LIMIT_LABELS[card.kind]}` });
+    showToast({ icon: card.icon, message: formatLimitMessage(card) });
   }
 
   function logEntry(event) {

@@ -52,10 +52,10 @@ export function useCardItems(childId) {
   const cards = useAppStore(selectChildCards);
   const isHintDismissed = useAppStore(state => state.preferences.isEvidenceHintDismissed);
   const day = useToday();
-  const { columnCount, isTablet } = useHomeLayout();
+  const { columnCount, hasLargeTiles: isLarge } = useHomeLayout();
 
   return useMemo(
-    () => createCardItems({ cards, isHintDismissed, childId, day, columnCount, isLarge: isTablet }),
-    [cards, childId, columnCount, day, isHintDismissed, isTablet]
+    () => createCardItems({ cards, isHintDismissed, childId, day, columnCount, isLarge }),
+    [cards, childId, columnCount, day, isHintDismissed, isLarge]
   );
 }
