@@ -3,44 +3,22 @@ import { View } from 'react-native';
 
 import { maxFontScales, radii, sizes, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
-import { PressableScale } from '../../../components/common/PressableScale';
 import { useAnimatedNumber } from '../../../hooks/useAnimatedNumber';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useLayout } from '../../../hooks/useLayout';
 import { createStylesHook, useTheme } from '../../../hooks/useTheme';
 import { selectHasSiblings } from '../../../store/selectors/children';
 import { selectUnsettledNet } from '../../../store/selectors/entries';
 import { getChildName } from '../../../utils/children';
-import { formatCount, formatNumber, formatSignedPoints } from '../../../utils/points';
-import { useHomeLayout } from '../useHomeLayout';
+import { formatCount, formatNumber } from '../../../utils/points';
 import { SavingsJar } from './SavingsJar';
 import { SavingsProgress } from './SavingsProgress';
-
-const JAR_WIDTH = 78;
-const COMPACT_JAR_WIDTH = 64;
-const DIGIT_WIDTH = 30;
-const CHIP_WIDTH = 120;
-
-/**
- * The layout does not depend on whether the chip is shown: a panel that grew on the first tap
- * would move another card under the finger.
- */
-function usePanelLayout(balance) {
-  const { fontScale } = useLayout();
-  const contentWidth = useHomeLayout().balancePanelWidth - 2 * spacing.lg - spacing.md;
-  const digitWidth = DIGIT_WIDTH * Math.min(fontScale, maxFontScales.balance);
-  const balanceWidth = formatNumber(balance).length * digitWidth;
-
-  return {
-    isCompact: balanceWidth + CHIP_WIDTH * fontScale + JAR_WIDTH > contentWidth,
-    balanceVariant: balanceWidth + COMPACT_JAR_WIDTH > contentWidth ? 'display' : 'balance',
-  };
-}
+import { UnsettledChip } from './UnsettledChip';
+import { useBalancePanelLayout } from './useBalancePanelLayout';
 
 export function BalancePanel({ child, onSettle }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isCompact, balanceVariant } = usePanelLayout(child.balance);
+  const { isCompact, jarWidth, balanceVariant } = useBalancePanelLayout(child.balance);
   const hasSiblings = useAppStore(selectHasSiblings);
   const unsettledNet = useAppStore(state => selectUnsettledNet(state, child.id));
   const title = hasSiblings ? `${getChildName(child)}'s jar` : 'Balance';
@@ -68,11 +46,7 @@ export function BalancePanel({ child, onSettle }) {
             </View>
             <SavingsProgress child={child} />
           </View>
-          <SavingsJar
-            child={child}
-            width={isCompact ? COMPACT_JAR_WIDTH : JAR_WIDTH}
-            unsettledNet={unsettledNet}
-          />
+          <SavingsJar child={child} width={jarWidth} unsettledNet={unsettledNet} />
         </View>
       </LinearGradient>
     </View>
@@ -97,26 +71,6 @@ function PanelTitle({ title, style, children }) {
       </AppText>
       {children}
     </View>
-  );
-}
-
-function UnsettledChip({ net, onPress }) {
-  const styles = useStyles();
-
-  return (
-    <PressableScale onPress={onPress} style={styles.chipTarget}>
-      <View style={styles.chip}>
-        <AppText
-          variant="detail"
-          weight="medium"
-          color="onPrimary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={maxFontScales.compact}
-        >
-          {formatSignedPoints(net)} to settle
-        </AppText>
-      </View>
-    </PressableScale>
   );
 }
 
@@ -147,11 +101,4 @@ const useStyles = createStylesHook(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   compactTitleRow: { minHeight: sizes.touchTarget, marginTop: -spacing.sm },
   fill: { flex: 1 },
-  chipTarget: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  chip: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: 5,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primaryOverlay,
-  },
 }));

@@ -4,10 +4,14 @@ import { maxFontScales, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { ItemGlyph } from '../../../components/ItemIcon';
+import { useLayout } from '../../../hooks/useLayout';
 import { describeSavings } from '../../../utils/savings';
 import { useChildRewards } from './useChildRewards';
 
+const GLYPH_SIZE = 16;
+
 export function SavingsProgress({ child }) {
+  const glyphSize = GLYPH_SIZE * Math.min(useLayout().fontScale, maxFontScales.control);
   const { message, target } = describeSavings(child, useChildRewards(child.id));
 
   return (
@@ -21,7 +25,7 @@ export function SavingsProgress({ child }) {
         />
       )}
       <View style={styles.messageRow}>
-        {target && <ItemGlyph icon={target.icon} size={15} color="onPrimary" />}
+        {target && <ItemGlyph icon={target.icon} size={glyphSize} color="onPrimary" />}
         <AppText
           variant="detail"
           weight="medium"
@@ -39,6 +43,6 @@ export function SavingsProgress({ child }) {
 
 const styles = StyleSheet.create({
   progress: { gap: spacing.sm, paddingTop: spacing.xs },
-  messageRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  messageRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
   message: { flex: 1, minWidth: 0 },
 });
