@@ -8,14 +8,18 @@ import { EvidenceThumbnail } from './EvidenceThumbnail';
 import { ItemIcon } from './ItemIcon';
 import { PointsText } from './PointsText';
 
+/** A `ListRow` for an entry. `isCorrected` strikes its points through. */
 export function EntryRow({
   entry,
   title = entry.titleSnapshot,
   subtitle,
+  accessory,
   isCorrected = false,
   ...props
 }) {
-  const { hasLargeText } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
+  // A column for the points would leave the title only a few letters a line.
+  const hasInlinePoints = hasLargeText && (isNarrow || Boolean(accessory));
   const labelParts = [
     title,
     formatSignedPoints(entry.points),
@@ -23,23 +27,35 @@ export function EntryRow({
     entry.mediaId && 'with evidence',
   ];
 
+  const points = (
+    <PointsText
+      points={entry.points}
+      kind={entry.kind}
+      variant={hasInlinePoints ? 'body' : 'titleSmall'}
+      style={isCorrected && styles.corrected}
+    />
+  );
+  const titleWithPoints = (
+    <>
+      {title} {points}
+    </>
+  );
+  const thumbnail = Boolean(entry.mediaId) && <EvidenceThumbnail entry={entry} />;
+  const thumbnailWithPoints = (
+    <View style={hasLargeText ? styles.stackedTrailing : styles.trailing}>
+      {thumbnail}
+      <View style={styles.pointsColumn}>{points}</View>
+    </View>
+  );
+
   return (
     <ListRow
       aria-label={labelParts.filter(Boolean).join(', ')}
-      title={title}
+      title={hasInlinePoints ? titleWithPoints : title}
       subtitle={subtitle}
       leading={!hasLargeText && <ItemIcon icon={entry.iconSnapshot} kind={entry.kind} />}
-      trailing={
-        <View style={hasLargeText ? styles.stackedTrailing : styles.trailing}>
-          {entry.mediaId && <EvidenceThumbnail entry={entry} />}
-          <PointsText
-            points={entry.points}
-            kind={entry.kind}
-            align="right"
-            style={[styles.points, isCorrected && styles.corrected]}
-          />
-        </View>
-      }
+      trailing={hasInlinePoints ? thumbnail : thumbnailWithPoints}
+      accessory={accessory}
       {...props}
     />
   );
@@ -49,6 +65,6 @@ const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stackedTrailing: { alignItems: 'flex-end', gap: spacing.xs },
   // Lines up the thumbnails of rows with one and two digits.
-  points: { minWidth: 32 },
+  pointsColumn: { minWidth: 32, alignItems: 'flex-end' },
   corrected: { textDecorationLine: 'line-through' },
 });

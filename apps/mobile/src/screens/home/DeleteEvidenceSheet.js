@@ -1,8 +1,10 @@
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 
-/** A plain entry can be logged again, so only one with a photo or video asks before it goes. */
+/** A plain entry can be logged again, so only one with evidence needs a confirmation. */
 export function DeleteEvidenceSheet({ isVisible, onConfirm, onClose }) {
   function closeAndConfirm() {
+    // The button stays on screen while the sheet closes.
+    if (!isVisible) return;
     onClose();
     onConfirm();
   }
@@ -15,8 +17,6 @@ export function DeleteEvidenceSheet({ isVisible, onConfirm, onClose }) {
       title="Delete this entry?"
       message="Its photo or video is deleted too."
       confirmLabel="Delete"
-      // The button stays on screen while the sheet closes, and must not act twice.
-      isLoading={!isVisible}
       onConfirm={closeAndConfirm}
       onClose={onClose}
     />

@@ -29,6 +29,12 @@ test('an empty log says how to fill it', async () => {
   expect(screen.getByText('Tap a card and it shows up here.')).toBeVisible();
 });
 
+test('an empty log does not ask for a tap when no card is set for today', async () => {
+  await renderHome({ cards: [{ title: 'Piano practice', weekdays: [1] }] });
+
+  expect(screen.getByText('New points show up here.')).toBeVisible();
+});
+
 test("a row opens its entry's detail", async () => {
   await renderHome({ label: 'Kitchen tablet' });
   await tapCard('Tidy room');
@@ -38,6 +44,17 @@ test("a row opens its entry's detail", async () => {
   expect(await screen.findByText(/Kitchen tablet/)).toBeVisible();
 });
 
+test("a row gives its entry's note to a screen reader", async () => {
+  const { device, logCard } = await createHomeFamily();
+  await device.services.entries.annotateEntry(await logCard(), 'Without being asked');
+
+  await renderApp(device);
+
+  expect(screen.getByRole('button', { name: ROW_NAME })).toHaveAccessibilityValue({
+    text: 'Without being asked',
+  });
+});
+
 test('an entry from another time zone keeps the date and time where it was logged', async () => {
   const family = await createHomeFamily();
   await seedEntries(family, [{ time: '2027-01-10T23:56:00-05:00' }]);
@@ -45,7 +62,7 @@ test('an entry from another time zone keeps the date and time where it was logge
   await renderApp(family.device);
 
   expect(screen.getByRole('heading', { name: 'Sunday, 10 January' })).toBeVisible();
-  expect(getLogRowNames()).toEqual([expect.stringMatching(/11:56 PM|23:56/)]);
+  expect(getLogRowNames()).toEqual([expect.stringMatching(/11:56\sPM|23:56/)]);
 });
 
 describe('when Home stays open over midnight on 31 January', () => {
@@ -91,22 +108,33 @@ describe('deleting', () => {
 
     expect(getLogRowNames()).toHaveLength(1);
   });
+});
 
-  test.each([
-    ['Delete', 0],
-    ['Cancel', 1],
-  ])('an entry with evidence asks first, and %s leaves %i', async (buttonName, expectedCount) => {
-    const { device, child, cards } = await createHomeFamily();
-    await device.services.entries.logCard({
-      card: cards[0],
-      childId: child.id,
-      mediaId: randomUUID(),
-    });
+describe('deleting an entry with evidence', () => {
+  beforeEach(async () => {
+    const { device, logCard } = await createHomeFamily();
+    await logCard(device, { mediaId: randomUUID() });
     await renderApp(device);
-
     invokeDeleteAction();
-    await pressButton(buttonName);
+  });
 
-    expect(getLogRowNames()).toHaveLength(expectedCount);
+  test('removes it after a confirmation', async () => {
+    await pressButton('Delete');
+
+    expect(getLogRowNames()).toEqual([]);
+  });
+
+  test('keeps it after Cancel', async () => {
+    await pressButton('Cancel');
+
+    expect(getLogRowNames()).toHaveLength(1);
+  });
+
+  test('ignores Delete while the cancelled sheet closes', async () => {
+    fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+    expect(getLogRowNames()).toHaveLength(1);
   });
 });

@@ -17,12 +17,18 @@ export function DeletableEntryRow({ entry, onPress, ...rowProps }) {
     isSwiping.current = value;
   }
 
-  // The row follows the pointer, so a swipe is released inside it, as a press is.
+  // A swipe is released inside the row, and in a browser it does not cancel the press.
   function handlePress() {
     if (!isSwiping.current) onPress();
   }
 
-  const requestDeletion = () => (entry.mediaId ? setIsConfirming(true) : deleteEntry(entry));
+  function requestDeletion() {
+    if (entry.mediaId) {
+      setIsConfirming(true);
+    } else {
+      deleteEntry(entry);
+    }
+  }
 
   return (
     <>

@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
+import { useLayout } from '../../../hooks/useLayout';
 
 export function LogHeading({ hasEntries, onSettle }) {
+  const { hasLargeText } = useLayout();
+
   return (
-    <View style={styles.row}>
+    <View style={[styles.heading, !hasLargeText && styles.row]}>
       <AppText role="heading" variant="titleSmall">
         {"Today's Log"}
       </AppText>
@@ -16,21 +19,17 @@ export function LogHeading({ hasEntries, onSettle }) {
         icon="checkmark-done"
         variant={hasEntries ? 'primary' : 'secondary'}
         onPress={onSettle}
-        style={styles.button}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: { gap: spacing.sm, paddingTop: spacing.base, paddingBottom: spacing.md },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingTop: spacing.base,
-    paddingBottom: spacing.md,
   },
-  button: { flexShrink: 1 },
 });

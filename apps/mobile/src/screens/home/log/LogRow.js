@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import Animated from 'react-native-reanimated';
 
 import { ListCell } from '../../../components/common/ListCell';
 import { EntryRow } from '../../../components/EntryRow';
@@ -10,8 +9,9 @@ import { getChildName } from '../../../utils/children';
 import { formatEntryTime, getEntryMonth } from '../../../utils/dates';
 import { parseIconKey } from '../../../utils/icons';
 import { EntryNote } from '../EntryNote';
+import { preventWrapping } from '../preventWrapping';
 import { DeletableEntryRow } from './DeletableEntryRow';
-import { useSlideInStyle } from './useSlideInStyle';
+import { SlideInView } from './SlideInView';
 
 /** The corners depend on the row's position, so they are drawn outside the memoized content. */
 export function LogRow({ entry, timeFormat, isFirst, isLast }) {
@@ -33,25 +33,24 @@ const LogRowContent = memo(function LogRowContent({ entry, timeFormat }) {
   const navigation = useNavigation();
   const isParentMode = useAppStore(state => state.isParentMode);
   const childLabel = useAppStore(state => selectChildLabel(state, entry.childId));
-  const slideInStyle = useSlideInStyle(entry);
   const Row = isParentMode ? DeletableEntryRow : EntryRow;
-  const time = formatEntryTime(entry, timeFormat);
+  const subtitleParts = [childLabel, formatEntryTime(entry, timeFormat)].filter(Boolean);
 
   function openEntryDetail() {
     navigation.navigate('EntryDetail', { entryId: entry.id, month: getEntryMonth(entry) });
   }
 
-  // The key stops a recycled row from finishing a swipe that began on another entry.
+  // The key stops a recycled row from keeping the animation or the swipe of another entry.
   return (
-    <Animated.View style={slideInStyle}>
+    <SlideInView key={entry.id} loggedAt={entry.loggedAt}>
       <Row
-        key={entry.id}
         entry={entry}
-        subtitle={childLabel ? `${childLabel} · ${time}` : time}
+        subtitle={subtitleParts.map(preventWrapping).join(' · ')}
+        aria-valuetext={entry.note ?? undefined}
         onPress={openEntryDetail}
       >
         <EntryNote entry={entry} />
       </Row>
-    </Animated.View>
+    </SlideInView>
   );
 });
