@@ -84,7 +84,7 @@ describe('when another device logs a card', () => {
   test('during the review, Settle is withheld', async () => {
     await act(logFeeOnOtherDevice);
 
-    expect(await screen.findByRole('alert', { name: /log has just changed/ })).toBeVisible();
+    expect(await screen.findByText('The log has just changed.')).toBeVisible();
     expect(queryButton(/^Settle /)).toBeNull();
   });
 

@@ -20,15 +20,22 @@ export function ChildHeading({ child, net, isFirst }) {
       style={[styles.row, !isFirst && styles.belowRows]}
     >
       <ChildAvatar child={child} />
-      <View style={styles.labels}>
-        <AppText weight="bold" numberOfLines={1}>
-          {name}
-        </AppText>
+      <View style={styles.fill}>
+        <View style={styles.nameRow}>
+          <AppText
+            weight="bold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.control}
+            style={styles.fill}
+          >
+            {name}
+          </AppText>
+          <PointsText points={net} maxFontSizeMultiplier={maxFontScales.control} />
+        </View>
         <AppText variant="detail" color="textMuted" maxFontSizeMultiplier={maxFontScales.compact}>
           {balanceChange}
         </AppText>
       </View>
-      <PointsText points={net} />
     </View>
   );
 }
@@ -36,5 +43,6 @@ export function ChildHeading({ child, net, isFirst }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
   belowRows: { paddingTop: spacing.lg },
-  labels: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
 });

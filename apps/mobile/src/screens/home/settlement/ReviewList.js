@@ -1,9 +1,6 @@
 import xor from 'lodash/xor';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../../styles';
-import { VirtualList } from '../../../components/common/VirtualList';
 import { useToday } from '../../../hooks/useClock';
 import { useLocaleSettings } from '../../../hooks/useLocaleSettings';
 import { groupRepeatedEntries } from '../../../utils/settlementReview';
@@ -11,17 +8,15 @@ import { createDayItems } from '../createDayItems';
 import { LIST_ITEM_PROPS } from '../listItems';
 import { ChildHeading } from './ChildHeading';
 import { ReviewRow } from './ReviewRow';
+import { SheetList } from './SheetList';
 import { useOverLimitEntryIds } from './useOverLimitEntryIds';
 
-const MIN_ROW_HEIGHT = 58;
-
-/** A virtualized list that is as tall as its content, until the sheet runs out of room. */
+/** The entries by child and day, with identical entries collapsed into one row. */
 export function ReviewList({ childSummaries, hasChildHeadings, header, onRemove }) {
   const today = useToday();
   const { timeFormat } = useLocaleSettings();
   const overLimitEntryIds = useOverLimitEntryIds();
   const [expandedGroupIds, setExpandedGroupIds] = useState([]);
-  const [contentHeight, setContentHeight] = useState(0);
 
   function createRowItem(id, rowProps) {
     const props = { overLimitEntryIds, timeFormat, onRemove, ...rowProps };
@@ -50,23 +45,5 @@ export function ReviewList({ childSummaries, hasChildHeadings, header, onRemove 
   }
 
   const items = childSummaries.flatMap(createChildItems);
-  const height = contentHeight || items.length * MIN_ROW_HEIGHT;
-
-  return (
-    <View style={[styles.container, { height }]}>
-      <VirtualList
-        {...LIST_ITEM_PROPS}
-        data={items}
-        ListHeaderComponent={header}
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-        onContentSizeChange={(_, nextHeight) => setContentHeight(Math.ceil(nextHeight))}
-      />
-    </View>
-  );
+  return <SheetList {...LIST_ITEM_PROPS} data={items} ListHeaderComponent={header} />;
 }
-
-const styles = StyleSheet.create({
-  container: { flexShrink: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-});

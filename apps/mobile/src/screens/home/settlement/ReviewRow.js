@@ -5,6 +5,7 @@ import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { ListCell } from '../../../components/common/ListCell';
 import { EntryRow } from '../../../components/EntryRow';
+import { ItemIcon } from '../../../components/ItemIcon';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLayout } from '../../../hooks/useLayout';
 import { createStylesHook } from '../../../hooks/useTheme';
@@ -14,7 +15,7 @@ import { getReviewFlags } from '../../../utils/settlementReview';
 import { EntryNote } from '../EntryNote';
 import { ReviewRowMarks } from './ReviewRowMarks';
 
-const NESTING_MARK = <Icon name="return-down-forward" size={18} color="outline" />;
+const ICON_SIZE = 42;
 
 function formatDeviceLabels(entries, devices) {
   const labels = entries.map(entry => devices[entry.deviceId]?.label);
@@ -37,7 +38,7 @@ export function ReviewRow({
   onRemove,
 }) {
   const styles = useStyles();
-  const { isNarrow } = useLayout();
+  const { hasLargeText } = useLayout();
   const devices = useAppStore(state => state.data.devices);
   const [entry] = entries;
   const isGroup = entries.length > 1;
@@ -59,18 +60,17 @@ export function ReviewRow({
           entry={entry}
           subtitle={`${formatEntryTime(entry, timeFormat)} · ${deviceLabels}`}
           aria-valuetext={[...flags, entry.note].filter(Boolean).join(', ')}
+          leading={<RowIcon entry={entry} isNested={isNested} />}
           accessory={
             <IconButton
               icon={isGroup ? 'remove-circle-outline' : 'trash-outline'}
               label={`${isGroup ? 'Remove one' : 'Remove'} ${entry.titleSnapshot}`}
-              size={20}
+              size={hasLargeText ? 26 : 20}
               color="textMuted"
               onPress={event => onRemove(entry, event)}
             />
           }
           {...groupProps}
-          {...(isNarrow && { leading: null })}
-          {...(isNested && { leading: NESTING_MARK })}
         >
           <EntryNote entry={entry} />
           <ReviewRowMarks flags={flags} isExpandable={isGroup} isExpanded={isExpanded} />
@@ -80,7 +80,23 @@ export function ReviewRow({
   );
 }
 
+function RowIcon({ entry, isNested }) {
+  const styles = useStyles();
+  const { isNarrow, hasLargeText } = useLayout();
+  const hasIconColumn = !isNarrow && !hasLargeText;
+
+  if (isNested) {
+    return (
+      <View style={hasIconColumn && styles.iconColumn}>
+        <Icon name="return-down-forward" size={18} color="outline" />
+      </View>
+    );
+  }
+  return hasIconColumn && <ItemIcon icon={entry.iconSnapshot} kind={entry.kind} size={ICON_SIZE} />;
+}
+
 const useStyles = createStylesHook(colors => ({
+  iconColumn: { width: ICON_SIZE, alignItems: 'center' },
   frame: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.divider },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: {

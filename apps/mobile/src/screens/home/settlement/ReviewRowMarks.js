@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { radii, spacing } from '../../../../styles';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
+import { useLayout } from '../../../hooks/useLayout';
 import { createStylesHook } from '../../../hooks/useTheme';
 
 export function ReviewRowMarks({ flags, isExpandable, isExpanded }) {
   const styles = useStyles();
+  const chevronSize = useLayout().hasLargeText ? 20 : 12;
 
   return (
     <View style={styles.row}>
@@ -22,7 +24,7 @@ export function ReviewRowMarks({ flags, isExpandable, isExpanded }) {
           <AppText variant="caption" weight="bold" color="link" style={styles.label}>
             {isExpanded ? 'Hide' : 'Show all'}
           </AppText>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={12} color="link" />
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={chevronSize} color="link" />
         </View>
       )}
     </View>

@@ -23,21 +23,17 @@ export function SettledBalance({ child, net, hasName, isLarge }) {
     >
       <SavingsJar child={child} balance={balance} width={isLarge ? 96 : 60} />
       <AppText
-        variant={isLarge ? 'display' : 'title'}
-        weight="black"
-        color="onPrimary"
-        style={styles.balance}
-      >
-        {formatNumber(displayedBalance)}
-      </AppText>
-      <AppText
         variant="detail"
         maxFontSizeMultiplier={maxFontScales.control}
         weight="medium"
         color="onPrimary"
         numberOfLines={1}
+        style={styles.title}
       >
         {title}
+      </AppText>
+      <AppText variant={isLarge ? 'display' : 'title'} weight="black" color="onPrimary">
+        {formatNumber(displayedBalance)}
       </AppText>
       <View style={styles.net}>
         <AppText
@@ -55,7 +51,7 @@ export function SettledBalance({ child, net, hasName, isLarge }) {
 
 const useStyles = createStylesHook(colors => ({
   column: { minWidth: 72, maxWidth: '100%', alignItems: 'center' },
-  balance: { paddingTop: spacing.sm },
+  title: { paddingTop: spacing.sm },
   net: {
     marginTop: spacing.xs,
     paddingHorizontal: spacing.md,

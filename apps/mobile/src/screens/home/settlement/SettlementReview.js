@@ -8,20 +8,21 @@ import { ReviewHeading } from './ReviewHeading';
 import { ReviewList } from './ReviewList';
 
 export function SettlementReview({ summary, onRemove }) {
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, isVeryShort } = useLayout();
   const hasSiblings = useAppStore(selectHasSiblings);
   const { childSummaries } = summary;
   const hasChildHeadings = hasSiblings || childSummaries.some(({ child }) => child.archived);
   const heading = <ReviewHeading summary={summary} hasChildHeadings={hasChildHeadings} />;
+  // The heading scrolls with the entries where it would leave them no room.
+  const isHeadingFixed = !hasLargeText && !isVeryShort;
 
-  // With large text a fixed heading would leave no room for the entries, so it scrolls with them.
   return (
     <>
-      {!hasLargeText && <View style={styles.fixedHeading}>{heading}</View>}
+      {isHeadingFixed && <View style={styles.fixedHeading}>{heading}</View>}
       <ReviewList
         childSummaries={childSummaries}
         hasChildHeadings={hasChildHeadings}
-        header={hasLargeText ? heading : null}
+        header={isHeadingFixed ? null : heading}
         onRemove={onRemove}
       />
     </>

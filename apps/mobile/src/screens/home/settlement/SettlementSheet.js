@@ -10,6 +10,7 @@ import { REPEAT_TAP_WINDOW_MS } from '../../../config/gestures';
 import { useCooldown } from '../../../hooks/useCooldown';
 import { DeleteEvidenceSheet } from '../DeleteEvidenceSheet';
 import { EmptySettlement } from './EmptySettlement';
+import { RecoverySuggestion } from './RecoverySuggestion';
 import { ReviewActions } from './ReviewActions';
 import { SettlementReview } from './SettlementReview';
 import { SettlementSuccess } from './SettlementSuccess';
@@ -17,10 +18,10 @@ import { SuccessActions } from './SuccessActions';
 import { useRecoverySuggestion } from './useRecoverySuggestion';
 import { useSettlement } from './useSettlement';
 
-/** Opens when it mounts. The owner unmounts it in `onHidden`, so each review starts afresh. */
+/** Opens when it mounts. The owner unmounts it in `onHidden`, so each review starts with new state. */
 export function SettlementSheet({ onSuccess, onHidden }) {
   const [isVisible, setIsVisible] = useState(true);
-  const [evidenceEntryId, setEvidenceEntryId] = useState(null);
+  const [evidenceEntry, setEvidenceEntry] = useState(null);
   const repeatTapWindow = useCooldown(REPEAT_TAP_WINDOW_MS);
   const recoverySuggestion = useRecoverySuggestion();
 
@@ -43,9 +44,9 @@ export function SettlementSheet({ onSuccess, onHidden }) {
     if (repeatTapWindow.isActive(event)) return;
     repeatTapWindow.start(event);
     if (entry.mediaId) {
-      setEvidenceEntryId(entry.id);
+      setEvidenceEntry(entry);
     } else {
-      settlement.removeEntry(entry.id);
+      settlement.removeEntry(entry);
     }
   }
 
@@ -54,7 +55,7 @@ export function SettlementSheet({ onSuccess, onHidden }) {
     empty: <Button label="Done" onPress={closeSheet} />,
     success: <SuccessActions onClose={closeSheet} />,
   };
-  // The key restarts the guard whenever another button takes the place of the previous one.
+  // The key restarts the guard whenever another button replaces the previous one.
   const footer = (
     <RepeatTapGuard key={`${step}:${settlement.newEntryCount > 0}`} style={styles.footer}>
       {footers[step]}
@@ -73,18 +74,15 @@ export function SettlementSheet({ onSuccess, onHidden }) {
       >
         {step === 'review' && <SettlementReview summary={summary} onRemove={requestRemoval} />}
         {step === 'empty' && <EmptySettlement code={settlement.emptyLogCode} />}
-        {step === 'success' && (
-          <SettlementSuccess
-            summary={summary}
-            hasRecoverySuggestion={recoverySuggestion.isSuggested}
-            onClose={closeSheet}
-          />
+        {step === 'success' && <SettlementSuccess summary={summary} />}
+        {step === 'success' && recoverySuggestion.isSuggested && (
+          <RecoverySuggestion onNavigate={closeSheet} />
         )}
       </Sheet>
       <DeleteEvidenceSheet
-        isVisible={evidenceEntryId !== null}
-        onConfirm={() => settlement.removeEntry(evidenceEntryId)}
-        onClose={() => setEvidenceEntryId(null)}
+        isVisible={evidenceEntry !== null}
+        onConfirm={() => settlement.removeEntry(evidenceEntry)}
+        onClose={() => setEvidenceEntry(null)}
       />
     </>
   );

@@ -1,33 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../../../styles';
-import { IconBadge } from '../../../components/common/IconBadge';
-import { ListRow } from '../../../components/common/ListRow';
 import { PrimaryGradient } from '../../../components/common/PrimaryGradient';
 import { SheetHeading } from '../../../components/common/SheetHeading';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLayout } from '../../../hooks/useLayout';
-import { createStylesHook } from '../../../hooks/useTheme';
 import { selectHasSiblings } from '../../../store/selectors/children';
 import { formatCount } from '../../../utils/points';
 import { SettledBalance } from './SettledBalance';
 
 const TITLE = 'All settled';
 
-export function SettlementSuccess({ summary, hasRecoverySuggestion, onClose }) {
-  const styles = useStyles();
-  const navigation = useNavigation();
+export function SettlementSuccess({ summary }) {
   const { isShort } = useLayout();
   const hasSiblings = useAppStore(selectHasSiblings);
   const { entryCount, childSummaries } = summary;
   useAnnouncement(TITLE);
-
-  function openRecoveryCode() {
-    onClose();
-    navigation.navigate('RecoveryCode');
-  }
 
   return (
     <>
@@ -47,21 +36,11 @@ export function SettlementSuccess({ summary, hasRecoverySuggestion, onClose }) {
           />
         ))}
       </View>
-      {hasRecoverySuggestion && (
-        <View style={styles.suggestion}>
-          <ListRow
-            leading={<IconBadge name="key" size={42} />}
-            title="Make a recovery code"
-            subtitle="A spare key. Keep it on paper, not on this phone."
-            onPress={openRecoveryCode}
-          />
-        </View>
-      )}
     </>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   balances: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -70,12 +49,6 @@ const useStyles = createStylesHook(colors => ({
     columnGap: spacing.sm,
     paddingTop: 28,
     paddingBottom: spacing.base,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.base,
   },
-  suggestion: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radii.card,
-  },
-}));
+});

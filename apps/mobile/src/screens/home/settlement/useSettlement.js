@@ -1,46 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { useAppStore } from '../../../hooks/useAppStore';
 import { useRequireParentMode } from '../../../hooks/useRequireParentMode';
 import { useServices } from '../../../hooks/useServices';
-import { selectAllChildren } from '../../../store/selectors/children';
-import { selectUnsettledEntries } from '../../../store/selectors/entries';
-import { selectFamily } from '../../../store/selectors/family';
-import { summarizeSettlement } from '../../../utils/settlementReview';
+import { useReviewedLog } from './useReviewedLog';
 
 export const SETTLEMENT_PIN_REASON = "to settle today's points";
-
-const getEntryIds = entries => new Set(entries.map(entry => entry.id));
-
-/**
- * An entry that arrives during the review is withheld until the parent asks to see it. Otherwise a
- * tap on another device, just before Settle is pressed, would be approved unseen.
- */
-function useReviewedLog() {
-  const entries = useAppStore(selectUnsettledEntries);
-  const children = useAppStore(selectAllChildren);
-  const [reviewedIds, setReviewedIds] = useState(() => getEntryIds(entries));
-  const { store } = useServices();
-
-  const summary = useMemo(() => {
-    const reviewedEntries = entries.filter(entry => reviewedIds.has(entry.id));
-    return summarizeSettlement(reviewedEntries, children);
-  }, [children, entries, reviewedIds]);
-
-  return {
-    summary,
-    newEntryCount: entries.length - summary.entryCount,
-    showNewEntries: () => setReviewedIds(getEntryIds(selectUnsettledEntries(store.getState()))),
-  };
-}
-
-/** The reason to show if the reviewed entries all leave the log. */
-function useEmptyLogCode() {
-  const lastSettledAt = useAppStore(state => selectFamily(state)?.lastSettledAt);
-  const [initialLastSettledAt] = useState(lastSettledAt);
-  return lastSettledAt === initialLastSettledAt ? 'nothing_to_settle' : 'already_settled';
-}
 
 function getStep(request, summary) {
   if (request.isSuccess) return 'success';
@@ -55,15 +20,21 @@ function getStep(request, summary) {
 export function useSettlement({ onSuccess }) {
   const { ledger, entries } = useServices();
   const requireParentMode = useRequireParentMode();
-  const { summary, newEntryCount, showNewEntries } = useReviewedLog();
-  const emptyLogCode = useEmptyLogCode();
+  const { summary, newEntryCount, emptyLogCode, showNewEntries } = useReviewedLog();
 
-  const removal = useMutation({ mutationFn: entryId => entries.deleteEntry(entryId) });
+  const removal = useMutation({
+    mutationFn: entry => entries.deleteEntry(entry.id),
+    onSuccess(_, entry) {
+      AccessibilityInfo.announceForAccessibility(`${entry.titleSnapshot} removed`);
+    },
+  });
   const request = useMutation({
     mutationFn: ({ net, entryCount }) =>
       ledger.settle({ expectedNet: net, expectedEntryCount: entryCount }),
     onSuccess,
-    onError: error => error.code === 'log_changed' && showNewEntries(),
+    onError(error) {
+      if (error.code === 'log_changed') showNewEntries();
+    },
   });
 
   async function confirmSettlement() {
@@ -73,10 +44,10 @@ export function useSettlement({ onSuccess }) {
     }
   }
 
-  async function removeEntry(entryId) {
+  async function removeEntry(entry) {
     if (!request.isPending && (await requireParentMode('to remove this entry'))) {
       request.reset();
-      removal.mutate(entryId);
+      removal.mutate(entry);
     }
   }
 
