@@ -18,13 +18,19 @@ async function saveEntry(saveLabel = SAVE_LABEL) {
   return selectUnsettledEntries(family.device.getState())[0];
 }
 
+function getEnclosingScrollViews({ parent }) {
+  if (!parent) return [];
+  const outerScrollViews = getEnclosingScrollViews(parent);
+  return parent.type === 'RCTScrollView' ? [parent, ...outerScrollViews] : outerScrollViews;
+}
+
 beforeEach(async () => {
   jest.useFakeTimers({ now: WEDNESDAY_EVENING });
   family = await renderHome({ children: SIBLINGS });
   await pressButton('Add points');
 });
 
-test('adds a one-off deposit from untidy input', async () => {
+test('adds a one-off deposit from input with extra spaces, a sign and a leading zero', async () => {
   await fillField('Reason', '  Helped   Gran ');
   await fillField('Points', ' +015');
 
@@ -41,6 +47,25 @@ test('adds a one-off fee for the chosen child', async () => {
   await fillField('Reason', 'Drew on the wall');
 
   expect(await saveEntry()).toMatchObject({ points: -10, childId: family.children[1].id });
+});
+
+test('a tap reaches the child switcher while the keyboard is open', async () => {
+  const option = await screen.findByRole('radio', { name: 'Leo' });
+
+  const tapModes = getEnclosingScrollViews(option).map(
+    scrollView => scrollView.props.keyboardShouldPersistTaps
+  );
+
+  // With the default mode, a scroll view consumes the tap to dismiss the keyboard.
+  expect(tapModes).toEqual(['handled']);
+});
+
+test('choosing another child keeps the typed reason', async () => {
+  await fillField('Reason', 'Helped Gran');
+
+  await pressByRole('radio', 'Leo');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Helped Gran');
 });
 
 test('adds a forgotten card on the chosen day', async () => {

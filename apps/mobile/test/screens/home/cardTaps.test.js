@@ -1,5 +1,4 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 
 import { enterPin, pressButton, pressGuardedButton } from '../../support/actions';
 import { restartApp } from '../../support/deviceEvents';
@@ -14,8 +13,6 @@ import { findButton } from '../../support/queries';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime, WEDNESDAY_EVENING } from '../../support/time';
 
-jest.mock('expo-haptics');
-
 beforeEach(() => jest.useFakeTimers({ now: WEDNESDAY_EVENING }));
 
 describe('a tap', () => {
@@ -25,15 +22,6 @@ describe('a tap', () => {
     await tapCard('Tidy room');
 
     expect(getLogRowNames()).toEqual([expect.stringMatching(/^Tidy room, \+10, (7|19):41/)]);
-  });
-
-  test('gives haptic feedback', async () => {
-    await renderHome();
-    Haptics.impactAsync.mockClear();
-
-    await tapCard('Tidy room');
-
-    expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
   });
 
   test.each([

@@ -29,7 +29,7 @@ function FallingCoin({ index, jarWidth }) {
   const startX = START_OFFSETS_X[index] * jarWidth;
 
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.2, 1], [0, 1, 1]),
+    opacity: interpolate(progress.get(), [0, 0.2, 0.95, 1], [0, 1, 1, 0]),
     transform: [
       { translateX: startX * (1 - progress.get()) ** 2 },
       { translateY: FALL_DISTANCE * jarWidth * progress.get() ** 2 },
@@ -37,7 +37,7 @@ function FallingCoin({ index, jarWidth }) {
   }));
 
   return (
-    <Animated.View style={[styles.coin, animatedStyle]}>
+    <Animated.View testID="falling-coin" style={[styles.coin, animatedStyle]}>
       <Coin size={COIN_SIZE * jarWidth} />
     </Animated.View>
   );
