@@ -1,5 +1,12 @@
 import { expect, test } from './support/fixtures.js';
-import { getBalance, getCardTile, getLogRows, openSettlementSheet } from './support/home.js';
+import {
+  getBalance,
+  getCardTile,
+  getLogRows,
+  installPausableClock,
+  openSettlementSheet,
+  pauseClock,
+} from './support/home.js';
 import { goOffline, goOnline } from './support/network.js';
 
 const FAMILY = { cards: [{ title: 'Make the bed', points: 5, dailyLimit: 1 }] };
@@ -9,10 +16,11 @@ test('a limit reached on another device still holds after a settlement', async (
   openDevice,
 }) => {
   const family = await seedFamily(FAMILY);
-  const page = await openDevice({ family });
+  const page = await openDevice({ family, beforeLoad: installPausableClock });
   await family.logEntries([{ card: 'Make the bed' }]);
   await family.settleLog();
   await expect(getBalance(page)).toHaveText('5');
+  await pauseClock(page);
 
   await getCardTile(page, 'Make the bed').click();
 

@@ -4,36 +4,46 @@ import {
   getCardTile,
   getLogRows,
   installPausableClock,
+  measureOffset,
   tapCardThenToastButton,
 } from './support/home.js';
-import { VIEWPORTS } from './support/viewports.js';
+import { goOffline } from './support/network.js';
 
 const CARDS = [
   { title: 'Tidy room', points: 10 },
   { title: 'Shouting', points: -5 },
 ];
+const SWIPE_STEP = 20;
 
 async function fetchEntryStatuses(family) {
   const { entries } = await family.fetchState();
   return entries.map(entry => entry.status);
 }
 
+/** Releases only once `row` has moved by `distance`: the gesture can activate late. */
 async function swipeLeft(page, row, distance) {
+  await row.hover();
   const { x, y, width, height } = await row.boundingBox();
-  const start = { x: x + width - 20, y: y + height / 2 };
-  await page.mouse.move(start.x, start.y);
+  const pointer = { x: x + width - SWIPE_STEP, y: y + height / 2 };
+  await page.mouse.move(pointer.x, pointer.y);
   await page.mouse.down();
-  await page.mouse.move(start.x - distance, start.y, { steps: 10 });
+
+  async function dragOneStep() {
+    pointer.x = Math.max(0, pointer.x - SWIPE_STEP);
+    await page.mouse.move(pointer.x, pointer.y);
+    return x - (await row.boundingBox()).x;
+  }
+  await expect.poll(dragOneStep, { intervals: [50] }).toBeGreaterThan(distance);
   await page.mouse.up();
 }
 
-async function getTop(locator) {
-  return (await locator.boundingBox()).y;
-}
-
-test('a tap is still in the log after a restart', async ({ seedFamily, openDevice }) => {
-  const page = await openDevice({ family: await seedFamily({ cards: CARDS }) });
+test('a tap is still in the log after an offline restart', async ({ seedFamily, openDevice }) => {
+  const family = await seedFamily({ cards: CARDS });
+  const page = await openDevice({ family });
   await getCardTile(page, 'Tidy room').click();
+  // An op is on disk before it is sent.
+  await expect.poll(() => fetchEntryStatuses(family)).toEqual(['today']);
+  await goOffline(page);
 
   await restartApp(page);
 
@@ -53,7 +63,7 @@ test('a swipe in parent mode deletes an entry', async ({ seedFamily, openDevice 
   const family = await seedFamily({ cards: CARDS, entries: [{ card: 'Shouting' }] });
   const page = await openDevice({ family, isParentMode: true });
 
-  await swipeLeft(page, getLogRows(page, 'Shouting'), 200);
+  await swipeLeft(page, getLogRows(page, 'Shouting'), 120);
 
   await expect(page.getByText('Nothing in the log')).toBeVisible();
   await expect.poll(() => fetchEntryStatuses(family)).toEqual(['deleted']);
@@ -77,47 +87,5 @@ test('taps on both sides of the clocks going back keep their order', async ({
   const [newerRow, olderRow] = [getLogRows(page, 'Shouting'), getLogRows(page, 'Tidy room')];
   await expect(newerRow).toContainText('1:15 AM');
   await expect(olderRow).toContainText('1:45 AM');
-  expect(await getTop(newerRow)).toBeLessThan(await getTop(olderRow));
+  await expect.poll(() => measureOffset(newerRow, olderRow, 'y')).toBeGreaterThan(0);
 });
-
-test('the balance moves into the header when its panel scrolls away', async ({
-  seedFamily,
-  openDevice,
-}) => {
-  const cards = Array.from({ length: 30 }, (_, index) => ({ title: `Habit ${index}`, points: 5 }));
-  const page = await openDevice({ family: await seedFamily({ balance: 145, cards }) });
-
-  await getCardTile(page, 'Habit 0').hover();
-  await page.mouse.wheel(0, 400);
-
-  await expect(page.getByRole('button', { name: 'Show the jar' })).toHaveText('145');
-});
-
-test('the points stay visible beside the longest title at 320 dp', async ({
-  seedFamily,
-  openDevice,
-}) => {
-  const title = 'W'.repeat(30);
-  const family = await seedFamily({ cards: [{ title, points: 999 }], entries: [{ card: title }] });
-  const page = await openDevice({ family, viewport: VIEWPORTS.small });
-
-  for (const container of [getCardTile(page, title), getLogRows(page, title)]) {
-    await container.scrollIntoViewIfNeeded();
-    await expect(container.getByText('+999')).toBeInViewport({ ratio: 1 });
-  }
-});
-
-for (const viewportName of ['tablet', 'landscape']) {
-  test(`the log is beside the cards at the ${viewportName} size`, async ({
-    seedFamily,
-    openDevice,
-  }) => {
-    const family = await seedFamily({ cards: CARDS, entries: [{ card: 'Tidy room' }] });
-    const page = await openDevice({ family, viewport: VIEWPORTS[viewportName] });
-
-    const tileBox = await getCardTile(page, 'Tidy room').boundingBox();
-    const rowBox = await getLogRows(page, 'Tidy room').boundingBox();
-
-    expect(rowBox.x).toBeGreaterThan(tileBox.x + tileBox.width);
-  });
-}

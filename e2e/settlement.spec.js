@@ -21,12 +21,13 @@ test('three presses of Settle on each of two devices make one settlement', async
     await openDevice({ family, isParentMode: true, name: "Dad's phone" }),
   ];
   const sheets = await Promise.all(pages.map(openSettlementSheet));
+  const buttons = sheets.map(sheet => sheet.getByRole('button', { name: 'Settle +10' }));
+  // Both buttons are ready first, so that one request cannot time out while it waits for the other.
+  await Promise.all(buttons.map(button => button.click({ trial: true })));
   const bothRequests = Promise.all(pages.map(page => page.waitForRequest('**/v1/settlements')));
   await Promise.all(pages.map(page => holdSettlementRequests(page, bothRequests)));
 
-  await Promise.all(
-    sheets.map(sheet => sheet.getByRole('button', { name: 'Settle +10' }).click({ clickCount: 3 }))
-  );
+  await Promise.all(buttons.map(button => button.click({ clickCount: 3 })));
 
   const outcomes = await Promise.all(
     sheets.map(sheet => sheet.getByRole('heading', { name: /settled$/ }).textContent())

@@ -24,17 +24,29 @@ export function getBalance(page) {
   return page.getByLabel(/^(Balance|.+'s jar): /);
 }
 
-/** A `beforeLoad` option of `openDevice`, for `tapCardThenToastButton`. */
+/** The position of `target` relative to `origin` on `axis`, which is 'x' or 'y'. */
+export async function measureOffset(origin, target, axis) {
+  const [originBox, targetBox] = await Promise.all([origin.boundingBox(), target.boundingBox()]);
+  return targetBox[axis] - originBox[axis];
+}
+
+/** A `beforeLoad` option of `openDevice`, for `pauseClock`. */
 export function installPausableClock(page) {
   return page.clock.install({ time: Date.now() - CLOCK_LAG_MS });
 }
 
-/** Pauses the page's clock meanwhile, so that the toast cannot expire on a slow machine. */
+/** Stops the page's timers, so that a toast cannot expire on a slow machine. */
+export function pauseClock(page) {
+  return page.clock.pauseAt(Date.now());
+}
+
+/** Needs `installPausableClock`. */
 export async function tapCardThenToastButton(page, cardTitle, buttonName) {
-  await page.clock.pauseAt(Date.now());
+  await pauseClock(page);
   await getCardTile(page, cardTitle).click();
   const button = page.getByRole('button', { name: buttonName });
   await button.waitFor();
+  // The toast ignores taps as it appears.
   await page.clock.fastForward(1000);
   await button.click();
   await page.clock.resume();
