@@ -23,9 +23,11 @@ export function DownloadScreen() {
   return (
     <Screen>
       <EmptyState
-        illustration={<JarBadge size={160} fillRatio={progress} />}
+        illustration={<JarBadge fillRatio={progress} />}
         title={errorCode ? 'Download paused' : "Fetching your family's jar…"}
-        message="If you close the app, this carries on next time."
+        message={
+          errorCode ? 'Kudojar keeps trying.' : 'If you close the app, this carries on next time.'
+        }
       >
         <ProgressBar label="Download progress" progress={progress} />
         <AppText aria-hidden variant="detail" weight="medium" color="textMuted" align="center">

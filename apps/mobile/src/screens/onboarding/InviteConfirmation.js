@@ -60,7 +60,7 @@ export function InviteConfirmation({ code, onCancel }) {
 
   return (
     <EmptyState
-      illustration={<JarBadge size={160} />}
+      illustration={<JarBadge />}
       title={question}
       message="This device will share the family's cards, points and rewards."
     >

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import * as Clipboard from 'expo-clipboard';
 import { useForm } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/common/Button';
 import { ErrorMessage } from '../../components/common/ErrorMessage';
@@ -16,6 +17,9 @@ export function InviteForm({ title, error, onSubmit }) {
   const navigation = useNavigation();
   const { apiUrl } = useServices();
   const { control, formState, handleSubmit, setValue } = useForm({ defaultValues: { text: '' } });
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  // Above the keyboard, a footer with an error would cover the field on a small phone.
+  const isErrorVisible = !isKeyboardVisible && !formState.errors.text;
   const submitForm = handleSubmit(({ text }) => onSubmit(text));
 
   function validateText(text) {
@@ -30,22 +34,26 @@ export function InviteForm({ title, error, onSubmit }) {
     await submitForm();
   }
 
-  const footer = formState.isDirty ? (
-    <Button label="Continue" onPress={submitForm} />
-  ) : (
-    <Button label="Paste link" icon="clipboard-outline" onPress={submitClipboard} />
+  const footer = (
+    <>
+      {isErrorVisible && <ErrorMessage error={error} />}
+      {formState.isDirty ? (
+        <Button label="Continue" onPress={submitForm} />
+      ) : (
+        <Button label="Paste link" icon="clipboard-outline" onPress={submitClipboard} />
+      )}
+    </>
   );
 
   return (
     <Screen title={title} footer={footer}>
       <InviteScanner onScan={onSubmit} />
-      {!formState.errors.text && <ErrorMessage error={error} />}
       <FormTextField
         control={control}
         name="text"
         rules={{ validate: validateText }}
         label="Invite link"
-        placeholder="Got a link? Paste it here"
+        placeholder="Paste it here"
         inputMode="url"
         autoCapitalize="none"
         autoComplete="off"

@@ -31,7 +31,7 @@ export function InviteScanner({ onScan }) {
     <>
       <ScreenIntro
         title="Scan the invite"
-        message="On a device that's already in the family, open Settings and tap Invite."
+        message="In Kudojar on a parent's device, open Settings and tap Invite."
       />
       <Viewfinder isActive={permission.isGranted && isFocused} onScan={onScan} />
     </>
@@ -75,7 +75,7 @@ function CameraDeniedPanel({ permission }) {
         isOnSurface
         illustration={!isShort && <IconBadge name="camera" size={72} />}
         title="Camera access is off"
-        message="Kudojar needs the camera to scan an invite. You can paste the invite link below instead."
+        message="Turn it on to scan the invite, or paste the link below."
       >
         <Button
           label={canAskAgain ? 'Allow camera' : 'Open device settings'}
@@ -92,6 +92,8 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
     borderRadius: radii.panel,
     backgroundColor: colors.mediaBackground,
   },

@@ -1,13 +1,11 @@
-import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { selectFamily } from '../../store/selectors/family';
 import { parseInviteText } from '../../utils/inviteText';
+import { AlreadyInFamilyState } from './AlreadyInFamilyState';
 import { InviteConfirmation } from './InviteConfirmation';
 import { InviteForm } from './InviteForm';
-import { JarBadge } from './JarBadge';
 
 const TITLE = 'Join family';
 
@@ -26,18 +24,7 @@ export function JoinScreen({ navigation, route }) {
   if (family) {
     return (
       <Screen title={TITLE}>
-        <EmptyState
-          illustration={<JarBadge size={160} />}
-          title={`You're already in “${family.name}”`}
-          message="A device belongs to one family at a time. To join another, leave this one first and open the invite again."
-        >
-          <Button label="Stay in this family" onPress={() => navigation.goBack()} />
-          <Button
-            label="Leave family"
-            variant="text"
-            onPress={() => navigation.replace('LeaveFamily')}
-          />
-        </EmptyState>
+        <AlreadyInFamilyState familyName={family.name} />
       </Screen>
     );
   }

@@ -32,7 +32,7 @@ export function WelcomeIllustration({ size }) {
       {STICKERS.map((sticker, index) => (
         <Sticker
           key={sticker.icon}
-          finalScale={size / BASE_SIZE}
+          scale={size / BASE_SIZE}
           delayMs={(index + 1) * durations.fast}
           {...sticker}
         />
@@ -41,16 +41,16 @@ export function WelcomeIllustration({ size }) {
   );
 }
 
-function Sticker({ icon, points, rotate, position, finalScale, delayMs }) {
-  const scale = useSharedValue(0);
+function Sticker({ icon, points, rotate, position, scale, delayMs }) {
+  const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate }, { scale: scale.get() }],
+    transform: [{ rotate }, { scale: scale * progress.get() }],
   }));
 
   useEffect(() => {
     const easing = Easing.out(Easing.back());
-    scale.set(withDelay(delayMs, withTiming(finalScale, { duration: durations.slow, easing })));
-  }, [delayMs, finalScale, scale]);
+    progress.set(withDelay(delayMs, withTiming(1, { duration: durations.slow, easing })));
+  }, [delayMs, progress]);
 
   return (
     <Animated.View style={[styles.sticker, position, animatedStyle]}>

@@ -1,27 +1,29 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../../styles';
+import { maxFontScales, sizes, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { IconBadge } from '../../components/common/IconBadge';
-import { Panel } from '../../components/common/Panel';
 import { Screen } from '../../components/common/Screen';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
-import { getErrorMessage } from '../../utils/errorMessages';
+import { ExitNotice } from './ExitNotice';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.32;
+const COMPACT_ILLUSTRATION_HEIGHT_RATIO = 0.22;
 const ILLUSTRATION_WIDTH_RATIO = 0.7;
 
 export function WelcomeScreen({ navigation }) {
   const { session } = useServices();
-  const { width, height, isShort, isTablet } = useLayout();
+  const { width, height, isShort, isTablet, hasLargeText } = useLayout();
   const exitReason = useAppStore(state => state.exitReason);
-  const hasIllustration = !(exitReason && isShort);
-  const size = Math.min(height * ILLUSTRATION_HEIGHT_RATIO, width * ILLUSTRATION_WIDTH_RATIO);
+  // The exit notice must not push the buttons off the screen.
+  const isCompact = Boolean(exitReason) && (isShort || hasLargeText);
+  const heightRatio = isCompact ? COMPACT_ILLUSTRATION_HEIGHT_RATIO : ILLUSTRATION_HEIGHT_RATIO;
+  const illustrationSize = Math.round(
+    Math.min(height * heightRatio, width * ILLUSTRATION_WIDTH_RATIO)
+  );
 
   function openScreen(routeName) {
     navigation.navigate(routeName);
@@ -32,43 +34,39 @@ export function WelcomeScreen({ navigation }) {
     <Screen>
       <View style={styles.column}>
         <View style={[styles.hero, !isTablet && styles.expanded]}>
-          {hasIllustration && <WelcomeIllustration size={size} />}
+          <WelcomeIllustration size={illustrationSize} />
           <View style={styles.text}>
             <AppText role="heading" variant="display" align="center">
               Kudojar
             </AppText>
-            <AppText variant="titleSmall" weight="regular" color="textMuted" align="center">
-              {'Good habits add up.\nSave them for something great.'}
-            </AppText>
+            {!isCompact && (
+              <AppText
+                variant="titleSmall"
+                weight="regular"
+                color="textMuted"
+                align="center"
+                maxFontSizeMultiplier={maxFontScales.control}
+              >
+                {'Good habits add up.\nSave them for something great.'}
+              </AppText>
+            )}
           </View>
         </View>
         <View style={styles.actions}>
           {exitReason && <ExitNotice exitReason={exitReason} />}
           <Button label="Create family" onPress={() => openScreen('CreateFamily')} />
           <Button label="Join family" variant="secondary" onPress={() => openScreen('Join')} />
-          <AppText variant="detail" color="textMuted" align="center">
+          <AppText
+            variant="detail"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={maxFontScales.control}
+          >
             No account. No ads. No tracking.
           </AppText>
         </View>
       </View>
     </Screen>
-  );
-}
-
-function ExitNotice({ exitReason }) {
-  const message = getErrorMessage({ code: exitReason });
-  useAnnouncement(message);
-
-  return (
-    <Panel accessible style={styles.notice}>
-      <IconBadge name="log-out" />
-      <View style={styles.noticeText}>
-        <AppText weight="medium">{message}</AppText>
-        <AppText variant="detail" color="textMuted">
-          To come back, ask a parent for a new invite.
-        </AppText>
-      </View>
-    </Panel>
   );
 }
 
@@ -85,6 +83,4 @@ const styles = StyleSheet.create({
   expanded: { flexGrow: 1 },
   text: { gap: spacing.sm },
   actions: { gap: spacing.md },
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
-  noticeText: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { App } from '../../../src/App';
 import { pressButton } from '../../support/actions';
@@ -12,8 +13,13 @@ let parentDevice;
 let newDevice;
 let link;
 
+function setKeyboardVisible(isVisible) {
+  useKeyboardState.mockImplementation(selector => selector({ isVisible }));
+}
+
 beforeEach(async () => {
   jest.useFakeTimers();
+  setKeyboardVisible(false);
   const { invite, ...devices } = await createInvitedDevice();
   ({ parentDevice, newDevice } = devices);
   link = `kudojar://join/${invite.code}`;
@@ -56,6 +62,16 @@ test('a truncated link says that part of it is missing', async () => {
   await openLink(newDevice, link.slice(0, -4));
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Part of that link is missing/);
+});
+
+test("a link's error takes no room above the keyboard", async () => {
+  setKeyboardVisible(true);
+  await renderApp(newDevice);
+
+  await openLink(newDevice, link.slice(0, -4));
+
+  await findHeading('Scan the invite');
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
 test('a device that is in a family is told so', async () => {

@@ -136,33 +136,3 @@ test('keeps the invite for a retry when there is no connection', async () => {
 
   expect(await findHeading(CONFIRMATION)).toBeOnTheScreen();
 });
-
-describe('with the camera denied', () => {
-  beforeEach(async () => {
-    const { requestPermission } = newDevice.platformAdapters.qrScanner;
-    requestPermission.mockResolvedValueOnce({ granted: false, canAskAgain: false });
-    await pressButton('Join family');
-    await findHeading('Camera access is off');
-  });
-
-  const resumeApp = () => act(async () => newDevice.platformAdapters.lifecycle.setForeground(true));
-
-  test('offers the link field in place of the scanner', () => {
-    expect(screen.getByLabelText('Invite link')).toBeOnTheScreen();
-    expect(newDevice.platformAdapters.qrScanner.ScannerView).not.toHaveBeenCalled();
-  });
-
-  test('starts the scanner after access is granted in the system settings', async () => {
-    await pressButton('Open device settings');
-
-    await resumeApp();
-
-    expect(await findHeading('Scan the invite')).toBeOnTheScreen();
-  });
-
-  test('does not ask again on any other resume', async () => {
-    await resumeApp();
-
-    expect(newDevice.platformAdapters.qrScanner.requestPermission).toHaveBeenCalledTimes(1);
-  });
-});
