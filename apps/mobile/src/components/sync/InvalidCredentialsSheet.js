@@ -46,7 +46,7 @@ export function InvalidCredentialsSheet({ isVisible, onClose }) {
         <SheetHeading
           illustration={<IconBadge name="sync" size={56} />}
           title={TITLE}
-          message="The server has no record of it. The family may have been deleted, or the server may be having trouble. What's saved here is still safe."
+          message="What's saved here is safe. The family may have been deleted, or the server has a problem."
         />
       </Sheet>
       <StartOverSheet

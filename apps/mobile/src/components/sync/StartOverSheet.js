@@ -17,7 +17,7 @@ export function StartOverSheet({ isVisible, onClose }) {
       isDestructive
       icon="refresh"
       title="Start over on this device?"
-      message="Your family's data is erased from this device. To get back in, you'll need an invite or a recovery code."
+      message="Your family's data is erased from it. To get back in, you'll need an invite or a recovery code."
       confirmLabel="Erase and start over"
       error={wipe.error}
       onConfirm={wipe.submit}

@@ -9,6 +9,7 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenIntro } from '../../components/common/ScreenIntro';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useSubmission } from '../../hooks/useSubmission';
 import { matchesFamilyName } from '../../utils/familyName';
@@ -16,6 +17,7 @@ import { matchesFamilyName } from '../../utils/familyName';
 /** Leaving on the last device, which deletes the family. */
 export function DeleteFamilyForm({ familyName }) {
   const navigation = useNavigation();
+  const { hasLargeText } = useLayout();
   const { session } = useServices();
   const { control, handleSubmit } = useForm({ defaultValues: { typedName: '' } });
   const deletion = useSubmission({ mutationFn: () => session.deleteFamily({ familyName }) });
@@ -47,6 +49,7 @@ export function DeleteFamilyForm({ familyName }) {
         name="typedName"
         rules={{ validate: validateName }}
         label="Type the family name to confirm"
+        placeholder="Family name"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -55,14 +58,14 @@ export function DeleteFamilyForm({ familyName }) {
       <ListGroup title="Before you go">
         <ListRow
           title="Moving to a new phone?"
-          subtitle="Invite it first, and nothing is lost"
-          leading={<IconBadge name="qr-code" />}
+          subtitle="Invite it, and nothing is lost"
+          leading={!hasLargeText && <IconBadge name="qr-code" />}
           onPress={() => navigation.navigate('Invite')}
         />
         <ListRow
           title="Keep a copy"
-          subtitle="Export your history from Statement"
-          leading={<IconBadge name="calendar" />}
+          subtitle="Export your statement"
+          leading={!hasLargeText && <IconBadge name="calendar" />}
           onPress={() => navigation.popTo('Tabs', { screen: 'Statement' })}
         />
       </ListGroup>

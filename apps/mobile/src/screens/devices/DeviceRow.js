@@ -1,5 +1,6 @@
 import { ListRow } from '../../components/common/ListRow';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { selectActiveChildren } from '../../store/selectors/children';
 import { getChildName } from '../../utils/children';
 import { DeviceIcon } from './DeviceIcon';
@@ -7,6 +8,7 @@ import { useDeviceStatus } from './useDeviceStatus';
 
 /** `actionLabel` replaces the device's name for screen readers; its status and settings follow. */
 export function DeviceRow({ device, actionLabel = device.label, ...props }) {
+  const { hasLargeText } = useLayout();
   const status = useDeviceStatus(device);
   const child = useAppStore(selectActiveChildren).find(({ id }) => id === device.childId);
   const settings = [
@@ -21,7 +23,7 @@ export function DeviceRow({ device, actionLabel = device.label, ...props }) {
       aria-label={[actionLabel, status, settings].filter(Boolean).join(', ')}
       title={device.label}
       subtitle={settings ? `${status}\n${settings}` : status}
-      leading={<DeviceIcon device={device} />}
+      leading={!hasLargeText && <DeviceIcon device={device} />}
       {...props}
     />
   );

@@ -9,6 +9,7 @@ import { InlineMessage } from '../../components/common/InlineMessage';
 import { ScreenIntro } from '../../components/common/ScreenIntro';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useSubmission } from '../../hooks/useSubmission';
 import { useToast } from '../../hooks/useToast';
@@ -17,23 +18,28 @@ import { InviteQrPanel } from './InviteQrPanel';
 
 export function InviteDetails({ url, remainingMinutes, onRenew }) {
   const { sharing } = useServices().platformAdapters;
+  const { isTablet, isShort, hasLargeText } = useLayout();
   const { showErrorToast } = useToast();
   const share = useSubmission({
     mutationFn: () => sharing.shareText(`Join our family on Kudojar: ${url}`),
     onError: showErrorToast,
   });
 
+  // A QR code that is partly off the screen cannot be scanned.
+  const isQrCodeFirst = isShort && hasLargeText;
+  const intro = (
+    <ScreenIntro
+      title="Add a phone or tablet"
+      message="On the other device, open Kudojar, tap Join&nbsp;family and scan this code."
+    />
+  );
+
   return (
-    <View style={styles.column}>
-      <ScreenIntro
-        title="Add a phone or tablet"
-        message="On the other device, open Kudojar, tap Join family and scan this code."
-      />
+    <View style={[styles.column, isTablet && styles.centered]}>
+      {!isQrCodeFirst && intro}
       <InviteQrPanel url={url} remainingMinutes={remainingMinutes} />
-      <AppText variant="caption" color="textMuted" align="center" numberOfLines={1}>
-        {url}
-      </AppText>
       <JoinedDeviceMessage />
+      {isQrCodeFirst && intro}
       <View style={styles.actions}>
         <Button label="Share link" icon="share-outline" onPress={share.submit} />
         <CopyButton label="Copy link" text={url} successMessage="Link copied" />
@@ -61,6 +67,7 @@ function JoinedDeviceMessage() {
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: sizes.sheetMaxWidth, alignSelf: 'center', gap: spacing.base },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   actions: { gap: spacing.md, paddingTop: spacing.xs },
   caption: { marginTop: -spacing.sm, pointerEvents: 'none' },
 });

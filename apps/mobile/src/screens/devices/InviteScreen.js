@@ -9,6 +9,7 @@ import { RequestErrorState } from '../../components/common/RequestErrorState';
 import { Screen } from '../../components/common/Screen';
 import { useClockValue } from '../../hooks/useClock';
 import { useToast } from '../../hooks/useToast';
+import { createIconKey } from '../../utils/icons';
 import { getRemainingMinutes } from '../../utils/inviteExpiry';
 import { InviteDetails } from './InviteDetails';
 import { useInvite } from './useInvite';
@@ -39,7 +40,7 @@ function LoadedInvite({ invite, renewal }) {
 
   function handleRenewed() {
     setIsConfirming(false);
-    showToast({ message: 'New invite ready' });
+    showToast({ icon: createIconKey('checkmark-circle'), message: 'New invite ready' });
   }
 
   function renewInvite() {
@@ -70,7 +71,7 @@ function LoadedInvite({ invite, renewal }) {
         isVisible={isConfirming}
         icon="qr-code"
         title="Make a new invite?"
-        message="The current link and QR code will stop working. Devices that have already joined stay in the family."
+        message="The current link and QR code will stop working. Devices that have joined stay in the family."
         confirmLabel="Replace invite"
         error={renewal.error}
         onConfirm={renewInvite}

@@ -70,7 +70,7 @@ function UnsentDataWarnings() {
       {changeCount > 0 && (
         <InlineMessage
           icon="cloud-offline"
-          message={`${changes} been sent yet. Changes are sent before you leave, so you need a connection.`}
+          message={`${changes} been sent yet. Connect to the internet before you leave.`}
         />
       )}
       {uploadCount > 0 && (

@@ -33,7 +33,7 @@ export function RemoveDeviceSheet({ device, isVisible, onRemoved, onClose, onHid
       isDestructive
       icon="trash"
       title={`Remove “${device.label}”?`}
-      message="Your family's data is erased from it when it next connects, with anything it hasn't sent. The points it logged stay. Your current invite stops working too."
+      message="Kudojar is cleared on it when it next connects, unsent changes too. The points it logged stay. Your invite stops working."
       confirmLabel="Remove"
       error={removal.error}
       onConfirm={removeDevice}
