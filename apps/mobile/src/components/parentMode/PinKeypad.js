@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { maxFontScales, radii, spacing } from '../../../styles';
+import { maxFontScales, opacities, radii, spacing } from '../../../styles';
 import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -74,5 +74,5 @@ const useStyles = createStylesHook(colors => ({
   },
   shortKey: { minHeight: 46 },
   digitKey: { backgroundColor: colors.surfaceMuted },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: opacities.disabled },
 }));

@@ -54,7 +54,11 @@ export function PinField({ control, name, label, validate, onComplete }) {
             isInvalid={Boolean(error) && index !== focusedIndex}
             style={styles.box}
           >
-            <View style={[styles.dot, index < value.length && styles.filled]} />
+            {isFocused && index === value.length ? (
+              <View style={styles.caret} />
+            ) : (
+              <View style={[styles.dot, index < value.length && styles.filled]} />
+            )}
           </FieldFrame>
         ))}
         <TextInput
@@ -82,12 +86,13 @@ export function PinField({ control, name, label, validate, onComplete }) {
 const useStyles = createStylesHook(colors => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   box: { flex: 1, height: sizes.control, alignItems: 'center', justifyContent: 'center' },
+  caret: { width: 2, height: 22, backgroundColor: colors.link },
   dot: { width: 14, height: 14, borderRadius: radii.pill, backgroundColor: colors.divider },
   filled: { backgroundColor: colors.text },
   input: {
     // iOS sends no touches to a view with an opacity of 0.01 or less.
     opacity: 0.02,
-    // The text takes almost no width, so a tap on any box puts the hidden caret after it.
+    // The text takes almost no width, so a tap on any box puts the insertion point after it.
     fontSize: 1,
     color: colors.surface,
   },

@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 
+import { useLayout } from '../../hooks/useLayout';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { parseRecoveryCode, validateRecoveryCode } from '../../utils/recoveryCode';
 import { Button } from '../common/Button';
@@ -14,6 +15,7 @@ const isCodeError = error => error?.code === 'recovery_code_invalid';
 
 /** A screen that passes `{recoveryCode, pin}` to `submission`, a `useSubmission` result. */
 export function RecoveryForm({ title, heading, message, submitLabel, submission, children }) {
+  const { isNarrow, hasLargeText } = useLayout();
   const form = useForm({ defaultValues: { recoveryCode: '', ...NEW_PIN_DEFAULTS } });
 
   function showCodeError(error) {
@@ -45,6 +47,8 @@ export function RecoveryForm({ title, heading, message, submitLabel, submission,
         rules={{ validate: validateRecoveryCode }}
         label="Recovery code"
         placeholder="Six groups of four"
+        multiline={isNarrow || hasLargeText}
+        keyboardType="ascii-capable"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

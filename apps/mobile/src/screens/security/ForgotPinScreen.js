@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { IconBadge } from '../../components/common/IconBadge';
 import { Screen } from '../../components/common/Screen';
 import { RecoveryForm } from '../../components/pinForm/RecoveryForm';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useSubmission } from '../../hooks/useSubmission';
@@ -12,6 +13,7 @@ import { selectFamily } from '../../store/selectors/family';
 import { NoRecoveryCode } from './NoRecoveryCode';
 
 const TITLE = 'Forgot PIN';
+const SUCCESS_TITLE = 'Your new PIN is ready';
 
 export function ForgotPinScreen({ navigation }) {
   const { recovery } = useServices();
@@ -36,11 +38,15 @@ export function ForgotPinScreen({ navigation }) {
 }
 
 function PinResetSuccess({ navigation }) {
+  useAnnouncement(SUCCESS_TITLE);
+
   return (
     <Screen title={TITLE}>
       <EmptyState
-        illustration={<IconBadge name="checkmark" size={72} color="deposit" tint="depositTint" />}
-        title="Your new PIN is ready"
+        illustration={
+          <IconBadge name="checkmark-circle" size={72} color="deposit" tint="depositTint" />
+        }
+        title={SUCCESS_TITLE}
         message="That recovery code is now used up. Create another in case you need it again."
       >
         <Button label="Create a new code" onPress={() => navigation.replace('RecoveryCode')} />

@@ -8,7 +8,7 @@ import { ScreenIntro } from '../../components/common/ScreenIntro';
 import { StartOverSheet } from '../../components/sync/StartOverSheet';
 import { useAppStore } from '../../hooks/useAppStore';
 
-const OPTIONS = [
+const PIN_OPTIONS = [
   {
     icon: 'people',
     title: 'Ask another parent',
@@ -19,18 +19,25 @@ const OPTIONS = [
     title: 'Try the PINs you often use',
     subtitle: 'Wrong tries never erase anything.',
   },
-  {
-    icon: 'refresh',
-    title: 'Start a new family',
-    subtitle:
-      'Export the statement, which needs no PIN, then reinstall Kudojar. If this family comes back, Start over appears here.',
-  },
 ];
+
+const START_OVER_OPTION = {
+  icon: 'refresh',
+  title: 'Start a new family',
+  subtitle: 'Export the statement, which needs no PIN, then tap Start over.',
+};
+
+const REINSTALL_OPTION = {
+  ...START_OVER_OPTION,
+  subtitle:
+    'Export the statement, which needs no PIN, then reinstall Kudojar. If this family comes back, Start over appears here.',
+};
 
 export function NoRecoveryCode({ title }) {
   const navigation = useNavigation();
   const canStartOver = useAppStore(state => state.preferences.canStartOver);
   const [isConfirming, setIsConfirming] = useState(false);
+  const options = [...PIN_OPTIONS, canStartOver ? START_OVER_OPTION : REINSTALL_OPTION];
 
   const footer = (
     <>
@@ -52,7 +59,7 @@ export function NoRecoveryCode({ title }) {
         title="No recovery code?"
         message="Kudojar has no accounts, so only a code made beforehand can reset the PIN."
       />
-      <FactList title="What you can do" facts={OPTIONS} />
+      <FactList title="What you can do" facts={options} />
       <StartOverSheet isVisible={isConfirming} onClose={() => setIsConfirming(false)} />
     </Screen>
   );

@@ -10,6 +10,9 @@ import { ScreenIntro } from '../../components/common/ScreenIntro';
 import { createStylesHook } from '../../hooks/useTheme';
 import { splitRecoveryCode } from '../../utils/recoveryCode';
 
+// Two groups must fit side by side at 320 dp.
+const MAX_CODE_FONT_SCALE = 1.2;
+
 export function RecoveryCodeDisplay({ code }) {
   const styles = useStyles();
   const groups = splitRecoveryCode(code);
@@ -33,7 +36,12 @@ export function RecoveryCodeDisplay({ code }) {
             >
               {index + 1}.
             </AppText>
-            <AppText variant="title" align="center" maxFontSizeMultiplier={1.2} style={styles.code}>
+            <AppText
+              variant="title"
+              align="center"
+              maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
+              style={styles.code}
+            >
               {group}
             </AppText>
           </View>
@@ -41,7 +49,7 @@ export function RecoveryCodeDisplay({ code }) {
       </Panel>
       <InlineMessage
         icon="home"
-        message="Keep it off this phone and away from the children. Anyone who has it can get into your family."
+        message="It lets anyone into your family, so keep it off this device and away from the children."
       />
       <CopyButton label="Copy code" text={groups.join('-')} successMessage="Code copied" />
       <DiscardChangesGuard
@@ -64,7 +72,8 @@ const useStyles = createStylesHook(colors => ({
     flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
-    padding: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
     borderRadius: radii.field,
     backgroundColor: colors.surfaceMuted,
   },

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { enterPin, fillField, fillNewPin, pressButton } from '../../support/actions';
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
@@ -65,6 +66,13 @@ describe('after a reinstall that kept the keychain', () => {
     expect(await findButton('Create family')).toBeOnTheScreen();
   });
 
+  test('does not advise another reinstall', async () => {
+    await renderForgotPin();
+
+    await findHeading('What you can do');
+    expect(screen.queryByText(/reinstall/)).not.toBeOnTheScreen();
+  });
+
   test('entering the PIN withdraws Start over', async () => {
     await device.services.parentMode.unlock(TEST_PIN);
     await device.services.parentMode.lock();
@@ -105,6 +113,17 @@ describe('with a recovery code', () => {
     await enterPin(NEW_PIN);
 
     expect(await findButton('Lock parent mode')).toBeOnTheScreen();
+  });
+
+  test('announces the success to a screen reader', async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await submitCode(recoveryCode);
+
+    await findButton('Create a new code');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Your new PIN is ready'
+    );
   });
 
   test('offers a new code in place of the used one', async () => {
