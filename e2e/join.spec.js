@@ -2,6 +2,7 @@ import { openLink, restartApp } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton } from './support/locators.js';
 import { submitInviteText } from './support/membership.js';
+import { goOnline } from './support/network.js';
 import { openSetting } from './support/settings.js';
 
 const CHANGES_PATTERN = '**/v1/changes*';
@@ -57,6 +58,7 @@ test('finishes an interrupted download after a restart', async ({ openDevice }) 
   await expect(page.getByText('Download paused')).toBeVisible();
 
   await page.unroute(CHANGES_PATTERN);
+  await goOnline(page);
 
   await expect(page.getByLabel('Balance: 40 points')).toBeVisible();
 });
@@ -66,7 +68,7 @@ test('refuses the old invite after a new one is made', async ({ openDevice }) =>
   await openSetting(parentPage, 'Invite');
   await getButton(parentPage, 'Make a new invite').click();
   await getButton(parentPage, 'Replace invite').click();
-  await expect(parentPage.getByText('New invite ready')).toBeVisible();
+  await expect(parentPage.getByText(invite.url)).toBeHidden();
 
   const page = await openDevice({ link: invite.url });
 

@@ -24,6 +24,17 @@ async function fetchUnsettledEntries() {
   return entries.filter(entry => entry.status === 'today');
 }
 
+/** The preview keeps the device's files in IndexedDB. */
+async function readSavedOps() {
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  const queueFile = origins
+    .flatMap(origin => origin.indexedDB)
+    .flatMap(database => database.stores)
+    .flatMap(store => store.records)
+    .find(record => record.key === 'queue.json');
+  return queueFile ? JSON.parse(queueFile.value).ops : [];
+}
+
 test('a cold start with no network shows the saved family', async () => {
   await goOffline(page);
 
@@ -39,7 +50,7 @@ test('offline taps outlast a restart and a settlement, with their own times', as
   for (const { title } of CARDS) {
     await getCardTile(page, title).click();
   }
-  await expect(getButton(page, 'Undo')).toBeHidden();
+  await expect.poll(readSavedOps).toHaveLength(CARDS.length);
   await restartApp(page);
   await expect(page.getByText('Offline — 3 changes waiting')).toBeVisible();
   await family.logEntries([{ card: 'Be kind' }]);
@@ -47,7 +58,7 @@ test('offline taps outlast a restart and a settlement, with their own times', as
 
   await goOnline(page);
 
-  await expect(page.getByText('Offline')).toBeHidden();
+  await expect.poll(fetchUnsettledEntries).toHaveLength(CARDS.length);
   const entries = await fetchUnsettledEntries();
   expect(entries.map(entry => entry.titleSnapshot)).toEqual(CARDS.map(card => card.title));
   expect(entries.filter(entry => entry.loggedAt < settlement.settledAt)).toHaveLength(3);
@@ -94,7 +105,8 @@ for (const status of [200, 403]) {
 
     await getCardTile(page, 'Tidy room').click();
     await expect(page.getByText('Offline — 1 change waiting')).toBeVisible();
-    await page.unrouteAll();
+    await page.unrouteAll({ behavior: 'wait' });
+    await goOnline(page);
 
     await expect.poll(fetchUnsettledEntries).toHaveLength(1);
   });
