@@ -72,6 +72,10 @@ test('Leave family', async () => {
   await openSetting(page, 'Leave family');
   await captureScreen(page, 'leave-last-device');
 
+  await getButton(page, 'Delete family for good').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'leave-last-device-invalid');
+
   await family.joinDevice('Kitchen tablet');
   await getButton(page, 'Stay').click();
   await openTab(page, 'Home');
@@ -94,6 +98,20 @@ test('A refused change', async () => {
 
   await getButton(page, 'Got it').waitFor();
   await captureScreen(page, 'refused-change');
+});
+
+test('A full disk', async () => {
+  await page.evaluate(() => {
+    // The preview keeps the device's files in IndexedDB.
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full.', 'QuotaExceededError');
+    };
+  });
+  await family.logEntries([{ card: 'Tidy room' }]);
+  await family.settleLog();
+
+  await page.getByText('free up some space').waitFor();
+  await captureScreen(page, 'full-disk-banner');
 });
 
 test('Invalid credentials', async () => {

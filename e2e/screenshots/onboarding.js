@@ -34,6 +34,10 @@ test('Join', async ({ openDevice, seedFamily }) => {
   await getButton(page, 'Join family').click();
   await captureScreen(page, 'join-scan');
 
+  await openLink(page, invite.url.slice(0, -4));
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'join-incomplete-link');
+
   await submitInviteText(page, 'WIFI:T:WPA;S:Home;P:secret;;');
   await captureScreen(page, 'join-not-an-invite');
 
@@ -85,6 +89,11 @@ test('A device that is in a family, then removed', async ({ openDevice, seedFami
   const page = await openDevice({ family, name: 'Kitchen tablet', link: url });
   await getButton(page, 'Stay in this family').waitFor();
   await captureScreen(page, 'join-already-in-family');
+
+  await getButton(page, 'Leave family').click();
+  await getButton(page, 'Cancel').click();
+  await page.getByText('Enter parent PIN').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'locked-screen');
 
   await removeDevice(family, 'Kitchen tablet');
   await getButton(page, 'Create family').waitFor();

@@ -11,16 +11,25 @@ test.beforeEach(async ({ seedFamily }) => {
   family = await seedFamily({ name: 'The Parkers', balance: 145 });
 });
 
+async function submitWrongPin(page, expectedText) {
+  await page.getByLabel('Current PIN').fill('0000');
+  await getButton(page, 'Save new PIN').click();
+  await page.getByText(expectedText).waitFor();
+}
+
 test('Change PIN', async ({ openDevice }) => {
   const page = await openDevice({ family, isParentMode: true });
   await openSetting(page, 'Change PIN');
   await captureScreen(page, 'change-pin');
 
-  await page.getByLabel('Current PIN').fill('0000');
   await fillNewPin(page, '8642');
-  await getButton(page, 'Save new PIN').click();
-  await page.getByText('Wrong PIN').waitFor();
+  await submitWrongPin(page, '4 tries left');
   await captureScreen(page, 'change-pin-incorrect');
+
+  for (const expectedText of ['3 tries left', '2 tries left', '1 try left', 'Try again in']) {
+    await submitWrongPin(page, expectedText);
+  }
+  await captureScreen(page, 'change-pin-locked');
 });
 
 test('Recovery code', async ({ openDevice }) => {
@@ -35,6 +44,11 @@ test('Recovery code', async ({ openDevice }) => {
 
   await getButton(page, 'Done').click();
   await captureScreen(page, 'recovery-code-confirm');
+
+  await getButton(page, "Yes, it's written down").click();
+  await openSetting(page, 'Recovery code');
+  await getButton(page, 'Replace recovery code').waitFor();
+  await captureScreen(page, 'recovery-replace');
 });
 
 test('Forgot PIN', async ({ openDevice }) => {
