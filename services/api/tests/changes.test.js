@@ -131,9 +131,9 @@ describe('revisions', () => {
       ...ops.map(op => pushOps(parent, [op])),
     ]);
 
-    const filledPages = pages.filter(page => page.entries.length > 0);
-    expect(filledPages.map(page => page.lastProcessedOpId)).toEqual(
-      filledPages.map(page => opIdByEntryId.get(page.entries.at(-1).id))
+    const nonEmptyPages = pages.filter(page => page.entries.length > 0);
+    expect(nonEmptyPages.map(page => page.lastProcessedOpId)).toEqual(
+      nonEmptyPages.map(page => opIdByEntryId.get(page.entries.at(-1).id))
     );
   });
 });

@@ -33,7 +33,7 @@ describe('authentication', () => {
     expect([response.status, response.body.code]).toEqual([401, 'invalid_credentials']);
   });
 
-  test('leaves lastSeenAt alone for 5 minutes', async () => {
+  test('does not update lastSeenAt for 5 minutes', async () => {
     const { cursor } = await pullState(tablet);
     api.clock.advanceSeconds(299);
 
@@ -102,11 +102,11 @@ describe('removing a device', () => {
   });
 
   test('voids credentials that were never used', async () => {
-    const { body: spareCredentials } = await requestJoin(api, await createInviteCode(parent));
+    const { body: unusedCredentials } = await requestJoin(api, await createInviteCode(parent));
 
     await removeTablet();
 
-    const response = await createClient(api, spareCredentials).get('/changes');
+    const response = await createClient(api, unusedCredentials).get('/changes');
     expect(response.body.code).toBe('invalid_credentials');
   });
 

@@ -141,7 +141,7 @@ describe('the join page', () => {
     }
   );
 
-  test('opens a link that took the full stop of its sentence along', async () => {
+  test('ignores a full stop after the code', async () => {
     const response = await openJoinPage(`${code}.`);
 
     expect(response.text).toContain(`href="kudojar://join/${code}"`);

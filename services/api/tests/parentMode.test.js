@@ -100,7 +100,7 @@ describe('the lockout', () => {
     expect((await enterWrongPins(tablet, 1)).body.attemptsLeft).toBe(4);
   });
 
-  test('leaves the other devices alone', async () => {
+  test('does not lock the other devices', async () => {
     await enterWrongPins(tablet, 5);
 
     expect((await enterPin(parent)).status).toBe(200);

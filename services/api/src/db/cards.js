@@ -38,7 +38,7 @@ export async function upsertCard(transaction, card) {
       card.deleted,
       card.isUsed,
       card.updatedAt,
-      transaction.takeRevision(),
+      transaction.allocateRevision(),
     ]
   );
 }

@@ -29,7 +29,7 @@ export async function updateSortOrders(transaction, table, rows) {
       transaction.familyId,
       rows.map(row => row.id),
       rows.map(row => row.sortOrder),
-      transaction.takeRevision(rows.length),
+      transaction.allocateRevision(rows.length),
     ]
   );
 }

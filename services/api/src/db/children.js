@@ -31,7 +31,7 @@ export async function upsertChild(transaction, child) {
       child.sortOrder,
       child.archived,
       child.updatedAt,
-      transaction.takeRevision(),
+      transaction.allocateRevision(),
     ]
   );
 }

@@ -8,9 +8,11 @@ import { DatabaseUnavailableError } from '../errors.js';
  */
 
 /**
- * @typedef {Connection & {familyId: string, takeRevision: (count?: number) => number}} Transaction
- *   Holds the lock on one family. `takeRevision` reserves `count` consecutive revisions and
- *   returns the first.
+ * @typedef {object} Transaction A Connection that holds the lock on one family.
+ * @property {Connection['query']} query
+ * @property {string} familyId
+ * @property {(count?: number) => number} allocateRevision Reserves `count` consecutive revisions
+ *   and returns the first.
  */
 
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
@@ -76,13 +78,13 @@ export function createDatabase({ url, poolSize }) {
   pool.on('error', ignoreConnectionError);
   pool.on('connect', client => client.on('error', ignoreConnectionError));
 
-  async function runTransaction(work) {
+  async function runTransaction(callback) {
     const client = await pool.connect().catch(rethrowDriverError);
     const query = createQueryFunction(client);
     let rollbackError;
     try {
       await query('BEGIN');
-      const result = await work({ query });
+      const result = await callback({ query });
       await query('COMMIT');
       return result;
     } catch (error) {

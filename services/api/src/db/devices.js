@@ -65,7 +65,7 @@ export async function markDeviceSeen(transaction, id, seenAt) {
      SET last_seen_at = $3, joined_at = coalesce(joined_at, $3), recovery_code_hash = NULL,
        revision = $4
      WHERE family_id = $1 AND id = $2`,
-    [transaction.familyId, id, seenAt, transaction.takeRevision()]
+    [transaction.familyId, id, seenAt, transaction.allocateRevision()]
   );
 }
 
@@ -74,7 +74,7 @@ export async function updateDevice(transaction, { id, label, childId, feesNeedPi
   await transaction.query(
     `UPDATE devices SET label = $3, child_id = $4, fees_need_pin = $5, removed = $6, revision = $7
      WHERE family_id = $1 AND id = $2`,
-    [transaction.familyId, id, label, childId, feesNeedPin, removed, transaction.takeRevision()]
+    [transaction.familyId, id, label, childId, feesNeedPin, removed, transaction.allocateRevision()]
   );
 }
 

@@ -83,7 +83,7 @@ export async function insertEntry(transaction, entry) {
       entry.settlementId,
       entry.mediaId,
       entry.correctedEntryId,
-      transaction.takeRevision(),
+      transaction.allocateRevision(),
     ]
   );
 }
@@ -93,6 +93,6 @@ export async function updateUnsettledEntry(transaction, { id, childId, note, sta
   await transaction.query(
     `UPDATE entries SET child_id = $3, note = $4, status = $5, revision = $6
      WHERE family_id = $1 AND id = $2`,
-    [transaction.familyId, id, childId, note, status, transaction.takeRevision()]
+    [transaction.familyId, id, childId, note, status, transaction.allocateRevision()]
   );
 }

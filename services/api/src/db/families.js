@@ -58,7 +58,7 @@ export async function updateFamilyBalance(transaction, { balance, lastSettledAt 
     `UPDATE families
      SET balance = $2, last_settled_at = coalesce($3, last_settled_at), revision = $4
      WHERE id = $1`,
-    [transaction.familyId, balance, lastSettledAt, transaction.takeRevision()]
+    [transaction.familyId, balance, lastSettledAt, transaction.allocateRevision()]
   );
 }
 
@@ -68,7 +68,13 @@ export async function updateFamilyPin(transaction, { pinSalt, pinVerifier, usedR
     `UPDATE families
      SET pin_salt = $2, pin_verifier = $3, used_recovery_code_hash = $4, revision = $5
      WHERE id = $1`,
-    [transaction.familyId, pinSalt, pinVerifier, usedRecoveryCodeHash, transaction.takeRevision()]
+    [
+      transaction.familyId,
+      pinSalt,
+      pinVerifier,
+      usedRecoveryCodeHash,
+      transaction.allocateRevision(),
+    ]
   );
 }
 
@@ -76,7 +82,7 @@ export async function updateFamilyPin(transaction, { pinSalt, pinVerifier, usedR
 export async function updateRecoveryCodeHash(transaction, recoveryCodeHash) {
   await transaction.query(
     'UPDATE families SET recovery_code_hash = $2, revision = $3 WHERE id = $1',
-    [transaction.familyId, recoveryCodeHash, transaction.takeRevision()]
+    [transaction.familyId, recoveryCodeHash, transaction.allocateRevision()]
   );
 }
 

@@ -53,7 +53,7 @@ export async function upsertMedia(transaction, media) {
       media.sizeBytes,
       media.durationSec,
       media.uploadState,
-      transaction.takeRevision(),
+      transaction.allocateRevision(),
     ]
   );
   return row;
@@ -64,7 +64,7 @@ export async function markContentStored(transaction, id, { contentType }) {
   await transaction.query(
     `UPDATE media SET upload_state = 'uploaded', content_type = $3, revision = $4
      WHERE family_id = $1 AND id = $2`,
-    [transaction.familyId, id, contentType, transaction.takeRevision()]
+    [transaction.familyId, id, contentType, transaction.allocateRevision()]
   );
 }
 

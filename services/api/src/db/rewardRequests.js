@@ -30,7 +30,15 @@ export async function insertRewardRequest(transaction, request) {
     `INSERT INTO reward_requests (family_id, id, child_id, reward_id, device_id, status,
        requested_at, revision)
      VALUES ($1, $2, $3, $4, $5, 'pending', $6, $7)`,
-    [transaction.familyId, id, childId, rewardId, deviceId, requestedAt, transaction.takeRevision()]
+    [
+      transaction.familyId,
+      id,
+      childId,
+      rewardId,
+      deviceId,
+      requestedAt,
+      transaction.allocateRevision(),
+    ]
   );
 }
 
@@ -39,6 +47,6 @@ export async function resolveRewardRequest(transaction, { id, status, resolvedAt
   await transaction.query(
     `UPDATE reward_requests SET status = $3, resolved_at = $4, revision = $5
      WHERE family_id = $1 AND id = $2`,
-    [transaction.familyId, id, status, resolvedAt, transaction.takeRevision()]
+    [transaction.familyId, id, status, resolvedAt, transaction.allocateRevision()]
   );
 }

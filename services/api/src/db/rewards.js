@@ -34,7 +34,7 @@ export async function upsertReward(transaction, reward) {
       reward.deleted,
       reward.isUsed,
       reward.updatedAt,
-      transaction.takeRevision(),
+      transaction.allocateRevision(),
     ]
   );
 }

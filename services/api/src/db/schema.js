@@ -7,9 +7,9 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.me
 const UNDEFINED_DATABASE = '3D000';
 const UNDEFINED_TABLE = '42P01';
 
-async function withDatabase(url, work) {
+async function withDatabase(url, callback) {
   const database = createDatabase({ url, poolSize: 1 });
-  await work(database).finally(database.close);
+  await callback(database).finally(database.close);
 }
 
 /** Creates the database of `databaseUrl`, through the server's `postgres` database. */

@@ -30,7 +30,7 @@ export async function insertSettlement(transaction, settlement) {
       settlement.net,
       settlement.entryCount,
       settlement.balanceAfter,
-      transaction.takeRevision(),
+      transaction.allocateRevision(),
     ]
   );
   return row;
@@ -52,7 +52,7 @@ export async function summarizeLog(transaction) {
  * which keeps them distinct and in order without a join.
  */
 export async function settleEntries(transaction, settlementId, { minRevision, maxRevision }) {
-  const revisionOffset = transaction.takeRevision(maxRevision - minRevision + 1) - minRevision;
+  const revisionOffset = transaction.allocateRevision(maxRevision - minRevision + 1) - minRevision;
   await transaction.query(
     `UPDATE entries SET status = 'settled', settlement_id = $2, revision = revision + $3
      WHERE family_id = $1 AND status = 'today'`,

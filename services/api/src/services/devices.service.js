@@ -56,7 +56,7 @@ export function createDevicesService({ database, writer, clock }) {
       if (target.removed) return;
       if ((await countActiveDevices(transaction)) === 1) throw new ApiError('last_device');
       await updateDevice(transaction, { ...target, removed: true });
-      // The removed device may know the invite, and may hold spare credentials from it.
+      // The removed device may know the invite, and may hold unused credentials from it.
       await revokeInvite(transaction);
       await deletePendingDevices(transaction);
     });

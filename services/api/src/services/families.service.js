@@ -44,7 +44,7 @@ export function createFamiliesService({ writer, pinHasher }) {
       await deleteFamilyRows(transaction);
       await transaction.deleteFilesAfterCommit(null);
       // Wakes the waiting polls, which then find that their device is gone.
-      transaction.takeRevision();
+      transaction.allocateRevision();
     });
   }
 

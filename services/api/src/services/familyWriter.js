@@ -25,7 +25,7 @@ function createTransaction(connection, family, now) {
     hasChanges: false,
     fileDeletions: [],
 
-    takeRevision(count = 1) {
+    allocateRevision(count = 1) {
       const firstRevision = family.lastRevision + 1;
       family.lastRevision += count;
       transaction.hasChanges = true;
@@ -41,16 +41,16 @@ function createTransaction(connection, family, now) {
 
 /**
  * Runs every write. A transaction locks its family's row first, so the writes of a family are
- * serial and their revisions commit in order. `work` receives a FamilyTransaction.
+ * serial and their revisions commit in order. `callback` receives a FamilyTransaction.
  */
 export function createFamilyWriter({ database, notifier, fileCleanup, clock }) {
-  async function runLocked(acquireFamily, work) {
+  async function runLocked(acquireFamily, callback) {
     let transaction;
     let result;
     await database.runTransaction(async connection => {
       const lockedFamily = await acquireFamily(connection);
       transaction = createTransaction(connection, lockedFamily, clock.now());
-      result = await work(transaction);
+      result = await callback(transaction);
       if (transaction.hasChanges) await saveFamilyCounters(connection, lockedFamily);
     });
     const { family, hasChanges, fileDeletions } = transaction;
@@ -59,26 +59,26 @@ export function createFamilyWriter({ database, notifier, fileCleanup, clock }) {
     return result;
   }
 
-  function writeAsDevice(device, work) {
+  function writeAsDevice(device, callback) {
     return runLocked(async connection => {
       const family = await lockFamilyOfDevice(connection, device);
       assertStillMember(family);
       return family;
-    }, work);
+    }, callback);
   }
 
   /** For a caller that holds an invite or recovery code. `notFoundCode` is its error code. */
-  function writeUnauthenticated({ familyId, notFoundCode }, work) {
+  function writeUnauthenticated({ familyId, notFoundCode }, callback) {
     return runLocked(async connection => {
       const family = await lockFamily(connection, familyId);
       if (!family) throw new ApiError(notFoundCode);
       return family;
-    }, work);
+    }, callback);
   }
 
-  function writeNewFamily(family, work) {
+  function writeNewFamily(family, callback) {
     const createdAt = clock.now();
-    return runLocked(connection => insertFamily(connection, { ...family, createdAt }), work);
+    return runLocked(connection => insertFamily(connection, { ...family, createdAt }), callback);
   }
 
   return { writeAsDevice, writeUnauthenticated, writeNewFamily };

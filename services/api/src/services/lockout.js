@@ -20,7 +20,7 @@ export function clearLockout(transaction, deviceId) {
   return updateLockout(transaction, deviceId, { failedPinCount: 0, pinLockedUntil: null });
 }
 
-function getLockEnd(failedPinCount, now) {
+function getLockExpiry(failedPinCount, now) {
   if (failedPinCount % ATTEMPTS_PER_LOCK !== 0) return null;
   const isLongLock = failedPinCount >= LONG_LOCK_FAILURE_COUNT;
   return addSeconds(now, isLongLock ? LONG_LOCK_SECONDS : SHORT_LOCK_SECONDS);
@@ -43,7 +43,7 @@ export async function recordPinAttempt(transaction, deviceId, isCorrect) {
   }
 
   const failedPinCount = lockout.failedPinCount + 1;
-  const pinLockedUntil = getLockEnd(failedPinCount, now);
+  const pinLockedUntil = getLockExpiry(failedPinCount, now);
   await updateLockout(transaction, deviceId, { failedPinCount, pinLockedUntil });
   const attemptsLeft = ATTEMPTS_PER_LOCK - (failedPinCount % ATTEMPTS_PER_LOCK);
   return getLockError(pinLockedUntil, now) ?? new ApiError('pin_incorrect', { attemptsLeft });

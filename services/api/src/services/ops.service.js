@@ -34,7 +34,7 @@ async function processOps(transaction, ops, sender) {
   if (newOutcomes.length > 0) {
     await insertOutcomes(transaction, sender.deviceId, newOutcomes);
     // The sender's poll has to report the new lastProcessedOpId even when no row changed.
-    if (!transaction.hasChanges) transaction.takeRevision();
+    if (!transaction.hasChanges) transaction.allocateRevision();
   }
   return opIds.map(opId => toResult(opId, rejectionByOpId.get(opId)));
 }

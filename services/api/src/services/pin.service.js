@@ -28,14 +28,14 @@ export function createPinService({ writer, pinHasher, clock }) {
     }
   }
 
-  /** Verifies the PIN, then runs `work` unless another request has changed the PIN meanwhile. */
-  async function writeWithPin(device, pinHash, work) {
+  /** Verifies the PIN, then runs `callback` unless another request has since changed the PIN. */
+  async function writeWithPin(device, pinHash, callback) {
     await verifyPin(device, pinHash);
     return writer.writeAsDevice(device, transaction => {
       if (transaction.family.pinVerifier !== device.pinVerifier) {
         throw new ApiError('pin_incorrect', { attemptsLeft: ATTEMPTS_PER_LOCK });
       }
-      return work(transaction);
+      return callback(transaction);
     });
   }
 

@@ -53,7 +53,7 @@ describe('a batch', () => {
     [{ payload: null }, 'invalid_op'],
     [{ payload: {} }, 'invalid_op'],
     [{ createdAt: '2026-02-31T00:00:00.000Z' }, 'invalid_op'],
-  ])('goes on after an op with %j', async (fields, expectedCode) => {
+  ])('continues after an op with %j', async (fields, expectedCode) => {
     const ops = [{ ...buildTapOp(tablet, card), ...fields }, buildTapOp(tablet, card)];
 
     expect((await pushOps(tablet, ops)).map(getOutcome)).toEqual([expectedCode, 'applied']);
@@ -150,7 +150,7 @@ describe('outside parent mode', () => {
     expect(results.map(getOutcome)).toEqual(['applied', 'applied']);
   });
 
-  test('a lockout does not hold up taps', async () => {
+  test('a lockout does not block taps', async () => {
     await enterWrongPins(tablet, 5);
 
     const results = await pushOps(tablet, [buildTapOp(tablet, card)], PIN.pinHash);

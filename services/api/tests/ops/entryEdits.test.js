@@ -77,7 +77,7 @@ describe('entry.undo', () => {
     expect((await poll.response).body.entries).toMatchObject([{ status: 'deleted' }]);
   });
 
-  test('after a settlement is rejected, and later ops go through', async () => {
+  test('after a settlement does not block later ops', async () => {
     const ops = [buildOp(tablet, 'entry.undo', { id: entry.id }), buildTapOp(tablet, card)];
     await settleEntries(parent, [entry]);
 

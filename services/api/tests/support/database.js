@@ -77,11 +77,11 @@ export async function dumpFamilyData(database, familyId) {
   };
 }
 
-/** Runs `work` while holding the family's lock, so that the API's writes queue up behind it. */
-export function withFamilyLock(database, familyId, work) {
+/** Runs `callback` while holding the family's lock, which blocks the API's writes. */
+export function withFamilyLock(database, familyId, callback) {
   return database.runTransaction(async connection => {
     await connection.query('SELECT FROM families WHERE id = $1 FOR UPDATE', [familyId]);
-    return work();
+    return callback();
   });
 }
 

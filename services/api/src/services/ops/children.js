@@ -24,7 +24,7 @@ export async function saveChild(transaction, { payload }) {
   await upsertChild(transaction, editedChild);
 }
 
-/** Handles `goal.set`. It leaves `updatedAt` alone, so it never defeats a parent's edit. */
+/** Handles `goal.set`. It keeps `updatedAt`, so it never overrides a parent's edit. */
 export async function setGoal(transaction, { payload }) {
   const child = await requireChild(transaction, payload.childId);
   if (payload.rewardId) await requireReward(transaction, payload.rewardId);
