@@ -45,4 +45,4 @@ export function createCameraAdapter() {
   };
 }
 
-const styles = StyleSheet.create({ viewfinder: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ viewfinder: { justifyContent: 'center', padding: 32 } });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radii, spacing } from '../../../styles';
+import { opacities, radii, spacing } from '../../../styles';
 import { PressableScale } from '../../components/common/PressableScale';
 import { createStylesHook } from '../../hooks/useTheme';
 
@@ -32,7 +32,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.mediaOverlay,
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: opacities.disabled },
   mark: { width: 58, height: 58, borderRadius: radii.pill, backgroundColor: colors.recording },
   stopMark: { width: 30, height: 30, borderRadius: spacing.sm },
 }));

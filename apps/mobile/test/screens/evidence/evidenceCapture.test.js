@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { BackHandler } from 'react-native';
 
 import { RecorderView } from '../../../src/adapters/camera';
 import { selectUnsettledEntries } from '../../../src/store/selectors/entries';
@@ -145,8 +146,8 @@ describe('after the app is killed with the camera open', () => {
 
     await pressButton('Use photo');
 
-    expect(await screen.findByLabelText('Photo thumbnail')).toBeOnTheScreen();
-    expect(getLoggedEntries()).toHaveLength(1);
+    await screen.findByLabelText('Photo thumbnail');
+    expect(getLoggedEntries()).toMatchObject([{ mediaId: expect.any(String) }]);
   });
 
   test('logs one entry when the lost photo is skipped', async () => {
@@ -162,6 +163,7 @@ describe('after the app is killed with the camera open', () => {
 describe("with Android's recorder", () => {
   const recordAsync = jest.spyOn(CameraView.prototype, 'recordAsync');
   const stopRecording = jest.spyOn(CameraView.prototype, 'stopRecording');
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   const getCameraProps = () => screen.UNSAFE_getByType(CameraView).props;
 
   async function openRecorder() {
@@ -174,34 +176,75 @@ describe("with Android's recorder", () => {
     await screen.findByRole('button', { name: 'Start recording', disabled: false });
   }
 
-  test('previews a recording that the user stops', async () => {
+  async function startRecording() {
     recordAsync.mockReturnValueOnce(
       new Promise(resolve => stopRecording.mockImplementationOnce(() => resolve({ uri: 'clip' })))
     );
     await openRecorder();
-
     await pressButton('Start recording');
+  }
+
+  async function failRecording() {
+    recordAsync.mockRejectedValueOnce(new Error('No valid data'));
+    await openRecorder();
+    await pressButton('Start recording');
+    return screen.findByRole('alert');
+  }
+
+  /** Like Android, calls the listeners newest first until one handles the press. */
+  function pressHardwareBack() {
+    const listeners = addBackListener.mock.calls.map(([, listener]) => listener);
+    return act(async () => listeners.findLast(listener => listener()));
+  }
+
+  test('previews a recording that the user stops', async () => {
+    await startRecording();
+
     await pressButton('Stop recording');
 
     expect(await findButton('Use video')).toBeOnTheScreen();
   });
 
-  test('allows another try after a recording fails', async () => {
-    recordAsync.mockRejectedValueOnce(new Error('No valid data'));
-    await openRecorder();
+  test('previews a recording that hardware back stops', async () => {
+    await startRecording();
 
-    await pressButton('Start recording');
+    await pressHardwareBack();
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/The camera didn't work/);
-    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+    expect(await findButton('Use video')).toBeOnTheScreen();
   });
 
-  test('records without sound when the microphone is denied', async () => {
-    camera.requestMicrophonePermission.mockResolvedValue(PERMISSION_DENIED);
-
+  test('returns to the choice of mode on hardware back', async () => {
     await openRecorder();
 
-    expect(getCameraProps().mute).toBe(true);
-    expect(screen.getByText(/there is no sound/)).toBeOnTheScreen();
+    await pressHardwareBack();
+
+    expect(await findButton('Record video')).toBeOnTheScreen();
+  });
+
+  test('says so when a recording fails', async () => {
+    const errorMessage = await failRecording();
+
+    expect(errorMessage).toHaveTextContent(/The camera didn't work/);
+  });
+
+  test('allows another try after a recording fails', async () => {
+    await failRecording();
+
+    expect(await findButton('Start recording')).toBeEnabled();
+  });
+
+  describe('and the microphone denied', () => {
+    beforeEach(async () => {
+      camera.requestMicrophonePermission.mockResolvedValue(PERMISSION_DENIED);
+      await openRecorder();
+    });
+
+    test('records without sound', () => {
+      expect(getCameraProps().mute).toBe(true);
+    });
+
+    test('says that there is no sound', () => {
+      expect(screen.getByText(/there is no sound/)).toBeOnTheScreen();
+    });
   });
 });
