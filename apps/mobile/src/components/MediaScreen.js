@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../styles';
 import { createStylesHook } from '../hooks/useTheme';
-import { IconButton } from './common/IconButton';
 
 /** A dark, edge-to-edge screen. `header` and `footer` float over it, inside the safe area. */
 export function MediaScreen({ header, footer, children }) {
@@ -23,12 +22,6 @@ export function MediaScreen({ header, footer, children }) {
   );
 }
 
-/** An `IconButton` that stays legible over any picture. */
-export function MediaButton(props) {
-  const styles = useStyles();
-  return <IconButton color="onMedia" size={24} style={styles.button} {...props} />;
-}
-
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mediaBackground },
   controls: {
@@ -44,10 +37,5 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'space-between',
     gap: spacing.md,
     pointerEvents: 'box-none',
-  },
-  button: {
-    borderWidth: 1,
-    borderColor: colors.primaryOverlay,
-    backgroundColor: colors.mediaOverlay,
   },
 }));

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { radii, spacing } from '../../../styles';
-import { Button } from '../../components/common/Button';
 import { Icon } from '../../components/common/Icon';
-import { useAppStore } from '../../hooks/useAppStore';
+import { FittedPhoto } from '../../components/FittedPhoto';
 import { useLayout } from '../../hooks/useLayout';
 import { useMediaLoadState } from '../../hooks/useMediaLoadState';
 import { useMediaSource } from '../../hooks/useMediaSource';
 import { useServices } from '../../hooks/useServices';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
-import { EvidenceNotice } from './EvidenceNotice';
+import { EvidenceLoadFailure } from './EvidenceLoadFailure';
 
 /** The video player, or the photo as a button that opens the photo viewer. */
 export function EvidenceViewer({ mediaId, type, title }) {
@@ -21,16 +19,16 @@ export function EvidenceViewer({ mediaId, type, title }) {
   const navigation = useNavigation();
   const { PlayerView } = useServices().platformAdapters.videoPlayer;
   const source = useMediaSource(mediaId, 'content');
+  const thumbnailSource = useMediaSource(mediaId, 'thumbnail');
   const { hasFailed, handleError, retryLoad } = useMediaLoadState(source);
 
-  if (hasFailed) return <LoadFailure type={type} onRetry={retryLoad} />;
+  if (hasFailed) return <EvidenceLoadFailure type={type} onRetry={retryLoad} />;
 
   if (type === 'video') {
-    const label = `Video of ${title}`;
     return (
       <PlayerView
         source={source}
-        label={label}
+        label={`Video of ${title}`}
         onError={handleError}
         style={[styles.video, { aspectRatio: isTablet ? 4 / 3 : 1 }]}
       />
@@ -44,13 +42,14 @@ export function EvidenceViewer({ mediaId, type, title }) {
       onPress={() => navigation.navigate('PhotoViewer', { mediaId, title })}
       style={({ pressed }) => [styles.photo, pressed && styles.pressed]}
     >
-      <ActivityIndicator color={colors.link} />
-      <Image
+      <FittedPhoto
         accessibilityLabel={`Photo of ${title}`}
         source={source}
+        thumbnailSource={thumbnailSource}
         onError={handleError}
-        style={StyleSheet.absoluteFill}
-      />
+      >
+        <ActivityIndicator color={colors.link} />
+      </FittedPhoto>
       <View style={styles.expandMark}>
         <Icon name="expand" size={18} color="onMedia" />
       </View>
@@ -58,25 +57,14 @@ export function EvidenceViewer({ mediaId, type, title }) {
   );
 }
 
-function LoadFailure({ type, onRetry }) {
-  const isOffline = useAppStore(state => state.isOffline);
-
-  return isOffline ? (
-    <EvidenceNotice
-      icon="cloud-offline"
-      title="Needs connection"
-      message={`The ${type} opens when you're back online.`}
-    />
-  ) : (
-    <EvidenceNotice icon="alert-circle" title={`Couldn't open the ${type}`}>
-      <Button label="Try again" variant="secondary" isCompact onPress={onRetry} />
-    </EvidenceNotice>
-  );
-}
-
 const useStyles = createStylesHook(colors => ({
   video: { width: '100%', backgroundColor: colors.mediaBackground },
-  photo: { aspectRatio: 4 / 3, justifyContent: 'center', backgroundColor: colors.surfaceMuted },
+  photo: {
+    aspectRatio: 4 / 3,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceMuted,
+  },
   pressed: { opacity: 0.85 },
   expandMark: {
     position: 'absolute',

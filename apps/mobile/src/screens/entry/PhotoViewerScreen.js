@@ -3,14 +3,16 @@ import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
-import { spacing } from '../../../styles';
-import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
-import { MediaButton, MediaScreen } from '../../components/MediaScreen';
+import { sizes, spacing } from '../../../styles';
+import { Panel } from '../../components/common/Panel';
+import { MediaButton } from '../../components/MediaButton';
+import { MediaLabel } from '../../components/MediaLabel';
+import { MediaScreen } from '../../components/MediaScreen';
 import { useLayout } from '../../hooks/useLayout';
 import { useMediaLoadState } from '../../hooks/useMediaLoadState';
 import { useMediaSource } from '../../hooks/useMediaSource';
 import { useTheme } from '../../hooks/useTheme';
+import { EvidenceLoadFailure } from './EvidenceLoadFailure';
 
 const ZOOM_FACTOR = 2;
 const MAX_SCALE = 4;
@@ -28,7 +30,13 @@ export function PhotoViewerScreen({ navigation, route }) {
     zoomRef.current.zoom(zoomRef.current.getState().scale * factor);
   }
 
-  const header = <MediaButton icon="close" label="Close" onPress={() => navigation.goBack()} />;
+  const header = (
+    <>
+      <MediaButton icon="close" label="Close" onPress={() => navigation.goBack()} />
+      <MediaLabel role="heading">{title}</MediaLabel>
+      <View style={styles.headerSpacer} />
+    </>
+  );
   const footer = (
     <View style={styles.zoomButtons}>
       <MediaButton icon="remove" label="Zoom out" onPress={() => multiplyScale(1 / ZOOM_FACTOR)} />
@@ -40,8 +48,9 @@ export function PhotoViewerScreen({ navigation, route }) {
     return (
       <MediaScreen header={header}>
         <View style={styles.failure}>
-          <AppText color="onMedia">Couldn&apos;t open the photo</AppText>
-          <Button label="Try again" onPress={retryLoad} />
+          <Panel isPadded={false} style={styles.failurePanel}>
+            <EvidenceLoadFailure type="photo" onRetry={retryLoad} />
+          </Panel>
         </View>
       </MediaScreen>
     );
@@ -67,6 +76,8 @@ export function PhotoViewerScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  headerSpacer: { width: sizes.touchTarget },
   zoomButtons: { flexDirection: 'row', alignSelf: 'center', gap: spacing.base },
-  failure: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.base },
+  failure: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.base },
+  failurePanel: { width: '100%', maxWidth: sizes.sheetMaxWidth },
 });

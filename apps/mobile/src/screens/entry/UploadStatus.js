@@ -49,5 +49,5 @@ export function UploadStatus({ mediaId, progress, errorCode }) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, padding: spacing.md },
+  container: { gap: spacing.sm, padding: spacing.base },
 });

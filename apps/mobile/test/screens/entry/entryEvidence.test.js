@@ -120,6 +120,17 @@ test('loads a photo again on request after a failure', async () => {
   expect(await findPhoto()).toBeOnTheScreen();
 });
 
+test('says that the full photo needs a connection when it fails to load offline', async () => {
+  await uploadEvidence();
+  device.setOffline(true);
+  await openEntry();
+  await pressButton('Open the full photo');
+
+  fireEvent(await screen.findByLabelText('Full photo of Tidy room'), 'error', { nativeEvent: {} });
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+});
+
 test('loads a photo again by itself when the connection returns', async () => {
   await uploadEvidence();
   device.setOffline(true);
