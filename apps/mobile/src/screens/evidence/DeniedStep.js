@@ -20,13 +20,9 @@ export function DeniedStep({ card, entryId }) {
       <EmptyState
         illustration={<SnapshotIllustration card={card} badgeIcon="videocam-off" />}
         title="Camera access is off"
-        message={`“${card.title}” ${outcome}. Allow the camera to add a photo or video next time.`}
+        message={`“${card.title}” ${outcome}.`}
       >
-        <Button
-          label="Open device settings"
-          variant="secondary"
-          onPress={device.openSystemSettings}
-        />
+        <Button label="Open device settings" variant="text" onPress={device.openSystemSettings} />
       </EmptyState>
     </Screen>
   );

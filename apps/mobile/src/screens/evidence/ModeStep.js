@@ -12,7 +12,7 @@ const MODES = {
   photo: {
     icon: 'camera',
     title: 'Show it with a photo',
-    message: 'Only your family will see it.',
+    message: 'Only your family sees it.',
     actionLabel: 'Take photo',
   },
   video: {

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../../styles';
 import { Button } from '../../components/common/Button';
 import { ErrorMessage } from '../../components/common/ErrorMessage';
 import { Screen } from '../../components/common/Screen';
+import { FittedPhoto } from '../../components/FittedPhoto';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -18,10 +18,10 @@ export function PreviewStep({ capture, children }) {
   const footer = (
     <>
       <ErrorMessage error={capture.error} />
-      <View style={[styles.choices, !hasLargeText && styles.row]}>
+      <View style={styles.choices}>
         <Button
           label="Retake"
-          icon="refresh"
+          icon={!hasLargeText && 'refresh'}
           variant="secondary"
           isLoading={isCapturing}
           style={styles.choice}
@@ -29,7 +29,7 @@ export function PreviewStep({ capture, children }) {
         />
         <Button
           label={`Use ${evidence.type}`}
-          icon="checkmark"
+          icon={!hasLargeText && 'checkmark'}
           disabled={isCapturing}
           style={styles.choice}
           onPress={capture.logWithEvidence}
@@ -50,7 +50,6 @@ export function PreviewStep({ capture, children }) {
 }
 
 function EvidencePreview({ evidence }) {
-  const styles = useStyles();
   const { mediaFiles, videoPlayer } = useServices().platformAdapters;
   const source = { uri: mediaFiles.getUri(evidence.fileNames.content) };
 
@@ -64,25 +63,14 @@ function EvidencePreview({ evidence }) {
     );
   }
 
-  // The blurred thumbnail fills the space that the photo's shape leaves.
   return (
-    <>
-      <Image
-        aria-hidden
-        source={{ uri: mediaFiles.getUri(evidence.fileNames.thumbnail) }}
-        blurRadius={24}
-        cachePolicy="none"
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
-      />
-      <Image
-        accessible
-        accessibilityLabel="Photo preview"
-        source={source}
-        contentFit="contain"
-        cachePolicy="none"
-        style={StyleSheet.absoluteFill}
-      />
-    </>
+    <FittedPhoto
+      accessible
+      accessibilityLabel="Photo preview"
+      source={source}
+      thumbnailSource={{ uri: mediaFiles.getUri(evidence.fileNames.thumbnail) }}
+      cachePolicy="none"
+    />
   );
 }
 
@@ -94,8 +82,6 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.card,
     backgroundColor: colors.mediaBackground,
   },
-  backdrop: { opacity: 0.6, transform: [{ scale: 1.3 }] },
-  choices: { gap: spacing.md },
-  row: { flexDirection: 'row' },
-  choice: { flexGrow: 1 },
+  choices: { flexDirection: 'row', gap: spacing.md },
+  choice: { flex: 1, paddingHorizontal: spacing.sm },
 }));

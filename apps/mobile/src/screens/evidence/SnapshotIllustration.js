@@ -39,7 +39,7 @@ const useStyles = createStylesHook(colors => ({
   container: { marginBottom: spacing.md },
   print: {
     borderRadius: radii.field,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.onMedia,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
   lowerPrint: { position: 'absolute', transform: [{ translateX: 14 }, { rotate: '9deg' }] },
