@@ -13,7 +13,7 @@ import { NoteField } from './NoteField';
 function describeConsequence({ points }) {
   const amount = formatCount(Math.abs(points), 'point');
   const change = points > 0 ? `takes ${amount} off the balance` : `puts ${amount} back`;
-  return `This ${change} and can't be undone. The statement shows both entries.`;
+  return `This ${change} and can't be undone.`;
 }
 
 export function CorrectionSheet({ entry, isVisible, onClose }) {

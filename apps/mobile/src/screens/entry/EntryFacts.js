@@ -1,9 +1,12 @@
+import { maxFontScales } from '../../../styles';
 import { ChildAvatar } from '../../components/ChildAvatar';
+import { AppText } from '../../components/common/AppText';
 import { IconBadge } from '../../components/common/IconBadge';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocaleSettings } from '../../hooks/useLocaleSettings';
 import { selectHasSiblings } from '../../store/selectors/children';
 import { getChildName } from '../../utils/children';
@@ -11,6 +14,7 @@ import { formatDay, formatEntryTime, getEntryDay } from '../../utils/dates';
 
 export function EntryFacts({ entry, month }) {
   const today = useToday();
+  const { hasLargeText } = useLayout();
   const { timeFormat } = useLocaleSettings();
   const hasSiblings = useAppStore(selectHasSiblings);
   const child = useAppStore(state => state.data.children[entry.childId]);
@@ -23,27 +27,34 @@ export function EntryFacts({ entry, month }) {
   return (
     <ListGroup>
       <ListRow
-        leading={<IconBadge name="calendar" />}
+        leading={!hasLargeText && <IconBadge name="calendar" />}
         title={formatDay(getEntryDay(entry), today)}
         subtitle={formatEntryTime(entry, timeFormat)}
       />
       {(hasSiblings || Boolean(child.name)) && (
         <ListRow
-          leading={<ChildAvatar child={child} size={36} />}
+          leading={!hasLargeText && <ChildAvatar child={child} size={36} />}
           title={`For ${getChildName(child)}`}
         />
       )}
       <ListRow
-        leading={<IconBadge name="phone-portrait" />}
+        leading={!hasLargeText && <IconBadge name="phone-portrait" />}
         title={`Logged on ${device.label}`}
         subtitle={isOwnEntry && 'This device'}
       />
       {entry.settlementId && (
         <ListRow
-          leading={<IconBadge name="receipt" />}
+          leading={!hasLargeText && <IconBadge name="receipt" />}
           title={sequence ? `Settlement ${sequence}` : 'Settlement'}
-          subtitle={entry.settlementId}
-        />
+        >
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
+            {entry.settlementId}
+          </AppText>
+        </ListRow>
       )}
     </ListGroup>
   );

@@ -7,6 +7,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { ItemIcon } from '../../components/ItemIcon';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { findSettledEntry } from '../../services/findSettledEntry';
 import { getCorrectionWording } from '../../utils/correctionWording';
@@ -37,6 +38,7 @@ export function LinkedEntry({ entry }) {
 
 function EntryLink({ heading, title, entry }) {
   const navigation = useNavigation();
+  const { hasLargeText } = useLayout();
   const day = formatRelativeDay(getEntryDay(entry), useToday());
   const points = formatSignedPoints(entry.points);
 
@@ -49,7 +51,9 @@ function EntryLink({ heading, title, entry }) {
     <ListGroup title={heading}>
       <ListRow
         aria-label={`${title}, ${points}, ${day}`}
-        leading={<ItemIcon icon={entry.iconSnapshot} kind={entry.kind} size={36} />}
+        leading={
+          !hasLargeText && <ItemIcon icon={entry.iconSnapshot} kind={entry.kind} size={36} />
+        }
         title={title}
         subtitle={`${points} · ${day}`}
         onPress={openEntry}

@@ -5,6 +5,7 @@ import { IconBadge } from '../../components/common/IconBadge';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { useRequireParentMode } from '../../hooks/useRequireParentMode';
 import { selectActiveChildren } from '../../store/selectors/children';
 import { getCorrectionWording } from '../../utils/correctionWording';
@@ -34,6 +35,7 @@ function getActions(entry, { canMove, isCorrected }) {
 /** The sheets stay mounted when their action goes, so that they can close with an animation. */
 export function ParentActions({ entry }) {
   const requireParentMode = useRequireParentMode();
+  const { hasLargeText } = useLayout();
   const isParentMode = useAppStore(state => state.isParentMode);
   const isCorrected = useAppStore(state => entry.id in state.data.correctionIds);
   const siblings = useAppStore(selectActiveChildren).filter(child => child.id !== entry.childId);
@@ -62,7 +64,7 @@ export function ParentActions({ entry }) {
             <ListRow
               key={id}
               title={title}
-              leading={<IconBadge {...badge} />}
+              leading={!hasLargeText && <IconBadge {...badge} />}
               trailing={
                 isParentMode ? null : <Icon name="lock-closed" size={16} color="textMuted" />
               }
