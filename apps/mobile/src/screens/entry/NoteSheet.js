@@ -15,6 +15,7 @@ export function NoteSheet({ entry, isVisible, onClose }) {
     mutationFn: note => entries.annotateEntry(entry.id, normalizeText(note)),
     onSuccess: onClose,
   });
+  const isSettled = entry.status === 'settled';
 
   const saveNote = handleSubmit(async ({ note }) => {
     if (await requireParentMode('to save the note')) await annotation.submit(note);
@@ -24,10 +25,12 @@ export function NoteSheet({ entry, isVisible, onClose }) {
     <ConfirmSheet
       isVisible={isVisible}
       title={`Note on “${entry.titleSnapshot}”`}
-      message="Everyone in the family can read it."
+      message={isSettled ? "It can't be saved now." : 'Everyone in the family can read it.'}
       confirmLabel="Save note"
+      cancelLabel={isSettled ? 'Close' : 'Cancel'}
+      isConfirmDisabled={isSettled}
       isLoading={annotation.isPending}
-      error={entry.status === 'settled' ? { code: 'entry_settled' } : annotation.error}
+      error={isSettled ? { code: 'entry_settled' } : annotation.error}
       onConfirm={saveNote}
       onClose={onClose}
       onShown={() => setFocus('note')}

@@ -18,7 +18,7 @@ async function openUnsettledEntry(options) {
   await family.device.syncNow();
   await renderApp(family.device);
   await pressButton(ENTRY_ROW_NAME);
-  await screen.findByText('Waiting to be settled');
+  await screen.findByText('Not settled yet');
   return { ...family, entryId, getEntry: () => family.device.getState().data.entries[entryId] };
 }
 
@@ -97,18 +97,6 @@ describe('an unsettled entry', () => {
     expect(await screen.findByText('Well done')).toBeOnTheScreen();
   });
 
-  test('keeps the typed note, with an explanation, when it is settled meanwhile', async () => {
-    const { device } = await openUnsettledEntry();
-    await pressButton('Add a note');
-    await fillField('Note', 'Well done');
-
-    await act(() => settleLog(device));
-    await advanceTime(1000);
-
-    expect(screen.getByText('It was already settled.')).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('Well done')).toBeOnTheScreen();
-  });
-
   test('moves to the chosen sibling', async () => {
     await openUnsettledEntry({ children: [{ name: 'Maya' }, { name: 'Leo' }] });
 
@@ -160,6 +148,28 @@ describe('an unsettled entry', () => {
     await act(() => device.services.entries.undoEntry(entryId));
 
     expect(await screen.findByText('This entry is gone')).toBeOnTheScreen();
+  });
+});
+
+describe('a note whose entry is settled while it is typed', () => {
+  beforeEach(async () => {
+    const { device } = await openUnsettledEntry();
+    await pressButton('Add a note');
+    await fillField('Note', 'Well done');
+    await act(() => settleLog(device));
+    await advanceTime(1000);
+  });
+
+  test('keeps its text', () => {
+    expect(screen.getByDisplayValue('Well done')).toBeOnTheScreen();
+  });
+
+  test('cannot be saved', () => {
+    expect(queryButton('Save note')).toBeDisabled();
+  });
+
+  test('gets an explanation', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent('It was already settled.');
   });
 });
 
