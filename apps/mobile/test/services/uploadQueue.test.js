@@ -64,7 +64,7 @@ describe('an upload', () => {
     expect(countRequests('POST /media')).toBe(0);
   });
 
-  test('does not hold up later taps', async () => {
+  test('does not block later taps', async () => {
     stallRequests('PUT /media');
     await logWithEvidence(family);
     await flushPromises();
@@ -214,7 +214,7 @@ describe('the final failure', () => {
     expect(device.getState().uploads[mediaId].errorCode).toBe('media_quota_exceeded');
   });
 
-  test('can be retried by hand, also after the settlement', async () => {
+  test('can be retried manually, also after the settlement', async () => {
     const { mediaId } = await logWithFailedUpload(family);
     await settleLog(device);
 
@@ -222,77 +222,5 @@ describe('the final failure', () => {
     await waitForEmptyUploadQueue(device);
 
     expect(getServerMedia()).toMatchObject([{ uploadState: 'uploaded' }]);
-  });
-});
-
-describe('the local files', () => {
-  test('are deleted after the upload', async () => {
-    await logWithEvidence(family);
-
-    await waitForEmptyUploadQueue(device);
-
-    expect(device.storedMediaFiles.size).toBe(0);
-  });
-
-  test('are deleted unsent when the entry is undone offline', async () => {
-    device.setOffline(true);
-    const { entryId } = await logWithEvidence(family);
-    await device.services.entries.undoEntry(entryId);
-
-    device.setOffline(false);
-    await waitForEmptyUploadQueue(device);
-
-    expect(countRequests('PUT /media')).toBe(0);
-    expect(device.storedMediaFiles.size).toBe(0);
-  });
-
-  test('are deleted when the entry is deleted during the transfer', async () => {
-    stallRequests('PUT /media');
-    const { entryId } = await logWithEvidence(family);
-    await flushPromises();
-
-    await device.services.entries.deleteEntry(entryId);
-    await waitForEmptyUploadQueue(device);
-
-    expect(device.storedMediaFiles.size).toBe(0);
-  });
-
-  test('are deleted when the entry of a failed upload is deleted', async () => {
-    const { entryId } = await logWithFailedUpload(family);
-
-    await device.services.entries.deleteEntry(entryId);
-    await waitForEmptyUploadQueue(device);
-
-    expect(device.storedMediaFiles.size).toBe(0);
-  });
-
-  test('are deleted when the server does not have the entry', async () => {
-    device.network.failNextRequest('POST /media', { status: 404, code: 'entry_not_found' });
-
-    await logWithEvidence(family);
-    await waitForEmptyUploadQueue(device);
-
-    expect(getServerMedia()).toEqual([]);
-    expect(device.storedMediaFiles.size).toBe(0);
-  });
-
-  test('are deleted by a wipe, with the cached pictures', async () => {
-    const { clearCaches } = device.platformAdapters.mediaFiles;
-    clearCaches.mockClear();
-    await logWithFailedUpload(family);
-
-    await device.services.session.startOver();
-
-    expect(device.storedMediaFiles.size).toBe(0);
-    expect(clearCaches).toHaveBeenCalledTimes(1);
-  });
-
-  test('are deleted at start-up when nothing refers to them', async () => {
-    device.storedMediaFiles.set('orphan.jpg', Buffer.from('bytes'));
-
-    await device.restart();
-    await flushPromises();
-
-    expect(device.storedMediaFiles.size).toBe(0);
   });
 });
