@@ -4,6 +4,7 @@ import {
   logWithEvidence,
   longPressCard,
   MEDIA_CONTENT_PATTERN,
+  MEDIA_URL,
   openEntry,
   refuseRequests,
 } from './support/evidence.js';
@@ -72,6 +73,8 @@ test('shows a waiting state on another device until the photo arrives', async ({
 test('uploads a photo taken offline after a restart', async ({ openDevice }) => {
   const page = await openDevice({ family });
   await goOffline(page);
+  // The banner moves the cards, which would make a long-press miss.
+  await page.getByText(/^Offline/).waitFor();
   await logWithEvidence(page, TITLE);
   await restartApp(page);
   await expect(page.getByLabel('Photo waiting to upload')).toBeVisible();
@@ -94,13 +97,13 @@ test('stores a photo once, with no failure, when the reply is lost', async ({ op
   expect((await family.fetchState()).media).toMatchObject([{ uploadState: 'uploaded' }]);
 });
 
-test('retries a failed upload from its retry icon', async ({ openDevice, apiUrl }) => {
+test('retries a failed upload from its retry icon', async ({ openDevice }) => {
   const page = await openDevice({ family });
-  await refuseRequests(page, `${apiUrl}/v1/media`, { status: 422, code: 'media_quota_exceeded' });
+  await refuseRequests(page, MEDIA_URL, { status: 422, code: 'media_quota_exceeded' });
   await logWithEvidence(page, TITLE);
   const retryIcon = page.getByLabel('Photo not uploaded, tap to retry');
   await expect(retryIcon).toBeVisible();
-  await page.unroute(`${apiUrl}/v1/media`);
+  await page.unroute(MEDIA_URL);
 
   await retryIcon.click();
 
@@ -140,6 +143,6 @@ test('zooms into a photo', async ({ openDevice }) => {
 
   await pressButton(page, 'Zoom in');
 
-  const getPhotoWidth = async () => (await photo.boundingBox()).width;
+  const getPhotoWidth = async () => (await photo.boundingBox())?.width;
   await expect.poll(getPhotoWidth).toBeCloseTo(page.viewportSize().width * 2);
 });

@@ -1,4 +1,4 @@
-import { openTab } from '../support/actions.js';
+import { openTab, pressButton } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { openEntry } from '../support/evidence.js';
 import { expect, test } from '../support/fixtures.js';
@@ -26,14 +26,25 @@ test('unsettled entry', async ({ seedFamily, openDevice }) => {
   await captureScreen(page, 'unsettled');
 
   for (const [stateName, name] of Object.entries(SHEET_ACTIONS)) {
-    await page.getByRole('button', { name }).click();
+    await pressButton(page, name);
     await captureScreen(page, `sheet-${stateName}`);
-    await page.getByRole('button', { name: 'Cancel' }).click();
+    await pressButton(page, 'Cancel');
   }
 
   await family.sendOps([{ type: 'entry.delete', payload: { id: entry.id } }]);
   await expect(page.getByText('This entry is gone')).toBeVisible();
   await captureScreen(page, 'deleted');
+});
+
+test('note on an entry that gets settled', async ({ seedFamily, openDevice }) => {
+  const family = await seedFamily({ entries: [{ title: 'Helped Gran', icon: '🛒', points: 20 }] });
+  const page = await openDevice({ family, isParentMode: true });
+  await openEntry(page, 'Helped Gran');
+  await pressButton(page, 'Add a note');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Carried the shopping');
+  await family.settleLog();
+  await page.getByText('It was already settled.').waitFor();
+  await captureScreen(page, 'sheet-note-settled');
 });
 
 test('refund', async ({ seedFamily, openDevice }) => {
@@ -46,7 +57,7 @@ test('refund', async ({ seedFamily, openDevice }) => {
   await openEntry(page, 'Zoo trip');
   await captureScreen(page, 'settled');
 
-  await page.getByRole('button', { name: 'Refund this reward' }).click();
+  await pressButton(page, 'Refund this reward');
   await refundButton.click();
   await captureScreen(page, 'refund-without-reason');
   await goOffline(page);
@@ -57,7 +68,7 @@ test('refund', async ({ seedFamily, openDevice }) => {
   await refundButton.click();
   await expect(refundButton).toBeHidden();
   await captureScreen(page, 'refunded');
-  await page.getByRole('button', { name: 'The zoo was closed' }).click();
+  await pressButton(page, 'The zoo was closed');
   await captureScreen(page, 'correction');
 });
 

@@ -1,10 +1,11 @@
-import { restartApp } from '../support/actions.js';
+import { pressButton, restartApp } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
 import {
   captureFixture,
   logWithEvidence,
   longPressCard,
   MEDIA_CONTENT_PATTERN,
+  MEDIA_URL,
   openEntry,
   refuseRequests,
 } from '../support/evidence.js';
@@ -20,7 +21,7 @@ const CARDS = [
 
 const waitForToastToEnd = page =>
   page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
-const goBack = page => page.getByRole('button', { name: 'Back' }).click();
+const goBack = page => pressButton(page, 'Back');
 
 test('capture', async ({ seedFamily, openDevice }) => {
   const page = await openDevice({ family: await seedFamily({ cards: CARDS }) });
@@ -43,8 +44,8 @@ test('recording', async ({ seedFamily, openDevice }) => {
   });
   await longPressCard(page, 'Piano practice');
   await page.getByRole('radio', { name: 'Video' }).click();
-  await page.getByRole('button', { name: 'Record video' }).click();
-  await page.getByRole('button', { name: 'Start recording' }).click();
+  await pressButton(page, 'Record video');
+  await pressButton(page, 'Start recording');
   await captureScreen(page, 'capture-recording');
 });
 
@@ -59,29 +60,36 @@ test('viewing', async ({ seedFamily, openDevice }) => {
   const page = await openDevice({ family: await seedFamily({ cards: CARDS }) });
   await logWithEvidence(page, 'Piano practice', 'video');
   await logWithEvidence(page, 'Tidy room');
+  await expect(page.getByLabel('Photo thumbnail')).toBeVisible();
   await waitForToastToEnd(page);
   await refuseRequests(page, MEDIA_CONTENT_PATTERN, { status: 500, code: 'internal_error' });
   await openEntry(page, 'Piano practice');
+  await page.getByText("Couldn't open the video").waitFor();
   await captureScreen(page, 'detail-load-failed');
   await page.unroute(MEDIA_CONTENT_PATTERN);
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await pressButton(page, 'Try again');
   await captureScreen(page, 'detail-video');
   await goBack(page);
   await openEntry(page, 'Tidy room');
   await captureScreen(page, 'detail-photo');
-  await page.getByRole('button', { name: 'Open the full photo' }).click();
+  await pressButton(page, 'Open the full photo');
   await captureScreen(page, 'photo-viewer');
+  await pressButton(page, 'Close');
+  await refuseRequests(page, MEDIA_CONTENT_PATTERN, { status: 500, code: 'internal_error' });
+  await pressButton(page, 'Open the full photo');
+  await page.getByText("Couldn't open the photo").waitFor();
+  await captureScreen(page, 'photo-viewer-failed');
 });
 
-test('uploading', async ({ seedFamily, openDevice, apiUrl }) => {
+test('uploading', async ({ seedFamily, openDevice }) => {
   const family = await seedFamily({ cards: CARDS });
   const page = await openDevice({ family });
   await logWithEvidence(page, 'Piano practice', 'video');
   await expect(page.getByLabel('Video thumbnail')).toBeVisible();
-  await refuseRequests(page, `${apiUrl}/v1/media`, { status: 422, code: 'media_quota_exceeded' });
+  await refuseRequests(page, MEDIA_URL, { status: 422, code: 'media_quota_exceeded' });
   await logWithEvidence(page, 'Make the bed');
   await expect(page.getByLabel('tap to retry')).toBeVisible();
-  await page.unroute(`${apiUrl}/v1/media`);
+  await page.unroute(MEDIA_URL);
   await page.route(MEDIA_CONTENT_PATTERN, () => {});
   await logWithEvidence(page, 'Tidy room');
   await waitForToastToEnd(page);
@@ -112,6 +120,7 @@ test('offline', async ({ seedFamily, openDevice }) => {
   const page = await openDevice({ family });
   await expect(page.getByLabel('Video thumbnail')).toBeVisible();
   await goOffline(page);
+  await page.getByText(/^Offline/).waitFor();
   await logWithEvidence(page, 'Tidy room');
   await waitForToastToEnd(page);
   await openEntry(page, 'Tidy room');

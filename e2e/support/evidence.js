@@ -15,7 +15,8 @@ const CAPTURE_BUTTON_NAMES = {
   video: ['Record video', 'Start recording', 'Stop recording'],
 };
 
-export const MEDIA_CONTENT_PATTERN = `${API_URL}/v1/media/*/content`;
+export const MEDIA_URL = `${API_URL}/v1/media`;
+export const MEDIA_CONTENT_PATTERN = `${MEDIA_URL}/*/content`;
 
 /** Holds the card `title` until Evidence capture opens. */
 export async function longPressCard(page, title) {
@@ -30,12 +31,11 @@ export async function longPressCard(page, title) {
  * 2000 × 1500, stored on its side with an EXIF orientation, and has an EXIF location.
  */
 export async function captureFixture(page, type) {
+  page.once('filechooser', fileChooser => fileChooser.setFiles(FIXTURE_PATHS[type]));
   await page.getByRole('radio', { name: type }).click();
-  const fileChooser = page.waitForEvent('filechooser');
   for (const name of CAPTURE_BUTTON_NAMES[type]) {
-    await page.getByRole('button', { name }).click();
+    await pressButton(page, name);
   }
-  await (await fileChooser).setFiles(FIXTURE_PATHS[type]);
   await expect(page.getByRole('button', { name: `Use ${type}` })).toBeEnabled();
 }
 
