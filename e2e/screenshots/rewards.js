@@ -3,6 +3,9 @@ import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { goOffline } from '../support/network.js';
 
+const CELEBRATION_DURATION_MS = 3000;
+const CONFETTI_DURATION_MS = 900;
+
 const rewards = [
   { title: 'Tablet time', cost: 30, icon: '📱' },
   { title: 'Ice cream', cost: 60, icon: '🍦' },
@@ -10,6 +13,15 @@ const rewards = [
   { title: 'Zoo trip', cost: 200, icon: '🦁' },
   { title: 'New scooter', cost: 900, icon: '🛴' },
 ];
+
+/** Timers with the delay `ignoredDelayMs` never fire. */
+function ignoreTimers(page, ignoredDelayMs) {
+  return page.evaluate(ignoredMs => {
+    const startTimer = window.setTimeout;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs === ignoredMs ? 0 : startTimer(callback, delayMs, ...args);
+  }, ignoredDelayMs);
+}
 
 test('empty', async ({ seedFamily, openDevice }) => {
   const page = await openDevice({ family: await seedFamily() });
@@ -49,20 +61,30 @@ test('redemption', async ({ seedFamily, openDevice }) => {
   await captureScreen(page, 'redeem-offline');
 });
 
-test('celebration', async ({ seedFamily, openDevice }) => {
-  const family = await seedFamily({ children: [{ name: 'Maya', balance: 900 }], rewards });
-  const page = await openDevice({ family, reducedMotion: 'reduce' });
-  await openTab(page, 'Rewards');
-  const celebration = page.getByRole('button', { name: 'You earned it' });
-
-  await captureScreen(page, 'celebration', {
-    async prepareState() {
-      await pressButton(page, 'Ice cream, 60');
-      await enterPin(page);
-      await celebration.waitFor();
-    },
+for (const { stateName, name, title, reducedMotion } of [
+  { stateName: 'celebration', name: 'Maya', title: 'Ice cream' },
+  {
+    stateName: 'celebration-reduced-motion',
+    name: 'W'.repeat(20),
+    title: 'A weekend at the seaside hotel',
+    reducedMotion: 'reduce',
+  },
+]) {
+  test(stateName, async ({ seedFamily, openDevice }) => {
+    const family = await seedFamily({
+      children: [{ name, balance: 60 }],
+      rewards: [{ title, cost: 60, icon: '🍦' }],
+    });
+    const page = await openDevice({ family, reducedMotion });
+    await ignoreTimers(page, CELEBRATION_DURATION_MS);
+    await openTab(page, 'Rewards');
+    await pressButton(page, `${title}, 60`);
+    await enterPin(page);
+    await page.getByRole('button', { name: 'You earned it' }).waitFor();
+    await page.waitForTimeout(CONFETTI_DURATION_MS);
+    await captureScreen(page, stateName);
   });
-});
+}
 
 test('requests', async ({ seedFamily, openDevice }) => {
   const children = [{ name: 'Maya', balance: 145 }, { name: 'Leo', balance: 130 }, { name: 'Ava' }];

@@ -1,32 +1,24 @@
 import * as Haptics from 'expo-haptics';
-import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { radii, spacing } from '../../../styles';
-import { AppText } from '../../components/common/AppText';
-import { ItemGlyph } from '../../components/ItemIcon';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useLayout } from '../../hooks/useLayout';
 import { useSheetPresentation } from '../../hooks/useSheetPresentation';
-import { createStylesHook, useTheme } from '../../hooks/useTheme';
-import { Confetti } from './Confetti';
+import { CelebrationContent } from './CelebrationContent';
 
 const DURATION_MS = 3000;
 
-/** Covers the screen after a redemption, until a tap or DURATION_MS. It then calls `onClose`. */
-export function Celebration({ child, reward, onClose }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const { width, height, isShort } = useLayout();
+/**
+ * Covers the screen after a redemption, until a tap, hardware back or DURATION_MS. `onHidden` runs
+ * once it has closed. Under Reduce Motion nothing in it moves.
+ */
+export function Celebration({ child, reward, onHidden }) {
   const isMotionReduced = useReducedMotion();
   const [isVisible, setIsVisible] = useState(true);
-  const { isPresented, onShow, onDismiss, onModalHide } = useSheetPresentation(isVisible, onClose);
+  const { isPresented, onShow, onDismiss, onModalHide } = useSheetPresentation(isVisible, onHidden);
   const notifyModalHide = useEffectEvent(onModalHide);
-  const headline = child.name ? `You earned it, ${child.name}!` : 'You earned it!';
-  const label = `${headline} ${reward.title}`;
-  useAnnouncement(label);
+  const closeModal = () => setIsVisible(false);
 
   useEffect(() => {
     if (!isPresented) return undefined;
@@ -34,6 +26,7 @@ export function Celebration({ child, reward, onClose }) {
     const timer = setTimeout(() => setIsVisible(false), DURATION_MS);
     return () => {
       clearTimeout(timer);
+      // Unlike react-native-modal, React Native's `Modal` has no `onModalHide` event.
       notifyModalHide();
     };
   }, [isPresented]);
@@ -48,61 +41,10 @@ export function Celebration({ child, reward, onClose }) {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onShow={onShow}
       onDismiss={onDismiss}
-      onRequestClose={() => setIsVisible(false)}
+      onRequestClose={closeModal}
     >
-      <LinearGradient colors={colors.balanceGradient} style={styles.background}>
-        <Pressable
-          role="button"
-          aria-label={label}
-          accessibilityHint="Closes the celebration"
-          onPress={() => setIsVisible(false)}
-          style={[styles.content, isShort && width > height && styles.landscape]}
-        >
-          <View style={styles.illustration}>
-            <Confetti />
-            <View style={styles.disc}>
-              <ItemGlyph icon={reward.icon} size={84} color="redemption" />
-            </View>
-          </View>
-          <View style={styles.text}>
-            <AppText
-              variant="display"
-              numberOfLines={3}
-              adjustsFontSizeToFit
-              color="onPrimary"
-              align="center"
-            >
-              {reward.title}
-            </AppText>
-            <AppText variant="title" weight="medium" color="onPrimary" align="center">
-              {headline}
-            </AppText>
-          </View>
-        </Pressable>
-      </LinearGradient>
+      <StatusBar style="dark" />
+      <CelebrationContent child={child} reward={reward} onClose={closeModal} />
     </Modal>
   );
 }
-
-const useStyles = createStylesHook(colors => ({
-  background: { flex: 1 },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
-  landscape: { flexDirection: 'row' },
-  illustration: {
-    flexShrink: 1,
-    width: 320,
-    height: 320,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  disc: {
-    width: 152,
-    height: 152,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-    boxShadow: `0 0 0 10px ${colors.primaryOverlay}`,
-  },
-  text: { flexShrink: 1, maxWidth: '100%', gap: spacing.sm, paddingHorizontal: spacing.xl },
-}));

@@ -91,7 +91,7 @@ export function RewardsScreen() {
         <Celebration
           child={celebration.child}
           reward={celebration.reward}
-          onClose={() => setCelebration(null)}
+          onHidden={() => setCelebration(null)}
         />
       )}
     </>
