@@ -57,24 +57,23 @@ export function RedeemSheet({ child: initialChild, reward: initialReward, onFini
     closeSheet();
   }
 
-  const askButton = (
-    <Button
-      label="Ask a parent"
-      icon="hand-right"
-      variant="secondary"
-      disabled={isSubmitted}
-      onPress={askParent}
-    />
-  );
-
   return (
     <PinSheet
       isVisible={status === 'open'}
       heading={<RedemptionSummary child={submittedChild ?? child} reward={reward} />}
-      footer={!requestId && askButton}
       onSubmit={submitPin}
       onClose={closeSheet}
       onHidden={() => onFinish(status === 'redeemed')}
-    />
+    >
+      {!requestId && (
+        <Button
+          label="Ask a parent"
+          icon="hand-right"
+          variant="secondary"
+          disabled={isSubmitted}
+          onPress={askParent}
+        />
+      )}
+    </PinSheet>
   );
 }

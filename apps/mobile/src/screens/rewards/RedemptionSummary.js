@@ -23,7 +23,7 @@ export function RedemptionSummary({ child, reward }) {
   const variant = isShort ? 'titleSmall' : 'title';
 
   return (
-    <View style={styles.container}>
+    <View style={{ gap: isShort ? spacing.sm : spacing.md }}>
       <View
         accessible
         role="group"
@@ -35,10 +35,20 @@ export function RedemptionSummary({ child, reward }) {
         )}
         <View style={styles.details}>
           <View style={styles.row}>
-            <AppText variant={variant} numberOfLines={2} style={styles.details}>
+            <AppText
+              variant={variant}
+              numberOfLines={2}
+              maxFontSizeMultiplier={maxFontScales.compact}
+              style={styles.details}
+            >
               {reward.title}
             </AppText>
-            <PointsText points={-reward.cost} kind="redemption" variant={variant} />
+            <PointsText
+              points={-reward.cost}
+              kind="redemption"
+              variant={variant}
+              maxFontSizeMultiplier={maxFontScales.compact}
+            />
           </View>
           <AppText
             variant={isShort ? 'detail' : 'body'}
@@ -68,7 +78,6 @@ export function RedemptionSummary({ child, reward }) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, minWidth: 0 },
 });
