@@ -15,9 +15,16 @@ import { describeReward } from './describeReward';
 import { RedeemTag } from './RedeemTag';
 import { RewardProgress } from './RewardProgress';
 
+function getPanelSizes({ isTablet, isNarrow }) {
+  if (isTablet) return { icon: 64, jar: 96, padding: spacing.xl, titleVariant: 'titleLarge' };
+  if (isNarrow) return { icon: 44, jar: 56, padding: spacing.base, titleVariant: 'titleSmall' };
+  return { icon: 48, jar: 72, padding: spacing.lg, titleVariant: 'titleSmall' };
+}
+
 export function GoalPanel({ reward, savings, onPress }) {
   const { colors } = useTheme();
-  const { hasLargeText } = useLayout();
+  const layout = useLayout();
+  const panelSizes = getPanelSizes(layout);
   const status = getRewardStatus(reward, savings);
 
   return (
@@ -30,15 +37,19 @@ export function GoalPanel({ reward, savings, onPress }) {
         colors={colors.balanceGradient}
         start={[0, 0]}
         end={[1, 1]}
-        style={styles.panel}
+        style={[styles.panel, { gap: panelSizes.padding, padding: panelSizes.padding }]}
       >
         <View style={styles.details}>
           <View style={styles.heading}>
-            <IconBadge size={48} tint="primaryOverlay">
-              <ItemGlyph icon={reward.icon} size={28} color="onPrimary" />
+            <IconBadge size={panelSizes.icon} tint="primaryOverlay">
+              <ItemGlyph
+                icon={reward.icon}
+                size={Math.round(panelSizes.icon * 0.56)}
+                color="onPrimary"
+              />
             </IconBadge>
             <View style={styles.titles}>
-              <AppText variant="titleSmall" color="onPrimary">
+              <AppText variant={panelSizes.titleVariant} color="onPrimary">
                 {reward.title}
               </AppText>
               <AppText variant="detail" color="onPrimary">
@@ -52,9 +63,9 @@ export function GoalPanel({ reward, savings, onPress }) {
             <RewardProgress reward={reward} savings={savings} isOnPrimary />
           )}
         </View>
-        {!hasLargeText && (
+        {!layout.hasLargeText && (
           <Jar
-            width={72}
+            width={panelSizes.jar}
             fillRatio={savings.balance / reward.cost}
             pendingFillRatio={(savings.balance + savings.unsettledNet) / reward.cost}
           />
@@ -65,15 +76,9 @@ export function GoalPanel({ reward, savings, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    padding: spacing.lg,
-    borderRadius: radii.panel,
-  },
+  panel: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.panel },
   details: { flex: 1, gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  redeemTag: { maxWidth: 360 },
+  redeemTag: { maxWidth: 320, marginTop: spacing.xs },
   titles: { flex: 1 },
 });

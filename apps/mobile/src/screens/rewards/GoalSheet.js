@@ -47,7 +47,7 @@ export function GoalSheet({ childId, reward, goal, savings, isVisible, onClose }
         title={reward.title}
         message={getMessage(reward, goal)}
       />
-      <RewardProgress reward={reward} savings={savings} />
+      <RewardProgress reward={reward} savings={savings} align="center" />
     </Sheet>
   );
 }

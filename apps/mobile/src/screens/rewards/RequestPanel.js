@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Panel } from '../../components/common/Panel';
-import { ItemIcon } from '../../components/ItemIcon';
 import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
+import { RewardIcon } from './RewardIcon';
 
 /** The frame of a request or its answer. `accessory` sits beside the text when it fits. */
 export function RequestPanel({ reward, message, accessory, children }) {
@@ -15,7 +15,7 @@ export function RequestPanel({ reward, message, accessory, children }) {
   return (
     <Panel style={styles.panel}>
       <View style={styles.row}>
-        <ItemIcon icon={reward.icon} kind="redemption" size={56} />
+        <RewardIcon reward={reward} />
         <View accessible style={styles.details}>
           <AppText variant="titleSmall">{reward.title}</AppText>
           <AppText variant="detail" color="textMuted">

@@ -16,7 +16,7 @@ const PRIMARY_COLORS = {
 };
 
 /** The progress toward an unaffordable reward. `isOnPrimary` is for the amber panel. */
-export function RewardProgress({ reward, savings, isOnPrimary = false }) {
+export function RewardProgress({ reward, savings, isOnPrimary = false, align }) {
   const { missingPoints, isCoveredAfterSettlement } = getRewardStatus(reward, savings);
   const colors = isOnPrimary ? PRIMARY_COLORS : SURFACE_COLORS;
 
@@ -29,11 +29,11 @@ export function RewardProgress({ reward, savings, isOnPrimary = false }) {
         trackColor={colors.track}
       />
       <View>
-        <AppText variant="detail" color={colors.text}>
+        <AppText variant="detail" color={colors.text} align={align}>
           {formatMissingPoints(missingPoints)}
         </AppText>
         {isCoveredAfterSettlement && (
-          <AppText variant="detail" weight="bold" color={colors.covered}>
+          <AppText variant="detail" weight="bold" color={colors.covered} align={align}>
             {COVERED_MESSAGE}
           </AppText>
         )}

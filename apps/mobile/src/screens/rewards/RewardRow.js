@@ -2,18 +2,15 @@ import { View } from 'react-native';
 
 import { radii, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
-import { IconBadge } from '../../components/common/IconBadge';
 import { PressableScale } from '../../components/common/PressableScale';
-import { ItemGlyph, ItemIcon } from '../../components/ItemIcon';
 import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { formatCount } from '../../utils/points';
 import { getRewardStatus } from '../../utils/rewards';
 import { describeReward } from './describeReward';
 import { RedeemTag } from './RedeemTag';
+import { RewardIcon } from './RewardIcon';
 import { RewardProgress } from './RewardProgress';
-
-const ICON_SIZE = 56;
 
 export function RewardRow({ reward, savings, onPress }) {
   const styles = useStyles();
@@ -42,7 +39,7 @@ function AffordableContent({ reward }) {
 
   return (
     <>
-      <ItemIcon icon={reward.icon} kind="redemption" size={ICON_SIZE} />
+      <RewardIcon reward={reward} />
       <View style={styles.details}>
         <AppText variant="titleSmall">{reward.title}</AppText>
         <AppText variant="detail" color="textMuted">
@@ -60,11 +57,7 @@ function UnaffordableContent({ reward, savings }) {
 
   return (
     <>
-      <View style={styles.dimmedIcon}>
-        <IconBadge size={ICON_SIZE} tint="divider">
-          <ItemGlyph icon={reward.icon} size={31} color="textMuted" />
-        </IconBadge>
-      </View>
+      <RewardIcon reward={reward} isDimmed />
       <View style={styles.details}>
         <View style={styles.titleRow}>
           <AppText variant="titleSmall" color="textMuted" style={styles.title}>
@@ -99,7 +92,6 @@ const useStyles = createStylesHook(colors => ({
   },
   details: { flex: 1 },
   stackedTag: { marginTop: spacing.sm },
-  dimmedIcon: { opacity: 0.7 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -24,26 +24,36 @@ export function RewardsList({ items, savings, onPressReward, onApprove, onCelebr
   const columnCount = Math.max(1, Math.floor((width - 2 * gutter) / columnWidth));
 
   // The keys stop a recycled cell from carrying a button's pending state to another request.
-  function renderContent({ type, row, title, hint }) {
+  function renderContent({ type, title, hint, request, reward }) {
     switch (type) {
       case 'heading':
         return <Heading title={title} hint={hint} />;
       case 'answer':
-        return <RequestAnswer key={row.id} request={row} onCelebrate={() => onCelebrate(row)} />;
+        return (
+          <RequestAnswer
+            key={request.id}
+            request={request}
+            onCelebrate={() => onCelebrate(request)}
+          />
+        );
       case 'request':
         return (
           <PendingRequest
-            key={row.id}
-            request={row}
-            onApprove={() => onApprove(row)}
-            onDecline={() => declineRequest(row)}
-            onCancel={() => cancelRequest(row)}
+            key={request.id}
+            request={request}
+            onApprove={() => onApprove(request)}
+            onDecline={() => declineRequest(request)}
+            onCancel={() => cancelRequest(request)}
           />
         );
       case 'goal':
-        return <GoalPanel reward={row} savings={savings} onPress={() => onPressReward(row)} />;
+        return (
+          <GoalPanel reward={reward} savings={savings} onPress={() => onPressReward(reward)} />
+        );
       default:
-        return <RewardRow reward={row} savings={savings} onPress={() => onPressReward(row)} />;
+        return (
+          <RewardRow reward={reward} savings={savings} onPress={() => onPressReward(reward)} />
+        );
     }
   }
 
@@ -71,8 +81,10 @@ export function RewardsList({ items, savings, onPressReward, onApprove, onCelebr
 }
 
 function Heading({ title, hint }) {
+  const { isTablet } = useLayout();
+
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, isTablet && styles.tabletHeading]}>
       <SectionLabel>{title}</SectionLabel>
       {hint && (
         <AppText variant="caption" color="textMuted" style={styles.hint}>
@@ -99,5 +111,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingTop: spacing.xs,
   },
+  tabletHeading: { justifyContent: 'flex-start', columnGap: spacing.xs },
   hint: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
 });
