@@ -2,15 +2,11 @@ import { Pressable, View } from 'react-native';
 
 import { maxFontScales, radii } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
 import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
-import { formatSignedPoints } from '../../utils/points';
+import { CalendarDayNet } from './CalendarDayNet';
 import { KindDot } from './KindDot';
-
-export const UNSETTLED_ICON = 'time';
-
-const LONG_NET_MINIMUM = 1000;
+import { UnsettledMark } from './UnsettledMark';
 
 /** The `dayComponent` of react-native-calendars; `marking` comes from `createMarkedDates`. */
 export function CalendarDay({ date, marking, onPress }) {
@@ -47,24 +43,8 @@ export function CalendarDay({ date, marking, onPress }) {
           <KindDot key={kind} kind={kind} />
         ))}
       </View>
-      {kinds.length > 0 && (
-        <AppText
-          variant="caption"
-          weight="bold"
-          color="textMuted"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={maxFontScales.compact}
-          style={Math.abs(net) >= LONG_NET_MINIMUM && styles.longNet}
-        >
-          {formatSignedPoints(net)}
-        </AppText>
-      )}
-      {isUnsettled && (
-        <View style={styles.unsettledMark}>
-          <Icon name={UNSETTLED_ICON} size={14} color="link" />
-        </View>
-      )}
+      {kinds.length > 0 && <CalendarDayNet net={net} />}
+      {isUnsettled && <UnsettledMark style={styles.unsettledMark} />}
     </Pressable>
   );
 }
@@ -86,16 +66,5 @@ const useStyles = createStylesHook(colors => ({
   highlighted: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   dots: { height: 8, flexDirection: 'row', alignItems: 'center', gap: 2 },
-  longNet: { fontSize: 9, letterSpacing: -0.2 },
-  unsettledMark: {
-    position: 'absolute',
-    top: -5,
-    right: -2,
-    width: 14,
-    height: 14,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
+  unsettledMark: { position: 'absolute', top: -5, right: -2 },
 }));

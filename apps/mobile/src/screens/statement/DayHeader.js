@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../../styles';
+import { maxFontScales, sizes, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { InlineMessage } from '../../components/common/InlineMessage';
 import { PointsText } from '../../components/PointsText';
 import { useLayout } from '../../hooks/useLayout';
 import { formatDay } from '../../utils/dates';
 import { formatCount, formatSignedPoints } from '../../utils/points';
-import { UNSETTLED_ICON } from './CalendarDay';
+import { UNSETTLED_ICON } from './UnsettledMark';
 
 function describeUnsettled({ entries, net }) {
   const entryCount = formatCount(entries.length, 'entry', 'entries');
@@ -21,10 +21,17 @@ export function DayHeader({ day, today, settled, unsettled }) {
   return (
     <View style={styles.container}>
       <View style={[styles.row, isTablet && styles.tabletRow]}>
-        <AppText role="heading" variant="titleSmall" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="titleSmall"
+          maxFontSizeMultiplier={maxFontScales.control}
+          style={styles.title}
+        >
           {formatDay(day, today)}
         </AppText>
-        {settled && <PointsText points={settled.net} />}
+        {settled && (
+          <PointsText points={settled.net} maxFontSizeMultiplier={maxFontScales.control} />
+        )}
       </View>
       {unsettled && <InlineMessage icon={UNSETTLED_ICON} message={describeUnsettled(unsettled)} />}
     </View>

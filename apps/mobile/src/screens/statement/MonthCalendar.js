@@ -4,17 +4,17 @@ import { Calendar } from 'react-native-calendars';
 
 import { maxFontScales, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
 import { Panel } from '../../components/common/Panel';
 import { useLocaleSettings } from '../../hooks/useLocaleSettings';
 import { formatWeekday, getOrderedWeekdays } from '../../utils/weekdays';
-import { CalendarDay, UNSETTLED_ICON } from './CalendarDay';
+import { CalendarDay } from './CalendarDay';
 import { MonthStepper } from './MonthStepper';
+import { UnsettledMark } from './UnsettledMark';
 
 // The library reads its theme only on mount, so the theme holds no light or dark colour.
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 2 };
 
-export function MonthCalendar({ month, markedDates, onChangeMonth, onSelectDay }) {
+export function MonthCalendar({ month, markedDates, onChangeMonth, onSelectDay, style }) {
   const { firstWeekdayIndex } = useLocaleSettings();
   const hasUnsettledDay = Object.values(markedDates).some(marking => marking.isUnsettled);
 
@@ -24,7 +24,7 @@ export function MonthCalendar({ month, markedDates, onChangeMonth, onSelectDay }
   }
 
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, style]}>
       <MonthStepper month={month} onChange={onChangeMonth} />
       <Calendar
         // `current` is read only on mount.
@@ -42,9 +42,13 @@ export function MonthCalendar({ month, markedDates, onChangeMonth, onSelectDay }
       />
       {hasUnsettledDay && (
         <View style={styles.legend}>
-          <Icon name={UNSETTLED_ICON} size={14} color="link" />
-          <AppText variant="caption" color="textMuted">
-            Waiting to be settled
+          <UnsettledMark />
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={maxFontScales.control}
+          >
+            Not settled yet
           </AppText>
         </View>
       )}

@@ -3,11 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../styles';
 import { ChildSwitcher } from '../../components/ChildSwitcher';
-import { IconBadge } from '../../components/common/IconBadge';
-import { ListGroup } from '../../components/common/ListGroup';
-import { ListRow } from '../../components/common/ListRow';
-import { LoadingState } from '../../components/common/LoadingState';
-import { Panel } from '../../components/common/Panel';
 import { VirtualList } from '../../components/common/VirtualList';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
@@ -17,7 +12,7 @@ import { getMonthOfDay } from '../../utils/dates';
 import { getDefaultDay } from '../../utils/statement';
 import { createMarkedDates } from './createMarkedDates';
 import { DayHeader } from './DayHeader';
-import { HistoryError } from './HistoryError';
+import { EmptyDay } from './EmptyDay';
 import { MonthCalendar } from './MonthCalendar';
 import { MonthTotals } from './MonthTotals';
 import { StatementRow } from './StatementRow';
@@ -25,9 +20,9 @@ import { useMonthStatement } from './useMonthStatement';
 
 /** The calendar and the chosen day's entries: one list on a phone, two panes on a tablet. */
 export const MonthStatement = memo(function MonthStatement({ month, onChangeMonth }) {
-  const { isTablet, gutter } = useLayout();
+  const { isTablet, isNarrow, gutter } = useLayout();
   const today = useToday();
-  const { totals, days: settledDays, ...loadState } = useMonthStatement(month);
+  const { totals, days: settledDays, isLoaded, isError, retryLoad } = useMonthStatement(month);
   const unsettledDays = useAppStore(selectUnsettledDays);
   const [chosenDay, setChosenDay] = useState(null);
 
@@ -36,17 +31,40 @@ export const MonthStatement = memo(function MonthStatement({ month, onChangeMont
       ? chosenDay
       : getDefaultDay({ month, settledDays: Object.keys(settledDays), today });
   const entries = settledDays[selectedDay]?.entries ?? [];
+  const gutterStyle = { marginHorizontal: gutter };
+  const overviewGutterStyle = isTablet ? { marginLeft: gutter } : gutterStyle;
 
   const overview = (
     <View style={styles.overview}>
-      <ChildSwitcher />
-      <MonthTotals totals={loadState.isLoaded ? totals : null} />
+      <ChildSwitcher style={overviewGutterStyle} />
+      <MonthTotals totals={isLoaded ? totals : null} style={overviewGutterStyle} />
       <MonthCalendar
         month={month}
         markedDates={createMarkedDates({ month, today, selectedDay, settledDays, unsettledDays })}
         onChangeMonth={onChangeMonth}
         onSelectDay={setChosenDay}
+        style={isNarrow ? styles.fullWidthCalendar : overviewGutterStyle}
       />
+    </View>
+  );
+
+  const header = (
+    <>
+      {!isTablet && overview}
+      <View style={gutterStyle}>
+        <DayHeader
+          day={selectedDay}
+          today={today}
+          settled={settledDays[selectedDay]}
+          unsettled={unsettledDays[selectedDay]}
+        />
+      </View>
+    </>
+  );
+
+  const renderEntry = ({ item, index }) => (
+    <View style={gutterStyle}>
+      <StatementRow entry={item} isFirst={index === 0} isLast={index === entries.length - 1} />
     </View>
   );
 
@@ -54,62 +72,26 @@ export const MonthStatement = memo(function MonthStatement({ month, onChangeMont
     <View style={styles.panes}>
       {isTablet && (
         <View style={styles.calendarPane}>
-          <ScrollView contentContainerStyle={[styles.content, { paddingLeft: gutter }]}>
-            {overview}
-          </ScrollView>
+          <ScrollView contentContainerStyle={styles.content}>{overview}</ScrollView>
         </View>
       )}
       <View style={styles.listPane}>
         <VirtualList
           data={entries}
           keyExtractor={entry => entry.id}
-          renderItem={({ item, index }) => (
-            <StatementRow
-              entry={item}
-              isFirst={index === 0}
-              isLast={index === entries.length - 1}
-            />
-          )}
-          ListHeaderComponent={
-            <>
-              {!isTablet && overview}
-              <DayHeader
-                day={selectedDay}
-                today={today}
-                settled={settledDays[selectedDay]}
-                unsettled={unsettledDays[selectedDay]}
-              />
-            </>
+          renderItem={renderEntry}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <View style={gutterStyle}>
+              <EmptyDay isLoaded={isLoaded} isError={isError} onRetry={retryLoad} />
+            </View>
           }
-          ListEmptyComponent={<EmptyDay {...loadState} />}
-          contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+          contentContainerStyle={styles.content}
         />
       </View>
     </View>
   );
 });
-
-function EmptyDay({ isLoaded, isError, retryLoad }) {
-  if (isLoaded) {
-    return (
-      <ListGroup>
-        <ListRow
-          leading={<IconBadge name="calendar-clear" size={42} />}
-          title="Nothing settled on this day."
-        />
-      </ListGroup>
-    );
-  }
-  return (
-    <Panel>
-      {isError ? (
-        <HistoryError isOnSurface onRetry={retryLoad} />
-      ) : (
-        <LoadingState message="Opening the month…" />
-      )}
-    </Panel>
-  );
-}
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
@@ -117,4 +99,6 @@ const styles = StyleSheet.create({
   listPane: { flex: 9 },
   content: { paddingTop: spacing.xs, paddingBottom: spacing.xl },
   overview: { gap: spacing.md, paddingBottom: spacing.base },
+  // Seven 44 dp touch targets need the whole width of a 320 dp window.
+  fullWidthCalendar: { borderRadius: 0 },
 });

@@ -9,18 +9,31 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { formatSignedPoints } from '../../utils/points';
 import { KindDot } from './KindDot';
 
+const LONG_TOTAL_MIN_POINTS = 1000;
+// The window widths, at 100% text, from which four totals fit in one row.
+const ROW_MIN_WIDTH = 320;
+const LONG_ROW_MIN_WIDTH = 390;
+
+function useHasTwoRows(totals) {
+  const { width, fontScale, hasLargeText } = useLayout();
+  const hasLongTotal = Object.values(totals ?? {}).some(
+    points => Math.abs(points) >= LONG_TOTAL_MIN_POINTS
+  );
+  return hasLargeText || width / fontScale < (hasLongTotal ? LONG_ROW_MIN_WIDTH : ROW_MIN_WIDTH);
+}
+
 /** Also the legend of the calendar's dots. `totals` is null until the month has loaded. */
-export function MonthTotals({ totals }) {
+export function MonthTotals({ totals, style }) {
   const styles = useStyles();
-  const style = useLayout().hasLargeText && styles.halfWidth;
+  const cellStyle = useHasTwoRows(totals) && styles.halfWidth;
 
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, style]}>
       <View style={styles.totals}>
-        <Total label="Deposits" kind="deposit" points={totals?.deposit} style={style} />
-        <Total label="Fees" kind="fee" points={totals?.fee} style={style} />
-        <Total label="Redeemed" kind="redemption" points={totals?.redemption} style={style} />
-        <Total label="Net" color="text" points={totals?.net} style={style} />
+        <Total label="Deposits" kind="deposit" points={totals?.deposit} style={cellStyle} />
+        <Total label="Fees" kind="fee" points={totals?.fee} style={cellStyle} />
+        <Total label="Redeemed" kind="redemption" points={totals?.redemption} style={cellStyle} />
+        <Total label="Net" color="text" points={totals?.net} style={cellStyle} />
       </View>
       {Boolean(totals?.correction) && (
         <Total

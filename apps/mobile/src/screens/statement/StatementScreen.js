@@ -37,7 +37,7 @@ export function StatementScreen({ navigation }) {
         <EmptyState
           illustration={<Jar width={104} fillRatio={0} pendingFillRatio={0.5} />}
           title="Nothing settled yet."
-          message="Settle Today's Log on Home, and each day's points will be kept here."
+          message="Settle Today's Log on Home to see each day's points here."
         >
           <Button label="Go to Home" onPress={() => navigation.navigate('Home')} />
         </EmptyState>
