@@ -63,6 +63,10 @@ test('longest text', async ({ seedFamily, openDevice }) => {
 
   await pressButton(page, 'Insights');
   await captureScreen(page, 'insights-empty');
+
+  await page.getByRole('radio', { name: 'Maya' }).click();
+  await expect(page.getByText('Points by week')).toBeVisible();
+  await captureScreen(page, 'insights-longest-text');
 });
 
 test('negative balance and export', async ({ seedFamily, openDevice }) => {

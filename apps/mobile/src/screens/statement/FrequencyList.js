@@ -1,11 +1,11 @@
 import { AppText } from '../../components/common/AppText';
-import { IconBadge } from '../../components/common/IconBadge';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { ItemIcon } from '../../components/ItemIcon';
 import { useLayout } from '../../hooks/useLayout';
 import { addMonths, formatMonth } from '../../utils/months';
 import { formatCount, formatNumber } from '../../utils/points';
+import { EmptyListRow } from './EmptyListRow';
 
 function describeChange({ count, previousCount }, previousMonthName) {
   if (count === previousCount) return `Same as in ${previousMonthName}`;
@@ -22,8 +22,8 @@ export function FrequencyList({ kind, sources, month, isCurrentMonth }) {
   if (sources.length === 0) {
     return (
       <ListGroup title={title}>
-        <ListRow
-          leading={<IconBadge name={kind === 'fee' ? 'sunny' : 'leaf'} size={42} />}
+        <EmptyListRow
+          icon={kind === 'fee' ? 'sunny' : 'leaf'}
           title={`No ${kind}s in ${formatMonth(month, 'MMMM')}`}
         />
       </ListGroup>

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { radii, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
-import { IconBadge } from '../../components/common/IconBadge';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { ItemIcon } from '../../components/ItemIcon';
 import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { formatCount, formatNumber } from '../../utils/points';
+import { EmptyListRow } from './EmptyListRow';
 
 const TITLE = 'Streaks';
 const MAX_ROW_COUNT = 5;
@@ -18,8 +18,8 @@ export function StreakList({ streaks }) {
   if (streaks.length === 0) {
     return (
       <ListGroup title={TITLE}>
-        <ListRow
-          leading={<IconBadge name="flame" size={42} />}
+        <EmptyListRow
+          icon="flame"
           title="Any day can start one"
           subtitle="The same deposit two days in a row is a streak."
         />

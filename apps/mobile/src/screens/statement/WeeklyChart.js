@@ -1,33 +1,23 @@
-import moment from 'moment';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarChart } from 'react-native-chart-kit/v2';
 
-import { fontFamilies, spacing } from '../../../styles';
+import { spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Panel } from '../../components/common/Panel';
 import { SectionLabel } from '../../components/common/SectionLabel';
-import { useTheme } from '../../hooks/useTheme';
 import { formatSignedPoints } from '../../utils/points';
+import { formatWeek } from './formatWeek';
 import { KindDot } from './KindDot';
+import { WeeklyBars } from './WeeklyBars';
 
 const CHART_HEIGHT = 200;
-const LABEL_FONT_SIZE = 11;
-// A narrower chart labels only some of the weeks.
-const ALL_LABELS_MIN_WIDTH = 330;
-// Extends the axis so that the longest bar leaves room for its value.
-const AXIS_SCALE = 1.15;
-const MIN_AXIS_POINTS = 10;
-
-const formatShortDay = day => moment.utc(day).format('D MMM');
-const getWeekName = week => `Week of ${formatShortDay(week.firstDay)}`;
 
 /** `weeks` is oldest first; the last one is summarised above the chart. */
 export function WeeklyChart({ weeks, isCurrentMonth }) {
   const [width, setWidth] = useState(0);
   const lastWeek = weeks.at(-1);
   const description = weeks
-    .map(week => `${getWeekName(week)}: ${formatSignedPoints(week.net)}`)
+    .map(week => `${formatWeek(week)}: ${formatSignedPoints(week.net)}`)
     .join(', ');
 
   return (
@@ -37,7 +27,7 @@ export function WeeklyChart({ weeks, isCurrentMonth }) {
         <View accessible style={styles.summary}>
           <View>
             <AppText variant="detail" color="textMuted">
-              {isCurrentMonth ? 'This week so far' : getWeekName(lastWeek)}
+              {isCurrentMonth ? 'This week so far' : formatWeek(lastWeek)}
             </AppText>
             <AppText variant="display">{formatSignedPoints(lastWeek.net)}</AppText>
           </View>
@@ -53,7 +43,7 @@ export function WeeklyChart({ weeks, isCurrentMonth }) {
           onLayout={event => setWidth(event.nativeEvent.layout.width)}
           style={styles.chart}
         >
-          <View aria-hidden>{width > 0 && <WeekBars weeks={weeks} width={width} />}</View>
+          {width > 0 && <WeeklyBars weeks={weeks} width={width} height={CHART_HEIGHT} />}
         </View>
       </Panel>
     </View>
@@ -71,37 +61,6 @@ function KindTotal({ kind, points }) {
   );
 }
 
-function WeekBars({ weeks, width }) {
-  const { colors } = useTheme();
-  const axisValues = weeks.map(week => week.net * AXIS_SCALE);
-
-  return (
-    <BarChart
-      data={weeks.map(week => ({ label: formatShortDay(week.firstDay), net: week.net }))}
-      xKey="label"
-      yKey="net"
-      width={width}
-      height={CHART_HEIGHT}
-      barRadius={spacing.sm}
-      labelStrategy={width >= ALL_LABELS_MIN_WIDTH ? 'show' : 'auto'}
-      showValuesOnTopOfBars
-      yDomain={[Math.min(0, ...axisValues), Math.max(MIN_AXIS_POINTS, ...axisValues)]}
-      yTickCount={3}
-      formatYLabel={formatSignedPoints}
-      theme={{
-        background: colors.surface,
-        plotBackground: colors.surface,
-        axis: colors.divider,
-        grid: colors.divider,
-        text: colors.text,
-        mutedText: colors.textMuted,
-        series: [colors.primary],
-        typography: { fontFamily: fontFamilies.medium, axisLabelSize: LABEL_FONT_SIZE },
-      }}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
@@ -114,5 +73,5 @@ const styles = StyleSheet.create({
   },
   breakdown: { gap: spacing.xs },
   kindTotal: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  chart: { height: CHART_HEIGHT, marginBottom: spacing.md, marginHorizontal: spacing.xs },
+  chart: { height: CHART_HEIGHT, marginBottom: spacing.xs, marginHorizontal: spacing.xs },
 });
