@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk';
+import rangeRight from 'lodash/rangeRight';
 import { View } from 'react-native';
 
 import { spacing } from '../../../styles';
@@ -10,6 +12,9 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { formatMonth, listMonths } from '../../utils/months';
 
 const TITLE = 'Choose a month';
+const COLUMN_COUNT = 4;
+
+const getYear = month => Number(formatMonth(month, 'YYYY'));
 
 export function MonthPickerSheet({ isVisible, onClose, ...gridProps }) {
   return (
@@ -27,8 +32,14 @@ export function MonthPickerSheet({ isVisible, onClose, ...gridProps }) {
 
 function MonthGrid({ selectedMonth, firstMonth, lastMonth, onSelect }) {
   const styles = useStyles();
-  const months = listMonths(firstMonth, lastMonth);
-  const years = [...new Set(months.map(month => formatMonth(month, 'YYYY')))].reverse();
+  const years = rangeRight(getYear(firstMonth), getYear(lastMonth) + 1);
+  const isInRange = month => month >= firstMonth && month <= lastMonth;
+
+  // Whole rows keep each month in the same column in every year.
+  const listVisibleMonths = year =>
+    chunk(listMonths(`${year}-01`, `${year}-12`), COLUMN_COUNT)
+      .filter(row => row.some(isInRange))
+      .flat();
 
   const renderMonth = month => (
     <View key={month} style={styles.cell}>
@@ -37,6 +48,7 @@ function MonthGrid({ selectedMonth, firstMonth, lastMonth, onSelect }) {
         label={formatMonth(month, 'MMM')}
         aria-label={formatMonth(month)}
         isSelected={month === selectedMonth}
+        disabled={!isInRange(month)}
         onPress={() => onSelect(month)}
         style={styles.chip}
       />
@@ -46,15 +58,13 @@ function MonthGrid({ selectedMonth, firstMonth, lastMonth, onSelect }) {
   return years.map(year => (
     <View key={year}>
       <SectionLabel>{year}</SectionLabel>
-      <View style={styles.grid}>
-        {months.filter(month => month.startsWith(year)).map(renderMonth)}
-      </View>
+      <View style={styles.grid}>{listVisibleMonths(year).map(renderMonth)}</View>
     </View>
   ));
 }
 
 const useStyles = createStylesHook(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '25%', padding: spacing.xs },
+  cell: { width: `${100 / COLUMN_COUNT}%`, padding: spacing.xs },
   chip: { paddingHorizontal: spacing.xs, backgroundColor: colors.surfaceMuted },
 }));

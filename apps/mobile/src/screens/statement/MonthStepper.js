@@ -1,37 +1,24 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { maxFontScales, sizes, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { PressableScale } from '../../components/common/PressableScale';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppStore } from '../../hooks/useAppStore';
-import { useToday } from '../../hooks/useClock';
-import { selectUnsettledDays } from '../../store/selectors/statement';
-import { getMonthOfDay } from '../../utils/dates';
 import { addMonths, formatMonth } from '../../utils/months';
 import { MonthPickerSheet } from './MonthPickerSheet';
-
-/** An entry logged further east can be in a month that has not started on this device. */
-function useMonthRange() {
-  const today = useToday();
-  const historyMonths = useAppStore(state => state.historyMonths);
-  const unsettledDays = Object.keys(useAppStore(selectUnsettledDays));
-  const months = [...historyMonths, ...[today, ...unsettledDays].map(getMonthOfDay)].sort();
-  return { firstMonth: months[0], lastMonth: months.at(-1) };
-}
+import { useMonthRange } from './useMonthRange';
 
 export function MonthStepper({ month, onChange }) {
   const { firstMonth, lastMonth } = useMonthRange();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const title = formatMonth(month);
-  useAnnouncement(title);
 
   function selectMonth(selectedMonth) {
     setIsPickerVisible(false);
     onChange(selectedMonth);
+    AccessibilityInfo.announceForAccessibility(formatMonth(selectedMonth));
   }
 
   return (
@@ -40,7 +27,7 @@ export function MonthStepper({ month, onChange }) {
         icon="chevron-back"
         label="Previous month"
         disabled={month <= firstMonth}
-        onPress={() => onChange(addMonths(month, -1))}
+        onPress={() => selectMonth(addMonths(month, -1))}
       />
       <PressableScale
         aria-label={title}
@@ -62,7 +49,7 @@ export function MonthStepper({ month, onChange }) {
         icon="chevron-forward"
         label="Next month"
         disabled={month >= lastMonth}
-        onPress={() => onChange(addMonths(month, 1))}
+        onPress={() => selectMonth(addMonths(month, 1))}
       />
       <MonthPickerSheet
         isVisible={isPickerVisible}
