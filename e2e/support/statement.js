@@ -30,3 +30,12 @@ export async function chooseMonth(page, monthName) {
   await pressButton(page, /^\w+ \d{4}$/);
   await page.getByRole('radio', { name: monthName, exact: true }).click();
 }
+
+/** Resolves with the width of each line of the text in `locator`, clipped parts included. */
+export function getLineWidths(locator) {
+  return locator.evaluate(element => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return [...range.getClientRects()].map(rectangle => rectangle.width);
+  });
+}

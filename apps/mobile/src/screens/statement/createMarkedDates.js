@@ -23,7 +23,7 @@ export function createMarkedDates({ month, today, selectedDay, settledDays, unse
       formatDay(day, today),
       kinds.length > 0 && `net ${formatSignedPoints(net)}`,
       ...kinds.map(kind => `${kind}s`),
-      isUnsettled && 'waiting to be settled',
+      isUnsettled && 'not settled yet',
     ];
 
     markedDates[day] = {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { openTab, pressButton, pressByRole } from '../../support/actions';
 import { createTestClock } from '../../support/createTestClock';
@@ -67,6 +68,35 @@ test('opens the previous month', async () => {
   expect(await findButton(/^Wrap presents, \+20/)).toBeOnTheScreen();
 });
 
+test('announces the month that a step opens', async () => {
+  await openStatement();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressButton('Previous month');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('December 2026');
+});
+
+test('opens a month from the month picker', async () => {
+  await openStatement();
+  await pressButton('January 2027');
+
+  await pressByRole('radio', 'December 2026');
+
+  expect(await findButton(/^Wrap presents, \+20/)).toBeOnTheScreen();
+});
+
+test.each(['November 2026', 'February 2027'])(
+  'disables %s, which is outside the history, in the month picker',
+  async name => {
+    await openStatement();
+
+    await pressButton('January 2027');
+
+    expect(await screen.findByRole('radio', { name })).toBeDisabled();
+  }
+);
+
 test('offers no month after the current one', async () => {
   await openStatement();
 
@@ -86,7 +116,7 @@ test('marks a day that waits for settlement, without a net', async () => {
 
   await openStatement();
 
-  const name = 'Monday, 11 January, waiting to be settled';
+  const name = 'Monday, 11 January, not settled yet';
   expect(await screen.findByRole('radio', { name })).toBeOnTheScreen();
 });
 
