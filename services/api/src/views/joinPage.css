@@ -55,7 +55,7 @@ main {
 }
 
 svg {
-  width: min(208px, 56vw);
+  width: clamp(96px, 40vh - 130px, 208px);
   margin-inline: auto;
 }
 
@@ -74,6 +74,19 @@ h1 small {
 
 h2 {
   font-size: 1rem;
+}
+
+hgroup {
+  display: grid;
+  gap: 8px;
+}
+
+p {
+  text-wrap: balance;
+}
+
+b {
+  white-space: nowrap;
 }
 
 p,

@@ -4,8 +4,9 @@ import escapeHtml from 'escape-html';
 const STYLES = readFileSync(new URL('joinPage.css', import.meta.url), 'utf8');
 const JAR_SVG = readFileSync(new URL('jar.svg', import.meta.url), 'utf8');
 
-const ASK_FOR_INVITE = 'Ask a parent for a new one. It’s in Kudojar under Settings, then Invite.';
-const TRY_AGAIN = {
+const NEW_INVITE_ADVICE =
+  'Ask a parent for a new one. It’s in Kudojar under Settings, then Invite.';
+const DEFAULT_MESSAGE = {
   heading: 'We can’t open this invite right now',
   advice: 'Try the link again in a few minutes.',
 };
@@ -14,9 +15,9 @@ const MESSAGE_BY_ERROR_CODE = {
     heading: 'We can’t find this invite',
     advice: 'Check that you have the whole link, or ask a parent to send it again.',
   },
-  invite_expired: { heading: 'This invite has expired', advice: ASK_FOR_INVITE },
-  invite_revoked: { heading: 'This invite no longer works', advice: ASK_FOR_INVITE },
-  invite_exhausted: { heading: 'This invite has been used up', advice: ASK_FOR_INVITE },
+  invite_expired: { heading: 'This invite has expired', advice: NEW_INVITE_ADVICE },
+  invite_revoked: { heading: 'This invite no longer works', advice: NEW_INVITE_ADVICE },
+  invite_exhausted: { heading: 'This invite has been used up', advice: NEW_INVITE_ADVICE },
 };
 
 // The title leaves out the family's name, because messengers copy it into link previews.
@@ -54,6 +55,6 @@ export function renderInvitePage({ code, familyName }) {
 
 /** @returns {string} The HTML page that explains why an invite cannot be used. */
 export function renderErrorPage(errorCode) {
-  const { heading, advice } = MESSAGE_BY_ERROR_CODE[errorCode] ?? TRY_AGAIN;
-  return renderPage(`<h1>${heading}</h1><p>${advice}</p>`);
+  const { heading, advice } = MESSAGE_BY_ERROR_CODE[errorCode] ?? DEFAULT_MESSAGE;
+  return renderPage(`<hgroup><h1>${heading}</h1><p>${advice}</p></hgroup>`);
 }
