@@ -5,6 +5,11 @@ import { getCardTile, getLogRows } from '../support/home.js';
 import { LONG_TEXT_FAMILY, ONE_CHILD_FAMILY, THREE_CHILD_FAMILY } from '../support/homeFamilies.js';
 import { goOffline } from '../support/network.js';
 
+async function scrollList(page, distance) {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, distance);
+}
+
 test('new family', async ({ seedFamily, openDevice }) => {
   const page = await openDevice({ family: await seedFamily(), isParentMode: true });
 
@@ -13,11 +18,21 @@ test('new family', async ({ seedFamily, openDevice }) => {
 
 test('one child', async ({ seedFamily, openDevice }) => {
   const page = await openDevice({ family: await seedFamily(ONE_CHILD_FAMILY) });
-  await captureScreen(page, 'evidence-hint');
+  const dismissButton = page.getByRole('button', { name: 'Dismiss tip' });
+  await captureScreen(page, 'evidence-hint', {
+    async prepareState() {
+      await getCardTile(page, 'Shouting').scrollIntoViewIfNeeded();
+      await dismissButton.scrollIntoViewIfNeeded();
+    },
+  });
 
-  await page.getByRole('button', { name: 'Dismiss tip' }).click();
+  await dismissButton.click();
+  await scrollList(page, -2000);
   await captureScreen(page, 'with-log');
+});
 
+test('PIN prompt', async ({ seedFamily, openDevice }) => {
+  const page = await openDevice({ family: await seedFamily(ONE_CHILD_FAMILY) });
   await page.getByRole('button', { name: 'Balance Settlement' }).click();
   await enterPin(page, '99');
   await captureScreen(page, 'pin-prompt');
@@ -39,12 +54,7 @@ test('three children', async ({ seedFamily, openDevice }) => {
   const scrollToTop = () => page.getByRole('radio', { name: 'Mia' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'siblings', { prepareState: scrollToTop });
 
-  await captureScreen(page, 'scrolled', {
-    async prepareState() {
-      await page.mouse.move(160, 300);
-      await page.mouse.wheel(0, 2000);
-    },
-  });
+  await captureScreen(page, 'scrolled', { prepareState: () => scrollList(page, 2000) });
 
   await goOffline(page);
   await captureScreen(page, 'offline-tap', {
@@ -92,7 +102,9 @@ test('add points', async ({ seedFamily, openDevice }) => {
   await captureScreen(page, 'add-points');
 
   await page.getByRole('button', { name: "Add to Today's Log" }).click();
-  await captureScreen(page, 'add-points-invalid');
+  await captureScreen(page, 'add-points-invalid', {
+    prepareState: () => page.getByRole('alert').scrollIntoViewIfNeeded(),
+  });
 
   await page.getByRole('radio', { name: 'Forgotten card' }).click();
   await captureScreen(page, 'add-points-forgotten-card');

@@ -54,6 +54,15 @@ test('changes on another device', async ({ openReview }) => {
   await captureScreen(page, 'already-settled');
 });
 
+test('negative net', async ({ openReview }) => {
+  const entries = [{ card: 'Shouting' }, { card: 'Too much screen' }];
+  const { page } = await openReview({ ...ONE_CHILD_FAMILY, balance: 5, entries });
+  await captureScreen(page, 'negative');
+
+  await pressSettle(page, 'All settled');
+  await captureScreen(page, 'negative-success');
+});
+
 test('longest text', async ({ openReview }) => {
   const { page } = await openReview(LONG_TEXT_FAMILY);
   await captureScreen(page, 'longest-text');
