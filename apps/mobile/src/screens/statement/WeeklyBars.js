@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
@@ -8,8 +8,8 @@ import { useTheme } from '../../hooks/useTheme';
 import { formatSignedPoints } from '../../utils/points';
 import { formatWeekStart } from './formatWeek';
 
-// The library keeps room for the labels of a hidden axis; this is their width at two digits.
-const HIDDEN_AXIS_WIDTH = 24;
+// The library's estimate of a character's width, relative to the font size.
+const CHARACTER_WIDTH_RATIO = 0.56;
 // The width of one week's label and its margin, relative to the font size.
 const LABEL_WIDTH_RATIO = 4.2;
 // The share of the value range that is added past the longest bar, as room for its value.
@@ -25,6 +25,12 @@ function getDomain(values) {
   return [minValue < 0 ? minValue - margin : 0, maxValue + margin];
 }
 
+/** The library reserves this width for the value axis even when the axis is hidden. */
+function getAxisWidth(values, fontSize) {
+  const characterCount = Math.max(...values.map(value => formatSignedPoints(value).length));
+  return characterCount * fontSize * CHARACTER_WIDTH_RATIO;
+}
+
 /** One bar for the net of each of `weeks`, with the last one highlighted. */
 export function WeeklyBars({ weeks, width, height }) {
   const { colors } = useTheme();
@@ -33,6 +39,8 @@ export function WeeklyBars({ weeks, width, height }) {
     typography.caption.fontSize * Math.min(fontScale, maxFontScales.compact),
     width / weeks.length / LABEL_WIDTH_RATIO
   );
+  const nets = weeks.map(week => week.net);
+  const axisWidth = getAxisWidth(nets, labelFontSize);
 
   function renderBar({ bar }) {
     const barHeight = Math.max(bar.height, MIN_BAR_HEIGHT);
@@ -49,19 +57,19 @@ export function WeeklyBars({ weeks, width, height }) {
   }
 
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={{ marginLeft: -axisWidth }}>
       <BarChart
         data={weeks.map(week => ({ label: formatWeekStart(week), net: week.net }))}
         xKey="label"
         yKey="net"
-        width={width + HIDDEN_AXIS_WIDTH}
+        width={width + axisWidth}
         height={height}
         renderBar={renderBar}
         labelStrategy="show"
         showValuesOnTopOfBars
         showYAxisLabels={false}
         showHorizontalGridLines={false}
-        yDomain={getDomain(weeks.map(week => week.net))}
+        yDomain={getDomain(nets)}
         formatYLabel={formatSignedPoints}
         theme={{
           background: 'transparent',
@@ -74,7 +82,3 @@ export function WeeklyBars({ weeks, width, height }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { marginLeft: -HIDDEN_AXIS_WIDTH },
-});

@@ -54,7 +54,7 @@ function KindTotal({ kind, points }) {
   return (
     <View style={styles.kindTotal}>
       <KindDot kind={kind} />
-      <AppText variant="detail" color="textMuted">
+      <AppText variant="detail" color="textMuted" style={styles.kindLabel}>
         {points === 0 ? `No ${kind}s` : `${formatSignedPoints(points)} in ${kind}s`}
       </AppText>
     </View>
@@ -71,7 +71,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.base,
     paddingHorizontal: spacing.base,
   },
-  breakdown: { gap: spacing.xs },
+  breakdown: { maxWidth: '100%', gap: spacing.xs },
   kindTotal: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  kindLabel: { flexShrink: 1 },
   chart: { height: CHART_HEIGHT, marginBottom: spacing.xs, marginHorizontal: spacing.xs },
 });
