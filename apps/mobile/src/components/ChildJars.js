@@ -8,7 +8,7 @@ import { Jar } from './Jar';
 const MAX_JAR_COUNT = 3;
 const JAR_WIDTH = 68;
 // By jar count, so that the row fills the circle of a `SidePanel`.
-const SIDE_PANEL_JAR_WIDTHS = { 1: 116, 2: 84, 3: 60 };
+const SIDE_PANEL_JAR_WIDTHS = { 1: 116, 2: 84, 3: 56 };
 
 /** An illustration. Every jar has the same fill, because siblings are never ranked. */
 export function ChildJars({ familyChildren, isInSidePanel = false }) {

@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     fontFamily: typography.titleSmall.fontFamily,
   },
   presets: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
-  preset: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  preset: { flex: 1, paddingHorizontal: spacing.xs },
 });

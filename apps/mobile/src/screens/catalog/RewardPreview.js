@@ -24,9 +24,9 @@ export function RewardPreview({ control }) {
   return (
     <DraftPreview caption="What your child saves for.">
       <Panel style={isWide ? styles.tile : styles.row}>
-        <ItemIcon icon={icon} kind="redemption" size={isWide ? 72 : 56} />
+        <ItemIcon icon={icon} kind="redemption" size={56} />
         <View style={isWide ? styles.tileLabels : styles.rowLabels}>
-          <AppText variant="titleSmall" numberOfLines={3} {...textProps}>
+          <AppText variant="titleSmall" numberOfLines={2} {...textProps}>
             {title || 'Your reward'}
           </AppText>
           <AppText variant="detail" color="textMuted" {...textProps}>
@@ -42,7 +42,7 @@ const useStyles = createStylesHook(colors => ({
   tile: { width: 168, alignItems: 'center', gap: spacing.sm },
   tileLabels: { alignSelf: 'stretch' },
   row: {
-    width: 272,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
