@@ -5,6 +5,7 @@ import { createRootComponent } from '../src/App';
 import { createBrowserAdapters } from './adapters/createBrowserAdapters';
 import { emulateFontScale } from './emulateFontScale';
 import { ignoreLibraryWarnings } from './ignoreLibraryWarnings';
+import './preview.css';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL || 'http://localhost:4000';
 const query = new URLSearchParams(window.location.search);
