@@ -2,19 +2,20 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/common/Button';
 import { ErrorMessage } from '../../components/common/ErrorMessage';
+import { InlineMessage } from '../../components/common/InlineMessage';
 import { Screen } from '../../components/common/Screen';
 import { ScreenIntro } from '../../components/common/ScreenIntro';
-import { LockoutCountdown } from '../../components/parentMode/LockoutCountdown';
 import { NEW_PIN_DEFAULTS, NewPinFields } from '../../components/pinForm/NewPinFields';
 import { PinField } from '../../components/pinForm/PinField';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useLockoutMessage } from '../../hooks/useLockoutMessage';
 import { useServices } from '../../hooks/useServices';
 import { useSubmission } from '../../hooks/useSubmission';
 import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { createIconKey } from '../../utils/icons';
 
-// These appear beside the field and as the lockout countdown, so the footer leaves them out.
+// These appear beside the field and as the lockout notice, so `ErrorMessage` leaves them out.
 const isWrongPinError = error => ['pin_incorrect', 'pin_locked'].includes(error?.code);
 
 export function ChangePinScreen({ navigation }) {
@@ -39,7 +40,7 @@ export function ChangePinScreen({ navigation }) {
 
   const footer = (
     <>
-      {isPinLocked && <LockoutCountdown />}
+      {isPinLocked && <LockoutNotice />}
       {!isWrongPinError(pinChange.error) && <ErrorMessage error={pinChange.error} />}
       <Button label="Save new PIN" disabled={isPinLocked} onPress={submitForm} />
     </>
@@ -62,4 +63,10 @@ export function ChangePinScreen({ navigation }) {
       <Button label="Forgot PIN?" variant="text" onPress={() => navigation.replace('ForgotPin')} />
     </Screen>
   );
+}
+
+// The `error` variant would announce the message again every second.
+function LockoutNotice() {
+  const message = useLockoutMessage();
+  return <InlineMessage icon="time" message={message} />;
 }
