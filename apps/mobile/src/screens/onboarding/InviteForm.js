@@ -16,7 +16,9 @@ import { InviteScanner } from './InviteScanner';
 export function InviteForm({ title, error, onSubmit }) {
   const navigation = useNavigation();
   const { apiUrl } = useServices();
-  const { control, formState, handleSubmit, setValue } = useForm({ defaultValues: { text: '' } });
+  const { clearErrors, control, formState, handleSubmit, setValue } = useForm({
+    defaultValues: { text: '' },
+  });
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   // Above the keyboard, a footer with an error would cover the field on a small phone.
   const isErrorVisible = !isKeyboardVisible && !formState.errors.text;
@@ -25,6 +27,12 @@ export function InviteForm({ title, error, onSubmit }) {
   function validateText(text) {
     const result = parseInviteText(text, apiUrl);
     return result.error ? getErrorMessage(result.error) : true;
+  }
+
+  function submitScan(text) {
+    // The field's error would hide the scan's.
+    if (formState.errors.text) clearErrors();
+    onSubmit(text);
   }
 
   async function submitClipboard() {
@@ -47,7 +55,7 @@ export function InviteForm({ title, error, onSubmit }) {
 
   return (
     <Screen title={title} footer={footer}>
-      <InviteScanner onScan={onSubmit} />
+      <InviteScanner onScan={submitScan} />
       <FormTextField
         control={control}
         name="text"

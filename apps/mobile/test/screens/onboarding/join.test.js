@@ -24,12 +24,16 @@ beforeEach(async () => {
   await renderApp(newDevice);
 });
 
-async function scanText(text) {
-  await pressButton('Join family');
+async function emitScan(text) {
   const { ScannerView } = newDevice.platformAdapters.qrScanner;
   await waitFor(() => expect(ScannerView).toHaveBeenCalled());
   const [{ onScan }] = ScannerView.mock.lastCall;
   await act(async () => onScan(text));
+}
+
+async function scanText(text) {
+  await pressButton('Join family');
+  await emitScan(text);
 }
 
 async function pasteText(text) {
@@ -70,6 +74,15 @@ test('"Paste link" reads a bare code from the clipboard', async () => {
   await pressButton('Paste link');
 
   expect(await findHeading(CONFIRMATION)).toBeOnTheScreen();
+});
+
+test("a scan's error replaces the error of text that was pasted before it", async () => {
+  await pasteText('https://example.com/menu');
+  await screen.findByRole('alert');
+
+  await emitScan('WIFI:T:WPA;S:Home;P:secret;;');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/a Wi-Fi code/);
 });
 
 test('"Not my family" returns to the scanner without joining', async () => {
