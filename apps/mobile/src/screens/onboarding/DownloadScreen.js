@@ -37,7 +37,11 @@ export function DownloadScreen() {
           <>
             <ErrorMessage error={{ code: errorCode }} />
             <Button label="Try again" onPress={retry.submit} />
-            <Button label="Start over" variant="text" onPress={() => setIsStartOverVisible(true)} />
+            <Button
+              label="Start over"
+              variant="dangerText"
+              onPress={() => setIsStartOverVisible(true)}
+            />
           </>
         )}
       </EmptyState>
