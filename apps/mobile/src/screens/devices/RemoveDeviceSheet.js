@@ -33,7 +33,7 @@ export function RemoveDeviceSheet({ device, isVisible, onRemoved, onClose, onHid
       isDestructive
       icon="trash"
       title={`Remove “${device.label}”?`}
-      message="Kudojar is cleared on it when it next connects, unsent changes too. The points it logged stay. Your invite stops working."
+      message="When it next connects, it loses your family's data and any unsent changes. The points it logged stay. Your invite stops working."
       confirmLabel="Remove"
       error={removal.error}
       onConfirm={removeDevice}

@@ -24,7 +24,7 @@ const CREATE_TEXT = {
   intro: {
     icon: 'key',
     title: 'A spare key for your family',
-    message: 'Kudojar has no accounts, so this code is your only way back in.',
+    message: 'Kudojar has no accounts, so this code is the only way to get back in.',
   },
   buttonLabel: 'Create recovery code',
   pinReason: 'to create a recovery code',
