@@ -74,7 +74,9 @@ test('Leave family', async () => {
 
   await getButton(page, 'Delete family for good').click();
   await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'leave-last-device-invalid');
+  await captureScreen(page, 'leave-last-device-invalid', {
+    prepareState: () => page.getByRole('alert').scrollIntoViewIfNeeded(),
+  });
 
   await family.joinDevice('Kitchen tablet');
   await getButton(page, 'Stay').click();

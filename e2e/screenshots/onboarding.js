@@ -39,7 +39,9 @@ test('Join', async ({ openDevice, seedFamily }) => {
   await captureScreen(page, 'join-incomplete-link');
 
   await submitInviteText(page, 'WIFI:T:WPA;S:Home;P:secret;;');
-  await captureScreen(page, 'join-not-an-invite');
+  await captureScreen(page, 'join-not-an-invite', {
+    prepareState: () => page.getByRole('alert').scrollIntoViewIfNeeded(),
+  });
 
   await openLink(page, invite.url);
   await getButton(page, 'Join this family').waitFor();

@@ -74,7 +74,9 @@ test('Recover family', async ({ openDevice }) => {
   await fillRecoveryForm(page, { recoveryCode: '7K2M 9QXD 4TRB 8HWN 3FZC 6VGA', pin: '8642' });
   await getButton(page, 'Recover family').click();
   await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'recover-family-invalid');
+  await captureScreen(page, 'recover-family-invalid', {
+    prepareState: () => page.getByRole('alert').scrollIntoViewIfNeeded(),
+  });
 
   await fillRecoveryForm(page, { recoveryCode: await createRecoveryCode(family), pin: '8642' });
   await getButton(page, 'Recover family').click();
