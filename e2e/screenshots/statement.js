@@ -91,7 +91,6 @@ test('unreadable month', async ({ seedFamily, openDevice }) => {
     };
   });
   await openTab(page, 'Statement');
-  await captureScreen(page, 'error', {
-    prepareState: scrollTo(page.getByText('Try again', { exact: true })),
-  });
+  await expect(page.getByText("Couldn't open this month")).toBeVisible();
+  await captureScreen(page, 'error');
 });

@@ -2,10 +2,9 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Panel } from '../../components/common/Panel';
 import { EmptyListRow } from './EmptyListRow';
-import { HistoryError } from './HistoryError';
 
-/** Replaces a day's entries when it has none, or while its month is loading or unreadable. */
-export function EmptyDay({ isLoaded, isError, onRetry }) {
+/** Replaces a day's entries when it has none, or while its month is loading. */
+export function EmptyDay({ isLoaded }) {
   if (isLoaded) {
     return (
       <ListGroup>
@@ -16,11 +15,7 @@ export function EmptyDay({ isLoaded, isError, onRetry }) {
 
   return (
     <Panel>
-      {isError ? (
-        <HistoryError isOnSurface onRetry={onRetry} />
-      ) : (
-        <LoadingState message="Opening the month…" />
-      )}
+      <LoadingState message="Opening the month…" />
     </Panel>
   );
 }

@@ -16,6 +16,7 @@ import { EmptyDay } from './EmptyDay';
 import { MonthCalendar } from './MonthCalendar';
 import { MonthTotals } from './MonthTotals';
 import { StatementRow } from './StatementRow';
+import { UnreadableMonth } from './UnreadableMonth';
 import { useMonthStatement } from './useMonthStatement';
 
 /** The calendar and the chosen day's entries: one list on a phone, two panes on a tablet. */
@@ -25,6 +26,10 @@ export const MonthStatement = memo(function MonthStatement({ month, onChangeMont
   const { totals, days: settledDays, isLoaded, isError, retryLoad } = useMonthStatement(month);
   const unsettledDays = useAppStore(selectUnsettledDays);
   const [chosenDay, setChosenDay] = useState(null);
+
+  if (isError) {
+    return <UnreadableMonth month={month} onChangeMonth={onChangeMonth} onRetry={retryLoad} />;
+  }
 
   const selectedDay =
     chosenDay && getMonthOfDay(chosenDay) === month
@@ -83,7 +88,7 @@ export const MonthStatement = memo(function MonthStatement({ month, onChangeMont
           ListHeaderComponent={header}
           ListEmptyComponent={
             <View style={gutterStyle}>
-              <EmptyDay isLoaded={isLoaded} isError={isError} onRetry={retryLoad} />
+              <EmptyDay isLoaded={isLoaded} />
             </View>
           }
           contentContainerStyle={styles.content}

@@ -21,5 +21,5 @@ export function useMonthStatement(month) {
     enabled: !isLoaded,
   });
 
-  return { ...statement, isLoaded, isError, retryLoad: refetch };
+  return { ...statement, isLoaded, isError: isError && !isLoaded, retryLoad: refetch };
 }

@@ -129,17 +129,40 @@ test("opens an entry's detail, with its settlement id", async () => {
   expect(await screen.findByText(entries[feeId].settlementId)).toBeOnTheScreen();
 });
 
-test('opens a month on a second try after a failed read', async () => {
-  await openStatement();
-  await findButton(/^Shouting/);
-  jest
-    .spyOn(family.device.platformAdapters.files, 'readText')
-    .mockRejectedValueOnce(new Error('I/O error'));
-  await pressButton('Previous month');
+describe('a month whose file fails to read', () => {
+  beforeEach(async () => {
+    await openStatement();
+    await findButton(/^Shouting/);
+    jest
+      .spyOn(family.device.platformAdapters.files, 'readText')
+      .mockRejectedValueOnce(new Error('I/O error'));
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await pressButton('Previous month');
+    await findButton('Try again');
+  });
 
-  await pressButton('Try again');
+  test('shows the error instead of the calendar', () => {
+    expect(screen.getByText("Couldn't open this month")).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: /24 December/ })).not.toBeOnTheScreen();
+  });
 
-  expect(await findButton(/^Wrap presents/)).toBeOnTheScreen();
+  test('announces the error', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "Couldn't open this month"
+    );
+  });
+
+  test('opens on a second try', async () => {
+    await pressButton('Try again');
+
+    expect(await findButton(/^Wrap presents/)).toBeOnTheScreen();
+  });
+
+  test('leaves the other months available', async () => {
+    await pressButton('Next month');
+
+    expect(await findButton(/^Shouting/)).toBeOnTheScreen();
+  });
 });
 
 describe('after a correction', () => {
