@@ -50,6 +50,7 @@ export function MonthTotals({ totals, style }) {
 
 function Total({ label, kind, points, style, ...textProps }) {
   const styles = useStyles();
+  const variant = useLayout().isNarrow ? 'titleSmall' : 'title';
   const isKnown = points !== undefined;
 
   return (
@@ -71,9 +72,9 @@ function Total({ label, kind, points, style, ...textProps }) {
         </AppText>
       </View>
       {isKnown ? (
-        <PointsText points={points} kind={kind} variant="title" {...textProps} />
+        <PointsText points={points} kind={kind} variant={variant} {...textProps} />
       ) : (
-        <AppText variant="title" color="textMuted">
+        <AppText variant={variant} color="textMuted">
           …
         </AppText>
       )}
