@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
+import { sizes } from '../../../styles';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
@@ -17,13 +19,20 @@ export function DeniedStep({ card, entryId }) {
 
   return (
     <Screen title="Add evidence" footer={<Button label="Done" onPress={navigation.goBack} />}>
-      <EmptyState
-        illustration={<SnapshotIllustration card={card} badgeIcon="videocam-off" />}
-        title="Camera access is off"
-        message={`“${card.title}” ${outcome}.`}
-      >
-        <Button label="Open device settings" variant="text" onPress={device.openSystemSettings} />
-      </EmptyState>
+      <View style={styles.content}>
+        <EmptyState
+          illustration={<SnapshotIllustration card={card} badgeIcon="videocam-off" />}
+          title="Camera access is off"
+          message={`“${card.title}” ${outcome}.`}
+        >
+          <Button label="Open device settings" variant="text" onPress={device.openSystemSettings} />
+        </EmptyState>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // This step opens together with the entry's Undo toast.
+  content: { flexGrow: 1, paddingBottom: sizes.toastClearance },
+});
