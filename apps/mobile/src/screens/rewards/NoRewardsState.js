@@ -17,7 +17,6 @@ export function NoRewardsState() {
     >
       <Button
         label="Choose starter rewards"
-        icon="sparkles"
         onPress={() => openParentScreen('StarterPack', PIN_REASON)}
       />
       <Button

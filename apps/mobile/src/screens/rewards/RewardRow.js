@@ -45,9 +45,8 @@ function AffordableContent({ reward }) {
         <AppText variant="detail" color="textMuted">
           {formatCount(reward.cost, 'point')}
         </AppText>
-        {hasLargeText && <RedeemTag style={styles.stackedTag} />}
       </View>
-      {!hasLargeText && <RedeemTag />}
+      <RedeemTag style={hasLargeText && styles.fullWidthTag} />
     </>
   );
 }
@@ -77,6 +76,8 @@ const useStyles = createStylesHook(colors => ({
   row: {
     flexGrow: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.md,
     padding: 14,
@@ -91,7 +92,7 @@ const useStyles = createStylesHook(colors => ({
     boxShadow: `0 2px 8px ${colors.shadow}`,
   },
   details: { flex: 1 },
-  stackedTag: { marginTop: spacing.sm },
+  fullWidthTag: { width: '100%' },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
