@@ -20,9 +20,9 @@ export function ItemGlyph({ icon, size, color = 'text' }) {
   );
 }
 
-/** An `ItemGlyph` on a square tinted for the entry `kind`. */
-export function ItemIcon({ icon, kind, size = 42 }) {
-  const { color, tint } = entryKindColors[kind];
+/** An `ItemGlyph` on a square tinted for the entry `kind`, unless `palette` names other colours. */
+export function ItemIcon({ icon, kind, size = 42, palette = entryKindColors[kind] }) {
+  const { color, tint } = palette;
 
   return (
     <IconBadge size={size} tint={tint}>

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
-import { IconBadge } from '../../components/common/IconBadge';
 import { PressableScale } from '../../components/common/PressableScale';
-import { ItemGlyph } from '../../components/ItemIcon';
+import { ItemIcon } from '../../components/ItemIcon';
 import { Jar } from '../../components/Jar';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
@@ -14,6 +13,8 @@ import { getRewardStatus } from '../../utils/rewards';
 import { describeReward } from './describeReward';
 import { RedeemTag } from './RedeemTag';
 import { RewardProgress } from './RewardProgress';
+
+const ICON_PALETTE = { color: 'onPrimary', tint: 'primaryOverlay' };
 
 function getPanelSizes({ isTablet, isNarrow }) {
   if (isTablet) return { icon: 64, jar: 96, padding: spacing.xl, titleVariant: 'titleLarge' };
@@ -41,13 +42,7 @@ export function GoalPanel({ reward, savings, onPress }) {
       >
         <View style={styles.details}>
           <View style={styles.heading}>
-            <IconBadge size={panelSizes.icon} tint="primaryOverlay">
-              <ItemGlyph
-                icon={reward.icon}
-                size={Math.round(panelSizes.icon * 0.56)}
-                color="onPrimary"
-              />
-            </IconBadge>
+            <ItemIcon icon={reward.icon} size={panelSizes.icon} palette={ICON_PALETTE} />
             <View style={styles.titles}>
               <AppText variant={panelSizes.titleVariant} color="onPrimary">
                 {reward.title}

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconBadge } from '../../components/common/IconBadge';
-import { ItemGlyph, ItemIcon } from '../../components/ItemIcon';
+import { ItemIcon } from '../../components/ItemIcon';
 import { useLayout } from '../../hooks/useLayout';
+
+const DIMMED_PALETTE = { color: 'textMuted', tint: 'divider' };
 
 /** The icon of a reward's row or request. It is smaller where the title needs the width. */
 export function RewardIcon({ reward, isDimmed = false }) {
@@ -11,9 +12,7 @@ export function RewardIcon({ reward, isDimmed = false }) {
 
   return (
     <View style={styles.dimmed}>
-      <IconBadge size={size} tint="divider">
-        <ItemGlyph icon={reward.icon} size={Math.round(size * 0.56)} color="textMuted" />
-      </IconBadge>
+      <ItemIcon icon={reward.icon} size={size} palette={DIMMED_PALETTE} />
     </View>
   );
 }
