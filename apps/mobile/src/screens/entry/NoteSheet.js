@@ -25,7 +25,9 @@ export function NoteSheet({ entry, isVisible, onClose }) {
     <ConfirmSheet
       isVisible={isVisible}
       title={`Note on “${entry.titleSnapshot}”`}
-      message={isSettled ? "It can't be saved now." : 'Everyone in the family can read it.'}
+      message={
+        isSettled ? "This entry can't be changed now." : 'Everyone in the family can read it.'
+      }
       confirmLabel="Save note"
       cancelLabel={isSettled ? 'Close' : 'Cancel'}
       isConfirmDisabled={isSettled}
