@@ -6,6 +6,10 @@ import { goBack, openSetting } from './support/settings.js';
 
 const CARDS = ['Brush teeth', 'Tidy room', 'Be kind'].map(title => ({ title, points: 5 }));
 
+function createCards(cardCount) {
+  return Array.from({ length: cardCount }, (_, index) => ({ title: `Habit ${index}`, points: 5 }));
+}
+
 async function fetchCardTitles(family) {
   const { cards } = await family.fetchState();
   return cards
@@ -86,7 +90,7 @@ test.describe('card list', () => {
 });
 
 test.describe('with 200 cards', () => {
-  const cards = Array.from({ length: 200 }, (_, index) => ({ title: `Habit ${index}`, points: 5 }));
+  const cards = createCards(200);
 
   test('finds a card by its title', async ({ seedFamily, openDevice }) => {
     const page = await openDevice({ family: await seedFamily({ cards }), isParentMode: true });
@@ -109,6 +113,25 @@ test.describe('with 200 cards', () => {
     await expect.poll(async () => (await fetchCardTitles(family))[0]).toBe('Habit 5');
   });
 });
+
+for (const cardCount of [30, 200]) {
+  test(`scrolls to a card that moves to the end of ${cardCount}`, async ({
+    seedFamily,
+    openDevice,
+  }) => {
+    const family = await seedFamily({ cards: createCards(cardCount) });
+    const page = await openDevice({ family, isParentMode: true });
+    await openSetting(page, 'Cards');
+    await pressButton(page, 'Reorder');
+    const getCardRow = index => page.getByRole('radio', { name: `Habit ${index}`, exact: true });
+
+    await getCardRow(0).click();
+    await pressButton(page, 'Move to end');
+
+    await expect(getCardRow(cardCount - 1)).toBeInViewport();
+    await expect(getCardRow(0)).toBeInViewport();
+  });
+}
 
 test('saves a reward with an emoji from the library', async ({ seedFamily, openDevice }) => {
   const family = await seedFamily();

@@ -1,7 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { maxFontScales } from '../../../styles';
 import { AppText } from '../../components/common/AppText';
@@ -24,6 +25,8 @@ export function CatalogSorter({ type, items, onDone }) {
   const columnStyle = useColumnStyle();
   const { reorderItems } = type.getActions(useServices());
   const { showErrorToast } = useToast();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef(null);
   const [selectedId, setSelectedId] = useState(null);
   const isParentMode = useAppStore(state => state.isParentMode);
   // Back navigation returns to the list, unless the lock screen covers both.
@@ -43,12 +46,18 @@ export function CatalogSorter({ type, items, onDone }) {
 
   function moveSelectedItem(toIndex) {
     Haptics.selectionAsync();
+    // The row that is at `toIndex` before the move marks the destination.
+    listRef.current.scrollToItem({
+      item: sectionItems[toIndex],
+      viewPosition: 0.5,
+      animated: !isMotionReduced,
+    });
     saveOrder(moveItem(sectionItems, selectedIndex, toIndex));
     AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${sectionItems.length}`);
   }
 
   const isDraggable = items.length <= MAX_DRAGGABLE_ITEM_COUNT;
-  const listProps = { sections, selectedId, onSelect: setSelectedId };
+  const listProps = { ref: listRef, sections, selectedId, onSelect: setSelectedId };
 
   const footer = (
     <>

@@ -6,7 +6,7 @@ import { VirtualList } from '../../components/common/VirtualList';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { SortableRow } from './SortableRow';
 
-export function SelectableList({ sections, selectedId, onSelect }) {
+export function SelectableList({ ref, sections, selectedId, onSelect }) {
   const columnStyle = useColumnStyle();
 
   function renderItem({ item }) {
@@ -21,6 +21,7 @@ export function SelectableList({ sections, selectedId, onSelect }) {
 
   return (
     <VirtualList
+      ref={ref}
       data={sections.flatMap(section => section.items)}
       keyExtractor={item => item.id}
       renderItem={renderItem}
