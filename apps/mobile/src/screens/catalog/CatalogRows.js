@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../styles';
+import { maxFontScales, sizes, spacing } from '../../../styles';
 import { CatalogItemRow } from '../../components/CatalogItemRow';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Icon } from '../../components/common/Icon';
@@ -58,6 +58,7 @@ export function CatalogRows({ type, items }) {
             label={`Search ${type.noun}s`}
             value={query}
             onChangeText={handleQueryChange}
+            maxFontSizeMultiplier={maxFontScales.control}
           />
         </View>
       )}
@@ -73,7 +74,7 @@ export function CatalogRows({ type, items }) {
         }
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ ...columnStyle, paddingBottom: spacing.base }}
+        contentContainerStyle={{ ...columnStyle, paddingBottom: sizes.toastClearance }}
       />
     </>
   );

@@ -1,3 +1,6 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../../styles';
 import { ChildAvatar } from '../../components/ChildAvatar';
 import { Button } from '../../components/common/Button';
 import { InlineMessage } from '../../components/common/InlineMessage';
@@ -42,10 +45,12 @@ export function ChildListScreen({ navigation }) {
       aside={<FamilyHeader familyChildren={activeChildren} />}
       footer={footer}
     >
-      <ListGroup>{activeChildren.map(renderRow)}</ListGroup>
-      {archivedChildren.length > 0 && (
-        <ListGroup title="Archived">{archivedChildren.map(renderRow)}</ListGroup>
-      )}
+      <View style={styles.groups}>
+        <ListGroup>{activeChildren.map(renderRow)}</ListGroup>
+        {archivedChildren.length > 0 && (
+          <ListGroup title="Archived">{archivedChildren.map(renderRow)}</ListGroup>
+        )}
+      </View>
     </Screen>
   );
 }
@@ -78,3 +83,8 @@ function ChildRow({ child, onPress }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // `Screen` adds the rest of the clearance.
+  groups: { gap: spacing.base, paddingBottom: sizes.toastClearance - spacing.base },
+});

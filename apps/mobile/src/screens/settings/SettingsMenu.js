@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { entryKindColors, spacing } from '../../../styles';
+import { entryKindColors, sizes, spacing } from '../../../styles';
 import { ListGroup } from '../../components/common/ListGroup';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
@@ -24,7 +24,7 @@ export function SettingsMenu() {
   const { reminder } = useSavedReminder();
 
   return (
-    <View style={isTablet ? styles.columns : styles.groups}>
+    <View style={[styles.menu, isTablet ? styles.columns : styles.groups]}>
       <View style={columnStyle}>
         <ListGroup title="Points">
           <SettingsRow
@@ -114,6 +114,8 @@ export function SettingsMenu() {
 }
 
 const styles = StyleSheet.create({
+  // `TabScreen` adds the rest of the clearance.
+  menu: { paddingBottom: sizes.toastClearance - spacing.xl },
   columns: { flexDirection: 'row', gap: spacing.xl },
   column: { flex: 1 },
   groups: { gap: spacing.base },
