@@ -30,7 +30,7 @@ export function IconSetTabs({ iconSet, onChange, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tabs: { flexDirection: 'row' },
   tab: { paddingHorizontal: spacing.md },
   accessory: { flexGrow: 1, flexBasis: 128 },

@@ -37,7 +37,6 @@ export function CatalogList({ type }) {
         >
           {addButton}
           <Button
-            icon="sparkles"
             label={`Choose starter ${noun}s`}
             variant="secondary"
             onPress={() => navigation.navigate('StarterPack')}

@@ -2,7 +2,7 @@ import xor from 'lodash/xor';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../styles';
+import { sizes, spacing } from '../../../styles';
 import { Chip } from '../../components/common/Chip';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocaleSettings } from '../../hooks/useLocaleSettings';
@@ -26,15 +26,16 @@ export function WeekdaysField({ control }) {
   return (
     <View role="group" aria-label="Days" style={hasTwoRows ? styles.twoRows : styles.oneRow}>
       {getOrderedWeekdays(firstWeekdayIndex).map(weekday => (
-        <Chip
-          key={weekday}
-          role="checkbox"
-          label={formatWeekday(weekday, hasTwoRows ? 'ddd' : 'dd')}
-          aria-label={formatWeekday(weekday, 'dddd')}
-          isSelected={value.includes(weekday)}
-          onPress={() => toggleWeekday(weekday)}
-          style={hasTwoRows ? styles.wideDay : styles.day}
-        />
+        <View key={weekday} style={hasTwoRows ? styles.wideDay : styles.day}>
+          <Chip
+            role="checkbox"
+            label={formatWeekday(weekday, hasTwoRows ? 'ddd' : 'dd')}
+            aria-label={formatWeekday(weekday, 'dddd')}
+            isSelected={value.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+            style={styles.chip}
+          />
+        </View>
       ))}
     </View>
   );
@@ -42,7 +43,9 @@ export function WeekdaysField({ control }) {
 
 const styles = StyleSheet.create({
   oneRow: { flexDirection: 'row', justifyContent: 'space-between' },
-  day: { width: '13.5%', paddingHorizontal: 0 },
-  twoRows: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  wideDay: { width: '23.9%', paddingHorizontal: 0 },
+  day: { width: '12.5%', minWidth: sizes.touchTarget },
+  twoRows: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  // Under 25%, so that rounding cannot wrap the fourth day.
+  wideDay: { width: '24.9%', padding: spacing.xs },
+  chip: { paddingHorizontal: 0 },
 });

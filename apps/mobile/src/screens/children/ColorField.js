@@ -43,7 +43,12 @@ export function ColorField({ control, label }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  row: { flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   swatch: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

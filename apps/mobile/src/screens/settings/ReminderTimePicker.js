@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   time: { flex: 1 },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.sm },
-  preset: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  preset: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });
