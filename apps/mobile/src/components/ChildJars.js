@@ -8,7 +8,7 @@ import { Jar } from './Jar';
 const MAX_JAR_COUNT = 3;
 const JAR_WIDTH = 68;
 // By jar count, so that the row fills the circle of a `SidePanel`.
-const SIDE_PANEL_JAR_WIDTHS = { 1: 116, 2: 84, 3: 56 };
+const SIDE_PANEL_JAR_WIDTHS = { 1: 116, 2: 84, 3: 52 };
 
 /** An illustration. Every jar has the same fill, because siblings are never ranked. */
 export function ChildJars({ familyChildren, isInSidePanel = false }) {
@@ -34,7 +34,7 @@ const useStyles = createStylesHook(colors => ({
   jars: { flexDirection: 'row', justifyContent: 'center', gap: spacing.base },
   avatar: {
     position: 'absolute',
-    right: -spacing.md,
+    right: -spacing.sm,
     bottom: -spacing.xs,
     padding: 2,
     borderRadius: radii.pill,

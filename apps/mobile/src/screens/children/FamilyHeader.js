@@ -9,13 +9,19 @@ import { useLayout } from '../../hooks/useLayout';
 const CAPTION = { title: 'A jar for each child', message: 'One settlement covers everyone.' };
 
 export function FamilyHeader({ familyChildren }) {
-  const { isWide } = useLayout();
+  const { isWide, isShort, hasLargeText } = useLayout();
 
-  return isWide ? (
-    <SidePanel {...CAPTION}>
-      <ChildJars familyChildren={familyChildren} isInSidePanel />
-    </SidePanel>
-  ) : (
+  if (isWide) {
+    return (
+      <SidePanel {...CAPTION}>
+        <ChildJars familyChildren={familyChildren} isInSidePanel />
+      </SidePanel>
+    );
+  }
+  // Without room, the header would push the children out of view.
+  if (isShort && hasLargeText) return null;
+
+  return (
     <View style={styles.header}>
       <ChildJars familyChildren={familyChildren} />
       <TitleBlock {...CAPTION} titleVariant="titleSmall" />
