@@ -5,7 +5,8 @@ import { DAYS_PER_WEEK } from './dates';
 // A weekday is an ISO number: 1 for Monday to 7 for Sunday.
 export const SCHOOL_WEEKDAYS = [1, 2, 3, 4, 5];
 
-const SCHEDULE_NAMES = { '': 'Every day', '1,2,3,4,5': 'Mon–Fri', '6,7': 'Weekends' };
+// U+2060, the word joiner, prevents a line break after the dash.
+const SCHEDULE_NAMES = { '': 'Every day', '1,2,3,4,5': 'Mon–\u2060Fri', '6,7': 'Weekends' };
 
 /**
  * @param {number} firstWeekdayIndex 0 for Sunday, from `useLocaleSettings`.

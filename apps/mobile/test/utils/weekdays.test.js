@@ -10,7 +10,7 @@ test.each([
 
 test.each([
   [[], 'Every day'],
-  [[1, 2, 3, 4, 5], 'Mon–Fri'],
+  [[1, 2, 3, 4, 5], 'Mon–\u2060Fri'],
   [[7, 6], 'Weekends'],
   [[7, 1, 4], 'Mon, Thu, Sun'],
 ])('formats weekdays %j as "%s"', (weekdays, expected) => {
