@@ -96,10 +96,11 @@ test('does not report a restore before it is saved', async () => {
   const resumeWrites = pauseFileWrites(device);
 
   await pressButton('Restore Old');
-  const toast = screen.queryByText('Old restored');
+  const toastBeforeWrite = screen.queryByText('Old restored');
   resumeWrites();
 
-  expect(toast).toBeNull();
+  await screen.findByText('Old restored');
+  expect(toastBeforeWrite).toBeNull();
 });
 
 test('reports a restore that cannot be saved on the device', async () => {
