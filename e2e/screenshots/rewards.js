@@ -56,9 +56,18 @@ test('redemption', async ({ seedFamily, openDevice }) => {
   await captureScreen(page, 'redeem');
 
   await goOffline(page);
-  await enterPin(page);
   await expect(page.getByText('Needs connection')).toBeVisible();
   await captureScreen(page, 'redeem-offline');
+});
+
+test('balance spent on another device', async ({ seedFamily, openDevice }) => {
+  const family = await seedFamily({ balance: 40, rewards });
+  const page = await openDevice({ family });
+  await openTab(page, 'Rewards');
+  await pressButton(page, 'Tablet time, 30');
+  await family.redeemReward({ reward: 'Tablet time' });
+  await expect(page.getByRole('alert')).toHaveText('Needs 20 more points');
+  await captureScreen(page, 'redeem-balance-spent');
 });
 
 for (const { stateName, name, title, reducedMotion } of [

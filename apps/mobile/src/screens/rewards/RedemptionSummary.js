@@ -10,15 +10,25 @@ import { useLayout } from '../../hooks/useLayout';
 import { selectHasSiblings } from '../../store/selectors/children';
 import { selectUnsettledFees } from '../../store/selectors/statement';
 import { getChildName } from '../../utils/children';
-import { formatCount, formatNumber, formatSignedPoints } from '../../utils/points';
+import {
+  formatCount,
+  formatNumber,
+  formatSignedPoints,
+  getMissingPoints,
+} from '../../utils/points';
 
 /** What a parent approves: the cost, the balance afterwards and any unsettled fees. */
-export function RedemptionSummary({ child, reward }) {
+export function RedemptionSummary({ child, reward, hasPinHeading }) {
   const { isShort, hasLargeText } = useLayout();
   const hasSiblings = useAppStore(selectHasSiblings);
   const unsettledFees = useAppStore(state => selectUnsettledFees(state, child.id));
   const balanceName = hasSiblings ? `${getChildName(child)}'s balance` : 'Balance';
+  const isAffordable = getMissingPoints(reward, child.balance) === 0;
+  const balance = formatNumber(child.balance);
   const balanceAfter = formatNumber(child.balance - reward.cost);
+  const balanceLabel = isAffordable
+    ? `${balanceName} afterwards: ${balanceAfter}`
+    : `${balanceName}: ${balance}`;
   const cost = formatCount(reward.cost, 'point');
   const variant = isShort ? 'titleSmall' : 'title';
 
@@ -27,7 +37,7 @@ export function RedemptionSummary({ child, reward }) {
       <View
         accessible
         role="group"
-        aria-label={`Redeem ${reward.title} for ${cost}. ${balanceName} afterwards: ${balanceAfter}`}
+        aria-label={`Redeem ${reward.title} for ${cost}. ${balanceLabel}`}
         style={styles.row}
       >
         {!hasLargeText && (
@@ -55,7 +65,7 @@ export function RedemptionSummary({ child, reward }) {
             color="textMuted"
             maxFontSizeMultiplier={maxFontScales.compact}
           >
-            {balanceName} {formatNumber(child.balance)} → {balanceAfter}
+            {balanceName} {isAffordable ? `${balance} → ${balanceAfter}` : balance}
           </AppText>
         </View>
       </View>
@@ -65,14 +75,16 @@ export function RedemptionSummary({ child, reward }) {
           message={`${formatSignedPoints(unsettledFees)} in fees still to settle`}
         />
       )}
-      <AppText
-        role="heading"
-        weight="medium"
-        align="center"
-        maxFontSizeMultiplier={maxFontScales.compact}
-      >
-        Enter parent PIN to redeem
-      </AppText>
+      {hasPinHeading && (
+        <AppText
+          role="heading"
+          weight="medium"
+          align="center"
+          maxFontSizeMultiplier={maxFontScales.compact}
+        >
+          Enter parent PIN to redeem
+        </AppText>
+      )}
     </View>
   );
 }

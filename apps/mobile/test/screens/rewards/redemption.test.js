@@ -1,7 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { selectPendingRequests } from '../../../src/store/selectors/rewardRequests';
 import { enterPin, openTab, pressButton } from '../../support/actions';
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
+import { setOffline } from '../../support/deviceEvents';
+import { queryButton } from '../../support/queries';
 import { renderApp } from '../../support/renderApp';
 
 jest.useFakeTimers();
@@ -70,20 +73,49 @@ test('refuses a wrong PIN', async () => {
   expect(getBalance()).toBe(40);
 });
 
-test('needs a connection', async () => {
-  await act(async () => tablet.setOffline(true));
-
-  await enterPin();
+test('shows "Needs connection" instead of the keypad while offline', async () => {
+  await setOffline(tablet, true);
 
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  expect(queryButton('1')).not.toBeOnTheScreen();
 });
 
-test('names the missing points when another device has spent the balance', async () => {
-  await act(() => parentDevice.services.ledger.redeem({ childId, reward, pin: TEST_PIN }));
+test('asks a parent while offline', async () => {
+  await setOffline(tablet, true);
+
+  await pressButton('Ask a parent');
+
+  expect(selectPendingRequests(tablet.getState())).toMatchObject([{ rewardId: reward.id }]);
+});
+
+test('confirms a redemption whose reply was lost, after reconnecting', async () => {
+  tablet.network.interceptOnce('POST /redemptions', forwardRequest => {
+    tablet.setOffline(true);
+    return forwardRequest().then(() => Promise.reject(new Error('Network Error')));
+  });
+  await enterPin();
+  await screen.findByText('Needs connection');
+  await setOffline(tablet, false);
+  await waitFor(() => expect(getBalance()).toBe(10));
 
   await enterPin();
 
-  expect(await screen.findByRole('alert', { name: 'Needs 20 more points' })).toBeOnTheScreen();
+  expect(await screen.findByText('You earned it!')).toBeOnTheScreen();
+});
+
+describe('when another device has spent the balance', () => {
+  beforeEach(async () => {
+    await act(() => parentDevice.services.ledger.redeem({ childId, reward, pin: TEST_PIN }));
+  });
+
+  test('shows the missing points instead of the keypad', async () => {
+    expect(await screen.findByRole('alert', { name: 'Needs 20 more points' })).toBeOnTheScreen();
+    expect(queryButton('1')).not.toBeOnTheScreen();
+  });
+
+  test('shows only the current balance', async () => {
+    expect(await screen.findByText('Balance 10')).toBeOnTheScreen();
+  });
 });
 
 test('refuses a cost that changed while the prompt was open', async () => {

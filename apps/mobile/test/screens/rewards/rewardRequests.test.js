@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { selectPendingRequests } from '../../../src/store/selectors/rewardRequests';
 import { enterPin, openTab, pressButton } from '../../support/actions';
 import { createTestFamily, TEST_PIN } from '../../support/createTestFamily';
+import { setOffline } from '../../support/deviceEvents';
 import { findButton, queryButton } from '../../support/queries';
 import { renderApp } from '../../support/renderApp';
 
@@ -140,4 +141,14 @@ test('redeems once when another parent approves while the prompt is open', async
 
   expect(await screen.findByText(/already answered/)).toBeOnTheScreen();
   expect(tablet.getState().data.children[childId].balance).toBe(40);
+});
+
+test('approving while offline shows "Needs connection" instead of the keypad', async () => {
+  await openRewards(parentDevice);
+  await setOffline(parentDevice, true);
+
+  await pressButton('Approve Tablet time');
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  expect(queryButton('1')).not.toBeOnTheScreen();
 });
