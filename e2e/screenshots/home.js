@@ -65,6 +65,24 @@ test('three children', async ({ seedFamily, openDevice }) => {
   });
 });
 
+test('entry from another device', async ({ seedFamily, openDevice }) => {
+  const family = await seedFamily(ONE_CHILD_FAMILY);
+  const otherDevice = await family.joinDevice('Kitchen tablet');
+  const page = await openDevice({ family });
+  await page.getByRole('button', { name: 'Dismiss tip' }).click();
+  // The undo window stays open while the page's time is fixed.
+  await page.clock.setFixedTime(await page.evaluate(() => Date.now()));
+  await page.waitForResponse(/changes/);
+  await family.logEntries([{ card: 'Read for 20 minutes' }], otherDevice);
+
+  await captureScreen(page, 'log-row-undo', {
+    async prepareState() {
+      await scrollList(page, 2000);
+      await page.getByRole('button', { name: /^Undo/ }).scrollIntoViewIfNeeded();
+    },
+  });
+});
+
 test('six children', async ({ seedFamily, openDevice }) => {
   const names = ['Charlotte', 'Maximilian', 'Ava', 'Muhammad', 'Emma', 'Leo'];
   const family = await seedFamily({ ...ONE_CHILD_FAMILY, children: names.map(name => ({ name })) });

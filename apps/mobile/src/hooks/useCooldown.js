@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 
 import { useServices } from './useServices';
 
@@ -12,14 +12,17 @@ export function useCooldown(durationMs) {
   const { clock } = useServices();
   const startedAt = useRef(-Infinity);
 
-  // A press by keyboard or screen reader has no touch timestamp.
-  const getTime = event => (event ? (event.nativeEvent.timestamp ?? event.timeStamp) : clock.now());
+  return useMemo(() => {
+    // A press by keyboard or screen reader has no touch timestamp.
+    const getTime = event =>
+      event ? (event.nativeEvent.timestamp ?? event.timeStamp) : clock.now();
 
-  return {
-    start(event) {
-      startedAt.current = getTime(event);
-    },
-    // The absolute value ends the cooldown when the clock is set back.
-    isActive: event => Math.abs(getTime(event) - startedAt.current) < durationMs,
-  };
+    return {
+      start(event) {
+        startedAt.current = getTime(event);
+      },
+      // The absolute value ends the cooldown when the clock is set back.
+      isActive: event => Math.abs(getTime(event) - startedAt.current) < durationMs,
+    };
+  }, [clock, durationMs]);
 }

@@ -1,5 +1,6 @@
 import { createAppStore } from '../store/createAppStore';
 import { createApiClient } from './api/createApiClient';
+import { createArrivalTracker } from './createArrivalTracker';
 import { createCatalogService } from './createCatalogService';
 import { createChildService } from './createChildService';
 import { createDeviceService } from './createDeviceService';
@@ -52,6 +53,7 @@ export function createAppServices({ platformAdapters, apiUrl, httpAdapter, clock
   return {
     ...coreServices,
     entries: createEntryService(coreServices),
+    arrivals: createArrivalTracker(coreServices),
     catalog: createCatalogService(coreServices),
     children: createChildService(coreServices),
     devices: createDeviceService(coreServices),

@@ -8,14 +8,20 @@ import { createDayItems } from '../createDayItems';
 import { EmptyLog } from './EmptyLog';
 import { LogHeading } from './LogHeading';
 import { LogRow } from './LogRow';
+import { useUndoEntry } from './useUndoEntry';
 
-function createLogItems({ entries, today, timeFormat, onSettle }) {
+function createLogItems({ entries, today, timeFormat, onSettle, onUndo }) {
   const hasEntries = entries.length > 0;
   const heading = { type: 'logHeading', Component: LogHeading, props: { hasEntries, onSettle } };
   if (!hasEntries) return [heading, { type: 'emptyLog', Component: EmptyLog }];
 
   function createRowItem(entry) {
-    return { type: 'logRow', id: entry.id, Component: LogRow, props: { entry, timeFormat } };
+    return {
+      type: 'logRow',
+      id: entry.id,
+      Component: LogRow,
+      props: { entry, timeFormat, onUndo },
+    };
   }
   return [
     heading,
@@ -31,9 +37,10 @@ export function useLogItems(onSettle) {
   const entries = useAppStore(selectUnsettledEntries);
   const today = useToday();
   const { timeFormat } = useLocaleSettings();
+  const onUndo = useUndoEntry();
 
   return useMemo(
-    () => createLogItems({ entries, today, timeFormat, onSettle }),
-    [entries, onSettle, timeFormat, today]
+    () => createLogItems({ entries, today, timeFormat, onSettle, onUndo }),
+    [entries, onSettle, onUndo, timeFormat, today]
   );
 }
