@@ -41,6 +41,7 @@ test('new card', async ({ seedFamily, openDevice }) => {
   await captureScreen(page, 'card-invalid');
   await page.getByLabel('Title').fill('Wake up on time');
   await page.getByRole('radio', { name: '15' }).click();
+  await page.getByRole('radio', { name: 'alarm clock' }).click();
   await captureScreen(page, 'card-new');
 });
 

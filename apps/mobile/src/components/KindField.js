@@ -8,11 +8,11 @@ const KIND_OPTIONS = [
   { value: 'fee', label: 'Fee', ...entryKindColors.fee },
 ];
 
-/** The react-hook-form field `kind`, whose value is 'deposit' or 'fee'. */
+/** The react-hook-form field `kind`: 'deposit' or 'fee'. A change revalidates `points`. */
 export function KindField({ control }) {
   const {
     field: { value, onChange },
-  } = useController({ control, name: 'kind' });
+  } = useController({ control, name: 'kind', rules: { deps: ['points'] } });
 
   return <SegmentedControl label="Type" options={KIND_OPTIONS} value={value} onChange={onChange} />;
 }

@@ -6,7 +6,12 @@ import { maxFontScales, sizes, spacing, typography } from '../../styles';
 import { MAX_CARD_POINTS } from '../config/limits';
 import { useLayout } from '../hooks/useLayout';
 import { formatNumber } from '../utils/points';
-import { createNumberRules, parseWholeNumber } from '../utils/validation';
+import {
+  createNumberRules,
+  parsePoints,
+  parseWholeNumber,
+  POINTS_RULES,
+} from '../utils/validation';
 import { Chip } from './common/Chip';
 import { FieldError } from './common/FieldError';
 import { FramedInput } from './common/FramedInput';
@@ -18,7 +23,8 @@ const DIGIT_WIDTH = 12;
 
 /**
  * A react-hook-form field for a whole number from 1 to `maximum`. Its value is the typed text:
- * read it with `parseWholeNumber`.
+ * read it with `parseWholeNumber`. With `isSigned`, a minus is valid when the form's `kind` is
+ * 'fee': read it with `parsePoints`.
  */
 export function PointsField({
   control,
@@ -26,13 +32,16 @@ export function PointsField({
   label = 'Points',
   maximum = MAX_CARD_POINTS,
   presets = DEFAULT_PRESETS,
+  isSigned = false,
 }) {
   const { hasLargeText } = useLayout();
+  const rules = isSigned ? POINTS_RULES : createNumberRules(maximum);
+  const parseNumber = isSigned ? parsePoints : parseWholeNumber;
   const {
     field: { ref, value, onChange },
     fieldState: { error },
-  } = useController({ control, name, rules: createNumberRules(maximum) });
-  const number = parseWholeNumber(value) ?? 0;
+  } = useController({ control, name, rules });
+  const number = parseNumber(value) ?? 0;
   // The presets wrap to a row of their own rather than make the stepper narrower than this.
   const minStepperWidth = 2 * sizes.touchTarget + String(maximum).length * DIGIT_WIDTH + spacing.xs;
   // Without a basis, Yoga measures a row of growing children at the full width, and it always wraps.

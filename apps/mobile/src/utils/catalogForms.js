@@ -1,5 +1,5 @@
 import { normalizeText } from './text';
-import { parseWholeNumber } from './validation';
+import { parsePoints, parseWholeNumber } from './validation';
 import { normalizeWeekdays, SCHOOL_WEEKDAYS } from './weekdays';
 
 /** @typedef {import('../services/api/schema').components['schemas']} Schemas */
@@ -8,7 +8,7 @@ const NEW_CARD = {
   title: '',
   kind: 'deposit',
   points: 10,
-  icon: '⏰',
+  icon: '📌',
   childIds: [],
   dailyLimit: null,
   weekdays: [],
@@ -44,7 +44,7 @@ export function parseCardFormValues({ hasDailyLimit, hasWeekdays, ...values }) {
   return {
     ...values,
     title: normalizeText(values.title),
-    points: parseWholeNumber(values.points),
+    points: parsePoints(values.points),
     dailyLimit: hasDailyLimit ? parseWholeNumber(values.dailyLimit) : null,
     weekdays: hasWeekdays ? normalizeWeekdays(values.weekdays) : [],
   };

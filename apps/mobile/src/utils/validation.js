@@ -1,3 +1,4 @@
+import { MAX_CARD_POINTS } from '../config/limits';
 import { formatNumber } from './points';
 import { getTextLength } from './text';
 
@@ -5,6 +6,8 @@ import { getTextLength } from './text';
 const WHOLE_NUMBER_PATTERN = /^\+?\s*(\d+|[1-9]\d{0,2}([,.\s'’]\d{3})+)$/;
 // Arabic and Persian keyboards type their own digits. Both ranges start at a multiple of 16.
 const ARABIC_INDIC_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9]/g;
+// A hyphen, the minus sign that the app writes, or the en dash that a keyboard may substitute.
+const LEADING_MINUS_PATTERN = /^\s*[-−–]/;
 
 function normalizeDigits(text) {
   return text
@@ -35,6 +38,24 @@ export function createNumberRules(maximum) {
     },
   };
 }
+
+/**
+ * @param {string} text The points of a deposit or a fee, with or without a sign.
+ * @returns {number | null} The absolute value; null when `text` is not a whole number.
+ */
+export function parsePoints(text) {
+  return parseWholeNumber(text.replace(LEADING_MINUS_PATTERN, ''));
+}
+
+/** react-hook-form rules for points, which may have a minus when the form's `kind` is 'fee'. */
+export const POINTS_RULES = {
+  validate(text, { kind }) {
+    if (kind === 'deposit' && LEADING_MINUS_PATTERN.test(text)) {
+      return 'A deposit adds points. Remove the minus, or choose Fee.';
+    }
+    return createNumberRules(MAX_CARD_POINTS).validate(text.replace(LEADING_MINUS_PATTERN, ''));
+  },
+};
 
 /**
  * @param {{maxLength: number, requiredMessage?: string}} options Without `requiredMessage` the

@@ -14,7 +14,7 @@ function CardFields({ control }) {
     <>
       <KindField control={control} />
       <TitleField control={control} placeholder="Name the habit" />
-      <PointsField control={control} />
+      <PointsField control={control} isSigned />
       <IconField control={control} suggestedEmoji={CARD_EMOJI} />
       <ChildIdsField control={control} />
       <ScheduleFields control={control} />

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { selectAllCards } from '../../../src/store/selectors/catalog';
@@ -37,6 +37,37 @@ test.each(['1.5', '1,5', '0', '1000'])('names the allowed range for %s points', 
   await pressButton('Save card');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter a whole number from 1 to 999.');
+});
+
+test.each(['-5', '−5'])('saves a fee typed as "%s" with 5 points', async text => {
+  const device = await renderDraft();
+
+  await pressByRole('radio', 'Fee');
+  await fillField('Points', text);
+
+  expect(await saveCard(device)).toMatchObject([{ kind: 'fee', points: 5 }]);
+});
+
+describe('a deposit with a minus', () => {
+  beforeEach(async () => {
+    await renderDraft();
+    await fillField('Points', '-5');
+    await pressButton('Save card');
+  });
+
+  test('is refused with the cause', async () => {
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'A deposit adds points. Remove the minus, or choose Fee.'
+    );
+  });
+
+  test('loses its error when it becomes a fee', async () => {
+    await screen.findByRole('alert');
+
+    await pressByRole('radio', 'Fee');
+
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
+  });
 });
 
 test('previews a fee with its sign while it is edited', async () => {
@@ -91,6 +122,12 @@ test('keeps the last weekday selected', async () => {
   await pressByRole('checkbox', 'Friday');
 
   expect(screen.getByRole('checkbox', { name: 'Friday' })).toBeChecked();
+});
+
+test('gives a new card an icon that suits a deposit or a fee', async () => {
+  const device = await renderDraft();
+
+  expect(await saveCard(device)).toMatchObject([{ icon: '📌' }]);
 });
 
 test('saves a built-in icon', async () => {

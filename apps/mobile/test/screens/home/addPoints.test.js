@@ -49,6 +49,14 @@ test('adds a one-off fee for the chosen child', async () => {
   expect(await saveEntry()).toMatchObject({ points: -10, childId: family.children[1].id });
 });
 
+test('adds a one-off fee that is typed with a minus', async () => {
+  await pressByRole('radio', 'Fee');
+  await fillField('Reason', 'Drew on the wall');
+  await fillField('Points', '−5');
+
+  expect(await saveEntry()).toMatchObject({ points: -5 });
+});
+
 test('a tap reaches the child switcher while the keyboard is open', async () => {
   const option = await screen.findByRole('radio', { name: 'Leo' });
 

@@ -27,7 +27,7 @@ export function OneOffFields({ control }) {
         characterLimit={MAX_TITLE_LENGTH}
         returnKeyType="done"
       />
-      <PointsField control={control} />
+      <PointsField control={control} isSigned />
     </>
   );
 }

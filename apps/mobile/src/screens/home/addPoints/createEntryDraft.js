@@ -1,6 +1,6 @@
 import { createIconKey } from '../../../utils/icons';
 import { normalizeText } from '../../../utils/text';
-import { parseWholeNumber } from '../../../utils/validation';
+import { parsePoints } from '../../../utils/validation';
 
 const ONE_OFF_ICONS = { deposit: createIconKey('star'), fee: createIconKey('remove-circle') };
 
@@ -20,6 +20,6 @@ export function createEntryDraft({ mode, kind, reason, points, cardId, day }, ca
     kind,
     title: normalizeText(reason),
     icon: ONE_OFF_ICONS[kind],
-    points: parseWholeNumber(points),
+    points: parsePoints(points),
   };
 }
