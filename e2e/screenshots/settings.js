@@ -67,6 +67,19 @@ test('children', async ({ seedFamily, openDevice }) => {
   await captureScreen(page, 'archived-child');
 });
 
+test('child with a device', async ({ seedFamily, openDevice }) => {
+  const family = await seedFamily({ children: [{ name: 'Mia' }, { name: 'Leo' }] });
+  const { deviceId } = family.credentials;
+  const payload = { id: deviceId, childId: family.children[1].id, feesNeedPin: false };
+  await family.sendOps([{ type: 'device.configure', payload }]);
+  const page = await openDevice({ family, isParentMode: true });
+
+  await openSetting(page, 'Children');
+  await getRow(page, 'Leo').click();
+  await pressButton(page, 'Archive Leo');
+  await captureScreen(page, 'archive-child-with-device');
+});
+
 test('child limit', async ({ seedFamily, openDevice }) => {
   const siblings = Array.from({ length: MAX_CHILD_COUNT - 1 }, (_, index) => ({
     name: `Child ${index + 2}`,

@@ -72,7 +72,7 @@ export function ChildEditorScreen({ route }) {
       {child && !child.archived && hasSiblings && (
         <ArchiveChildRow
           child={child}
-          onPress={handleSubmit(values => writeAndClose(() => archiveChild(values)))}
+          onArchive={handleSubmit(values => writeAndClose(() => archiveChild(values)))}
         />
       )}
     </EditorScreen>

@@ -62,6 +62,32 @@ test('keeps a colour that changed elsewhere while the name was being edited', as
   ]);
 });
 
+describe('archiving a child who has a device', () => {
+  let family;
+
+  beforeEach(async () => {
+    family = await renderSetting('Children', { children: [{ name: 'Mia' }, { name: 'Leo' }] });
+    const { services, getState } = family.device;
+    const settings = { childId: family.children[1].id, feesNeedPin: false };
+    await act(() => services.devices.configureDevice(getState().deviceId, settings));
+    await pressRow('Leo');
+    await pressButton(/^Archive Leo/);
+  });
+
+  test('names what the device will show', async () => {
+    const expectedMessage = /“Test phone” will show the other jars in the family instead of Leo's/;
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('archives after the confirmation', async () => {
+    await pressButton('Archive');
+
+    await findHeading('Children');
+    expect(getActiveNames(family.device)).toEqual(['Mia']);
+  });
+});
+
 test('restores an archived child', async () => {
   const children = [{ name: 'Mia' }, { name: 'Leo', archived: true }];
   const { device } = await renderSetting('Children', { children });
