@@ -65,8 +65,9 @@ function countBySource(entries) {
  *
  * @param {HabitEntry[]} entries
  * @param {{kind: 'deposit' | 'fee', lastDay: string}} options Counts `lastDay`'s month up to it.
- * @returns {{key: string, title: string, icon: string, count: number, previousCount: number}[]}
- *   Most frequent first. A source seen only in the month before has a `count` of 0.
+ * @returns {{key: string, title: string, icon: string, count: number,
+ *   previousCount: number | null}[]} Most frequent first. A source seen only in the month before
+ *   has a `count` of 0. `previousCount` is null when that month has no entry of either kind.
  */
 export function getMostFrequent(entries, { kind, lastDay }) {
   const month = getMonthOfDay(lastDay);
@@ -76,6 +77,7 @@ export function getMostFrequent(entries, { kind, lastDay }) {
       ? getLastDayOfMonth(previousMonth)
       : previousMonth + lastDay.slice(MONTH_FORMAT.length);
 
+  const hasPreviousEntries = entries.some(({ day }) => getMonthOfDay(day) === previousMonth);
   const kindEntries = entries.filter(entry => entry.kind === kind);
   const currentSources = countBySource(filterByDays(kindEntries, `${month}-01`, lastDay));
   const previousSources = countBySource(
@@ -85,7 +87,7 @@ export function getMostFrequent(entries, { kind, lastDay }) {
   const sources = [...new Map([...previousSources, ...currentSources]).values()].map(source => ({
     ...source,
     count: currentSources.get(source.key)?.count ?? 0,
-    previousCount: previousSources.get(source.key)?.count ?? 0,
+    previousCount: hasPreviousEntries ? (previousSources.get(source.key)?.count ?? 0) : null,
   }));
   return orderBy(sources, ['count', 'previousCount'], ['desc', 'desc']).slice(0, MAX_RANKED_COUNT);
 }

@@ -74,6 +74,18 @@ describe('getMostFrequent', () => {
     ]);
   });
 
+  test('has no previousCount when the month before has no entries', () => {
+    const entries = [buildHabitEntry('2027-01-02')];
+
+    expect(getMostFrequent(entries, options)).toMatchObject([{ previousCount: null }]);
+  });
+
+  test('has a previousCount of 0 when the month before has only other entries', () => {
+    const entries = [buildHabitEntry('2026-12-30', { kind: 'fee' }), buildHabitEntry('2027-01-02')];
+
+    expect(getMostFrequent(entries, options)).toMatchObject([{ previousCount: 0 }]);
+  });
+
   test('counts a renamed card once, under its latest title', () => {
     const entries = [
       buildHabitEntry('2027-01-05', { titleSnapshot: 'Tidy bedroom' }),

@@ -8,6 +8,7 @@ import { formatCount, formatNumber } from '../../utils/points';
 import { EmptyListRow } from './EmptyListRow';
 
 function describeChange({ count, previousCount }, previousMonthName) {
+  if (previousCount === null) return null;
   if (count === previousCount) return `Same as in ${previousMonthName}`;
   const difference = formatNumber(Math.abs(count - previousCount));
   return `${difference} ${count > previousCount ? 'more' : 'fewer'} than in ${previousMonthName}`;
@@ -30,18 +31,23 @@ export function FrequencyList({ kind, sources, month, isCurrentMonth }) {
     );
   }
 
+  const hasComparison = sources.some(source => source.previousCount !== null);
+
   return (
     <ListGroup
       title={title}
-      footnote={isCurrentMonth && `Compared with the same days of ${previousMonthName}.`}
+      footnote={
+        isCurrentMonth && hasComparison && `Compared with the same days of ${previousMonthName}.`
+      }
     >
       {sources.map(source => {
         const change = describeChange(source, previousMonthName);
+        const labelParts = [source.title, formatCount(source.count, 'time'), change];
         return (
           <ListRow
             key={source.key}
             role="group"
-            aria-label={`${source.title}, ${formatCount(source.count, 'time')}, ${change}`}
+            aria-label={labelParts.filter(Boolean).join(', ')}
             leading={!hasLargeText && <ItemIcon icon={source.icon} kind={kind} />}
             title={source.title}
             subtitle={change}

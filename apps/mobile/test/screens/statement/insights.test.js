@@ -40,6 +40,14 @@ test('compares a deposit with the month before', async () => {
   expect(await screen.findByRole('group', { name })).toBeOnTheScreen();
 });
 
+test('leaves out the comparison in the first month with history', async () => {
+  await screen.findByText('Points by week');
+
+  await pressButton('Previous month');
+
+  expect(await screen.findByRole('group', { name: 'Tidy room, 1 time' })).toBeOnTheScreen();
+});
+
 test('shows a streak', async () => {
   expect(await screen.findByText('2 days in a row')).toBeOnTheScreen();
 });
