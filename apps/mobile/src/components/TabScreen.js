@@ -1,13 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { maxFontScales, sizes, spacing } from '../../styles';
+import { sizes, spacing } from '../../styles';
 import { useColumnStyle } from '../hooks/useColumnStyle';
 import { useLayout } from '../hooks/useLayout';
-import { AppText } from './common/AppText';
 import { ScreenBackground } from './common/ScreenBackground';
 import { SyncBanner } from './sync/SyncBanner';
-
-const MIN_TITLE_SCALE = 0.75;
+import { TabTitle } from './TabTitle';
 
 /**
  * The frame of a tab: a large title, `headerActions`, the offline banner and a scrolling column.
@@ -29,17 +27,7 @@ export function TabScreen({
     <ScreenBackground>
       <View style={gutterStyle}>
         <View style={styles.header}>
-          <AppText
-            role="heading"
-            variant="titleLarge"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={MIN_TITLE_SCALE}
-            maxFontSizeMultiplier={maxFontScales.tabTitle}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
+          <TabTitle title={title} />
           {headerActions}
         </View>
         <SyncBanner />
@@ -59,7 +47,6 @@ export function TabScreen({
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.base, paddingTop: spacing.sm, paddingBottom: spacing.xl },
 });
