@@ -14,21 +14,23 @@ import { ChildAvatar } from './ChildAvatar';
 import { AppText } from './common/AppText';
 import { PressableScale } from './common/PressableScale';
 
-const PILL_WIDTH_WITHOUT_NAME = 70;
-const CHARACTER_WIDTH = 11;
+const PILL_METRICS = { widthWithoutName: 70, characterWidth: 11 };
+const TILE_METRICS = { widthWithoutName: 8, characterWidth: 8 };
 const MAX_RESERVED_CHARACTER_COUNT = 9;
 const MIN_TILE_WIDTH = 71;
 
-function estimatePillWidth(child, fontScale) {
+function estimateOptionWidth(child, { widthWithoutName, characterWidth }, fontScale) {
   const characterCount = Math.min(getChildName(child).length, MAX_RESERVED_CHARACTER_COUNT);
   const nameScale = Math.min(fontScale, maxFontScales.compact);
-  return PILL_WIDTH_WITHOUT_NAME + characterCount * CHARACTER_WIDTH * nameScale;
+  return widthWithoutName + characterCount * characterWidth * nameScale;
 }
 
-/** Spreads the tiles evenly over the fewest rows. */
-function getTileStyle(childCount, rowWidth) {
-  const rowCount = Math.ceil(childCount / Math.floor(rowWidth / MIN_TILE_WIDTH));
-  const columnCount = Math.ceil(childCount / rowCount);
+/** Spreads the tiles evenly over the fewest rows that fit the longest name. */
+function getTileStyle(children, rowWidth, fontScale) {
+  const tileWidths = children.map(child => estimateOptionWidth(child, TILE_METRICS, fontScale));
+  const maxColumnCount = Math.floor(rowWidth / Math.max(MIN_TILE_WIDTH, ...tileWidths));
+  const rowCount = Math.ceil(children.length / maxColumnCount);
+  const columnCount = Math.ceil(children.length / rowCount);
   return { width: Math.floor((rowWidth + spacing.xs) / columnCount) - spacing.xs };
 }
 
@@ -46,8 +48,9 @@ export function ChildSwitcher({ style }) {
   if (children.length < 2) return null;
 
   const rowWidth = measuredWidth || width - 2 * gutter;
-  const isStacked = sumBy(children, child => estimatePillWidth(child, fontScale)) > rowWidth;
-  const tileStyle = getTileStyle(children.length, rowWidth);
+  const estimatePillWidth = child => estimateOptionWidth(child, PILL_METRICS, fontScale);
+  const isStacked = sumBy(children, estimatePillWidth) > rowWidth;
+  const tileStyle = getTileStyle(children, rowWidth, fontScale);
 
   function selectChild(child) {
     Haptics.selectionAsync();
@@ -65,7 +68,7 @@ export function ChildSwitcher({ style }) {
         <ChildOption
           key={child.id}
           child={child}
-          style={isStacked ? tileStyle : { flex: estimatePillWidth(child, fontScale) }}
+          style={isStacked ? tileStyle : { flex: estimatePillWidth(child) }}
           isStacked={isStacked}
           isSelected={child.id === selectedChild.id}
           onPress={() => selectChild(child)}
