@@ -38,12 +38,14 @@ export function ReviewRow({
   onRemove,
 }) {
   const styles = useStyles();
-  const { hasLargeText } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
   const devices = useAppStore(state => state.data.devices);
   const [entry] = entries;
   const isGroup = entries.length > 1;
   const flags = getReviewFlags(entries, overLimitEntryIds);
   const deviceLabels = formatDeviceLabels(entries, devices);
+  // On one line, the subtitle would wrap inside the device label.
+  const separator = hasLargeText || (isNarrow && isNested) ? '\n' : ' · ';
 
   const groupProps = isGroup && {
     entry: { ...entry, points: sumPoints(entries) },
@@ -58,7 +60,7 @@ export function ReviewRow({
       <ListCell isFirst={isFirst} isLast={isLast}>
         <EntryRow
           entry={entry}
-          subtitle={`${formatEntryTime(entry, timeFormat)} · ${deviceLabels}`}
+          subtitle={[formatEntryTime(entry, timeFormat), deviceLabels].join(separator)}
           aria-valuetext={[...flags, entry.note].filter(Boolean).join(', ')}
           leading={<RowIcon entry={entry} isNested={isNested} />}
           accessory={
