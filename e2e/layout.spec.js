@@ -13,6 +13,52 @@ function expectPointsInView(container) {
   }).toPass();
 }
 
+function expectUntruncatedText(locator) {
+  const isOverflowing = element =>
+    element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight;
+  return expect.poll(() => locator.evaluate(isOverflowing)).toBe(false);
+}
+
+for (const viewportName of ['phone', 'small']) {
+  test(`a 20-character family name fits beside the countdown at the ${viewportName} size`, async ({
+    seedFamily,
+    openDevice,
+  }) => {
+    const name = 'The Henderson family';
+    const family = await seedFamily({ name });
+
+    const page = await openDevice({
+      family,
+      isParentMode: true,
+      viewport: VIEWPORTS[viewportName],
+    });
+
+    await expectUntruncatedText(page.getByRole('heading', { name }));
+  });
+}
+
+test('the longest family name leaves the parent chip in view', async ({
+  seedFamily,
+  openDevice,
+}) => {
+  const page = await openDevice({ family: await seedFamily({ name: 'W'.repeat(40) }) });
+
+  await expect(page.getByRole('button', { name: 'Unlock parent mode' })).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('a 10-character name fits in the switcher of five children', async ({
+  seedFamily,
+  openDevice,
+}) => {
+  const children = ['Mia', 'Maximilian', 'Ava', 'Emma', 'Leo'].map(name => ({ name }));
+
+  const page = await openDevice({ family: await seedFamily({ children }) });
+
+  await expectUntruncatedText(page.getByText('Maximilian'));
+});
+
 test('a 20-character name leaves the last sibling in view at 320 dp', async ({
   seedFamily,
   openDevice,

@@ -2,6 +2,7 @@ import { openTab, pressButton, restartApp } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { logWithEvidence, openEntry } from '../support/evidence.js';
 import { test } from '../support/fixtures.js';
+import { getLogRows } from '../support/home.js';
 import { ONE_CHILD_FAMILY } from '../support/homeFamilies.js';
 import { goBack, openSetting } from '../support/settings.js';
 
@@ -27,7 +28,7 @@ test('invite check', async ({ seedFamily, openDevice }) => {
 
 test('requests in parent mode', async ({ seedFamily, openDevice }) => {
   const page = await openDevice({
-    family: await seedFamily(ONE_CHILD_FAMILY),
+    family: await seedFamily({ ...ONE_CHILD_FAMILY, name: 'The Henderson family' }),
     isParentMode: true,
     beforeLoad: stallRequests(/invites|settlements/),
   });
@@ -84,7 +85,9 @@ test('upload progress', async ({ seedFamily, openDevice }) => {
     };
   });
   await logWithEvidence(page, 'Tidy room');
-  await captureScreen(page, 'upload-in-log');
+  await captureScreen(page, 'upload-in-log', {
+    prepareState: () => getLogRows(page).scrollIntoViewIfNeeded(),
+  });
 
   await openEntry(page, 'Tidy room');
   await captureScreen(page, 'upload');
