@@ -1,19 +1,14 @@
 import { useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../../styles';
-import { createStylesHook } from '../../hooks/useTheme';
+import { OverflowDivider } from './OverflowDivider';
 
-// The two heights are rounded to pixels separately.
-const OVERFLOW_TOLERANCE = 1;
-
-/** The scrolling part of a sheet. A divider below it shows that there is more than fits. */
+/** The scrolling part of a sheet. */
 export function SheetScrollView({ isKeyboardVisible, children }) {
-  const styles = useStyles();
   const scrollViewRef = useRef(null);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
-  const isOverflowing = contentHeight > viewportHeight + OVERFLOW_TOLERANCE;
 
   // iOS does not keep the focused field in view when the keyboard shrinks a scroll view.
   function revealTextField() {
@@ -42,12 +37,11 @@ export function SheetScrollView({ isKeyboardVisible, children }) {
       >
         {children}
       </ScrollView>
-      {isOverflowing && <View testID="sheet-overflow-divider" style={styles.divider} />}
+      <OverflowDivider contentHeight={contentHeight} viewportHeight={viewportHeight} />
     </>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   content: { gap: spacing.base, paddingHorizontal: spacing.lg },
-  divider: { height: 1, marginTop: -1, backgroundColor: colors.controlBorder },
-}));
+});

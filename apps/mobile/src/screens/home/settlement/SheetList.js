@@ -1,22 +1,17 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../../styles';
+import { OverflowDivider } from '../../../components/common/OverflowDivider';
 import { VirtualList } from '../../../components/common/VirtualList';
-import { createStylesHook } from '../../../hooks/useTheme';
 
 const MIN_ROW_HEIGHT = 58;
 const BOTTOM_PADDING = spacing.xs;
 
-/**
- * A `VirtualList` that is as tall as its content, up to the height available in its sheet. A
- * divider below it shows that there is more than fits.
- */
+/** A `VirtualList` that is as tall as its content, up to the height available in its sheet. */
 export function SheetList({ data, ...listProps }) {
-  const styles = useStyles();
   const [contentHeight, setContentHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const isOverflowing = contentHeight - BOTTOM_PADDING > viewportHeight;
 
   return (
     <View
@@ -30,13 +25,15 @@ export function SheetList({ data, ...listProps }) {
         onContentSizeChange={(_, height) => setContentHeight(Math.ceil(height))}
         {...listProps}
       />
-      {isOverflowing && <View style={styles.divider} />}
+      <OverflowDivider
+        contentHeight={contentHeight - BOTTOM_PADDING}
+        viewportHeight={viewportHeight}
+      />
     </View>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   viewport: { flexShrink: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: BOTTOM_PADDING },
-  divider: { height: 1, marginTop: -1, backgroundColor: colors.controlBorder },
-}));
+});
