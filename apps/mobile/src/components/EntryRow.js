@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { spacing } from '../../styles';
 import { useLayout } from '../hooks/useLayout';
@@ -8,7 +8,7 @@ import { EvidenceThumbnail } from './EvidenceThumbnail';
 import { ItemIcon } from './ItemIcon';
 import { PointsText } from './PointsText';
 
-/** A `ListRow` for an entry. `isCorrected` strikes its points through. */
+/** A `ListRow` for an entry. `isCorrected` strikes its title through. */
 export function EntryRow({
   entry,
   title = entry.titleSnapshot,
@@ -32,12 +32,12 @@ export function EntryRow({
       points={entry.points}
       kind={entry.kind}
       variant={hasInlinePoints ? 'body' : 'titleSmall'}
-      style={isCorrected && styles.corrected}
     />
   );
+  const titleText = isCorrected ? <Text style={styles.corrected}>{title}</Text> : title;
   const titleWithPoints = (
     <>
-      {title} {points}
+      {titleText} {points}
     </>
   );
   const thumbnail = Boolean(entry.mediaId) && <EvidenceThumbnail entry={entry} />;
@@ -51,7 +51,7 @@ export function EntryRow({
   return (
     <ListRow
       aria-label={labelParts.filter(Boolean).join(', ')}
-      title={hasInlinePoints ? titleWithPoints : title}
+      title={hasInlinePoints ? titleWithPoints : titleText}
       subtitle={subtitle}
       leading={!hasLargeText && <ItemIcon icon={entry.iconSnapshot} kind={entry.kind} />}
       trailing={hasInlinePoints ? thumbnail : thumbnailWithPoints}
