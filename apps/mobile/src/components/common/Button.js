@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { maxFontScales, opacities, radii, sizes, spacing } from '../../../styles';
 import { useControlFontScale } from '../../hooks/useControlFontScale';
+import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -34,10 +35,13 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const maxFontScale = useControlFontScale();
   const { handlePress, isPending } = useSinglePress(onPress);
   const isBusy = isLoading || isPending;
   const color = LABEL_COLORS[variant];
+  // A label that wraps fills the button, which would leave the icon alone at its edge.
+  const hasIcon = Boolean(icon) && (isCompact || !hasLargeText);
 
   return (
     <PressableScale
@@ -57,7 +61,7 @@ export function Button({
     >
       {variant === 'primary' && <PrimaryGradient borderRadius={radii.button} />}
       <View style={[styles.content, isBusy && styles.hidden]}>
-        {icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
+        {hasIcon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
         <AppText
           variant={isCompact ? 'detail' : 'body'}
           weight="bold"
