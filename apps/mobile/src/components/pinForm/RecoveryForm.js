@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 
+import { useControlFontScale } from '../../hooks/useControlFontScale';
 import { useLayout } from '../../hooks/useLayout';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { parseRecoveryCode, validateRecoveryCode } from '../../utils/recoveryCode';
@@ -16,6 +17,7 @@ const isCodeError = error => error?.code === 'recovery_code_invalid';
 /** A screen that passes `{recoveryCode, pin}` to `submission`, a `useSubmission` result. */
 export function RecoveryForm({ title, heading, message, submitLabel, submission, children }) {
   const { isNarrow, hasLargeText } = useLayout();
+  const maxFontScale = useControlFontScale();
   const form = useForm({ defaultValues: { recoveryCode: '', ...NEW_PIN_DEFAULTS } });
 
   function showCodeError(error) {
@@ -48,6 +50,7 @@ export function RecoveryForm({ title, heading, message, submitLabel, submission,
         label="Recovery code"
         placeholder="Six groups of four"
         multiline={isNarrow || hasLargeText}
+        maxFontSizeMultiplier={maxFontScale}
         keyboardType="ascii-capable"
         autoCapitalize="characters"
         autoComplete="off"
