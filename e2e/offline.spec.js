@@ -1,4 +1,5 @@
 import { restartApp, unlockParentMode } from './support/actions.js';
+import { readSavedOps } from './support/deviceStorage.js';
 import { expect, test } from './support/fixtures.js';
 import { getCardTile } from './support/home.js';
 import { getButton } from './support/locators.js';
@@ -24,17 +25,6 @@ async function fetchUnsettledEntries() {
   return entries.filter(entry => entry.status === 'today');
 }
 
-/** The preview keeps the device's files in IndexedDB. */
-async function readSavedOps() {
-  const { origins } = await page.context().storageState({ indexedDB: true });
-  const queueFile = origins
-    .flatMap(origin => origin.indexedDB)
-    .flatMap(database => database.stores)
-    .flatMap(store => store.records)
-    .find(record => record.key === 'queue.json');
-  return queueFile ? JSON.parse(queueFile.value).ops : [];
-}
-
 test('a cold start with no network shows the saved family', async () => {
   await goOffline(page);
 
@@ -50,7 +40,7 @@ test('offline taps outlast a restart and a settlement, with their own times', as
   for (const { title } of CARDS) {
     await getCardTile(page, title).click();
   }
-  await expect.poll(readSavedOps).toHaveLength(CARDS.length);
+  await expect.poll(() => readSavedOps(page)).toHaveLength(CARDS.length);
   await restartApp(page);
   await expect(page.getByText('Offline — 3 changes waiting')).toBeVisible();
   await family.logEntries([{ card: 'Be kind' }]);
