@@ -19,7 +19,5 @@ export class AppError extends Error {
  * @param {unknown} error Thrown again unless it is an `AppError`.
  */
 export function ignoreAppError(error) {
-  if (!(error instanceof AppError)) {
-    throw error;
-  }
+  if (!(error instanceof AppError)) throw error;
 }

@@ -18,12 +18,8 @@ export function createHistoryService({ store, jsonFiles }) {
 
   async function readMonth(month) {
     const { historyMonths, loadedMonths } = store.getState();
-    if (loadedMonths[month]) {
-      return loadedMonths[month];
-    }
-    if (!historyMonths.includes(month)) {
-      return createEmptyMonth();
-    }
+    if (loadedMonths[month]) return loadedMonths[month];
+    if (!historyMonths.includes(month)) return createEmptyMonth();
     const monthData = await jsonFiles.read(getFileName(month));
     if (!monthData) {
       isCorrupted = true;

@@ -13,9 +13,7 @@ export function createInviteService({ api, parentMode }) {
     try {
       return await parentMode.runAsParent(api.getCurrentInvite);
     } catch (error) {
-      if (error.code !== 'invite_not_found') {
-        throw error;
-      }
+      if (error.code !== 'invite_not_found') throw error;
       return createInvite();
     }
   }

@@ -36,9 +36,7 @@ export function createEmptyData() {
  * @returns {Record<string, object>} A copy with `rows` added or replaced; `table` if there are none.
  */
 export function upsertRows(table, rows) {
-  if (rows.length === 0) {
-    return table;
-  }
+  if (rows.length === 0) return table;
   const updatedTable = { ...table };
   for (const row of rows) {
     updatedTable[row.id] = row;

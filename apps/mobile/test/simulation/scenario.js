@@ -72,9 +72,7 @@ function createObservedServer(journal) {
   const { apiUrl, httpAdapter } = connectToRealApi();
   async function observeResponse(config) {
     const request = httpAdapter(config);
-    if (config.method !== 'get') {
-      journal.writeRequests.push(request);
-    }
+    if (config.method !== 'get') journal.writeRequests.push(request);
     const response = await request;
     const { entries = [] } = JSON.parse(response.data || '{}');
     journal.settledEntries.push(...entries.filter(entry => entry.status === 'settled'));
@@ -113,16 +111,10 @@ async function runSteps(steps, devices, journal) {
   const actions = [];
   for (const step of steps) {
     const device = devices[step.deviceIndex % devices.length];
-    if (device.storage.isKilled()) {
-      await device.restart();
-    }
+    if (device.storage.isKilled()) await device.restart();
     actions.push(runAction(step, device, journal));
-    if (step.waitsForSync || !(step.actionName in LEDGER_ACTIONS)) {
-      await actions.at(-1);
-    }
-    if (step.waitsForSync) {
-      await device.syncNow().catch(ignoreAppError);
-    }
+    if (step.waitsForSync || !(step.actionName in LEDGER_ACTIONS)) await actions.at(-1);
+    if (step.waitsForSync) await device.syncNow().catch(ignoreAppError);
     await yieldToEventLoop();
   }
   await Promise.all(actions);
@@ -131,9 +123,7 @@ async function runSteps(steps, devices, journal) {
 /** The device has to empty its queue by itself. */
 async function endFaultsAndDrainQueue(device) {
   device.network.removeInterceptors();
-  if (device.storage.isKilled()) {
-    await device.restart();
-  }
+  if (device.storage.isKilled()) await device.restart();
   device.storage.killAfterSteps(Infinity);
   clearFaults({ device });
   await device.waitForState(state => state.pendingOps.length === 0);

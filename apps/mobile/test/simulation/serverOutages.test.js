@@ -24,9 +24,7 @@ async function logThroughOutage(devices, logCard, runOutage) {
   for (let index = 0; index < TAP_COUNT; index += 1) {
     const device = devices[index % devices.length];
     entryIds.push(await logCard(device));
-    if (index === OUTAGE_TAP_INDEX) {
-      outage = runOutage();
-    }
+    if (index === OUTAGE_TAP_INDEX) outage = runOutage();
     await device.waitForState(state => state.isOffline || state.pendingOps.length === 0);
   }
   await outage;

@@ -18,9 +18,7 @@ const selectSettledEntries = ({ data }) =>
 
 function withParentMode(action) {
   return async context => {
-    if (!context.device.getState().isParentMode) {
-      await context.services.parentMode.unlock(TEST_PIN);
-    }
+    if (!context.device.getState().isParentMode) await context.services.parentMode.unlock(TEST_PIN);
     await action(context);
   };
 }
@@ -28,9 +26,7 @@ function withParentMode(action) {
 function withRow(selector, action) {
   return async context => {
     const row = context.selectRandom(selector);
-    if (row) {
-      await action(context, row);
-    }
+    if (row) await action(context, row);
   };
 }
 
@@ -73,9 +69,7 @@ async function redeemWithRetry(context, reward) {
   try {
     await redeemReward(context, redemption);
   } catch (error) {
-    if (error.code !== 'offline') {
-      throw error;
-    }
+    if (error.code !== 'offline') throw error;
     await redeemReward(context, redemption);
   }
 }

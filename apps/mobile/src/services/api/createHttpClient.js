@@ -5,9 +5,7 @@ import { AppError } from '../AppError';
 const REQUEST_TIMEOUT_MS = 10_000;
 
 function isExpectedResponse({ status, data }, expectedField) {
-  if (!expectedField) {
-    return status === 204;
-  }
+  if (!expectedField) return status === 204;
   return status >= 200 && status < 300 && data?.[expectedField] !== undefined;
 }
 
@@ -43,9 +41,7 @@ export function createHttpClient({ baseUrl, httpAdapter }) {
     const response = await client.request(config).catch(cause => {
       throw new AppError(config.signal?.aborted ? 'aborted' : 'offline', {}, { cause });
     });
-    if (!isExpectedResponse(response, expectedField)) {
-      throw createResponseError(response);
-    }
+    if (!isExpectedResponse(response, expectedField)) throw createResponseError(response);
     return response.data;
   };
 }

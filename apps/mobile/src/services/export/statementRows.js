@@ -63,9 +63,7 @@ export function createRowBuilder(children) {
       entry.settlementId,
       createNumberCell(balances[entry.childId], BALANCE_FORMAT),
     ];
-    if (hasChildColumn) {
-      row.push(escapeCellText(getChildName(children[entry.childId])));
-    }
+    if (hasChildColumn) row.push(escapeCellText(getChildName(children[entry.childId])));
     return row;
   }
 

@@ -34,18 +34,12 @@ export function createIdempotentSender(dependencies) {
   /** When only the reply was lost, a pull shows the outcome and the user sees no failure. */
   async function recoverOutcome(id, error) {
     if (error.code !== 'offline') {
-      if (OUTDATED_STATE_CODES.includes(error.code)) {
-        await sync.refreshIfPossible();
-      }
+      if (OUTDATED_STATE_CODES.includes(error.code)) await sync.refreshIfPossible();
       throw error;
     }
-    if (!store.getState().isOffline) {
-      await sync.refreshIfPossible();
-    }
+    if (!store.getState().isOffline) await sync.refreshIfPossible();
     const outcome = await requestIds.getOutcome(id);
-    if (!outcome) {
-      throw error;
-    }
+    if (!outcome) throw error;
     return outcome;
   }
 

@@ -30,9 +30,7 @@ export function createRequestIds({ jsonFiles, platformAdapters, clock }) {
   async function acquireId(key, retryWindowMs) {
     const records = await readRecords();
     const previousRecord = records.find(record => record.key === key);
-    if (previousRecord && isReusable(previousRecord, retryWindowMs)) {
-      return previousRecord.id;
-    }
+    if (previousRecord && isReusable(previousRecord, retryWindowMs)) return previousRecord.id;
     const id = platformAdapters.crypto.createUuid();
     const otherRecords = records.filter(record => record !== previousRecord);
     await writeRecords([...otherRecords, { key, id }].slice(-MAX_RECORD_COUNT));
@@ -68,9 +66,7 @@ export function createRequestIds({ jsonFiles, platformAdapters, clock }) {
 
     /** @param {import('../api/schema').components['schemas']['Changes']} changes */
     async recordOutcomes(changes) {
-      if (changes.settlements.length > 0) {
-        await runSerially(() => recordOutcomes(changes));
-      }
+      if (changes.settlements.length > 0) await runSerially(() => recordOutcomes(changes));
     },
   };
 }

@@ -9,9 +9,7 @@ function assertWithinLimits({ type, sizeBytes, durationSec }) {
   if (durationSec > MAX_VIDEO_DURATION_SECONDS + DURATION_TOLERANCE_SECONDS) {
     throw new AppError('video_too_long');
   }
-  if (sizeBytes > MAX_MEDIA_BYTES[type]) {
-    throw new AppError('media_too_large');
-  }
+  if (sizeBytes > MAX_MEDIA_BYTES[type]) throw new AppError('media_too_large');
 }
 
 /**

@@ -36,9 +36,7 @@ export function createUploadSender({ api, platformAdapters }) {
       headers: { ...headers, 'Content-Type': 'application/octet-stream' },
       ...options,
     });
-    if (status !== NO_CONTENT_STATUS) {
-      throw createResponseError({ status, data: parseBody(body) });
-    }
+    if (status !== NO_CONTENT_STATUS) throw createResponseError({ status, data: parseBody(body) });
   }
 
   return async function sendUpload(upload, { signal, onProgress }) {

@@ -53,15 +53,11 @@ export function createLockout({ store, platformAdapters, clock }) {
       failureCount = record?.failureCount ?? 0;
       // A clock that was set back must not lock for longer than the lock's own duration.
       const remainingMs = record ? Math.min(record.lockedUntil - clock.now(), record.lockMs) : 0;
-      if (remainingMs > 0) {
-        startLock(remainingMs);
-      }
+      if (remainingMs > 0) startLock(remainingMs);
     },
 
     assertUnlocked() {
-      if (countdown.getRemainingMs() > 0) {
-        throw createLockedError();
-      }
+      if (countdown.getRemainingMs() > 0) throw createLockedError();
     },
 
     /**

@@ -24,16 +24,12 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
   // Only a pull can outdate the cached hash: the saved state may predate this device's PIN change.
   sync.addChangesListener(changes => {
     const { pinSalt } = changes.family ?? store.getState().data.family;
-    if (pinSalt !== pulledPinSalt && pinCache.applyPinSalt(pinSalt)) {
-      deactivate();
-    }
+    if (pinSalt !== pulledPinSalt && pinCache.applyPinSalt(pinSalt)) deactivate();
     pulledPinSalt = pinSalt;
   });
 
   async function cachePin(hashedPin) {
-    if (isStarted) {
-      await pinCache.save(hashedPin);
-    }
+    if (isStarted) await pinCache.save(hashedPin);
   }
 
   /** Starts parent mode with a PIN that has already been verified. */
@@ -79,14 +75,10 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
         await api.startParentMode({ pinHash });
         return;
       } catch (error) {
-        if (!cachedPinHash || !UNAVAILABLE_CODES.includes(error.code)) {
-          throw error;
-        }
+        if (!cachedPinHash || !UNAVAILABLE_CODES.includes(error.code)) throw error;
       }
     }
-    if (pinHash !== cachedPinHash) {
-      throw new AppError('pin_incorrect');
-    }
+    if (pinHash !== cachedPinHash) throw new AppError('pin_incorrect');
   }
 
   /** Rejects with `pin_incorrect`, `pin_locked`, or `offline` when no hash is cached. */
@@ -101,9 +93,7 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
     try {
       await api.startParentMode({ pinHash: pinCache.getPinHash() });
     } catch (error) {
-      if (error.code !== 'pin_incorrect') {
-        throw error;
-      }
+      if (error.code !== 'pin_incorrect') throw error;
       deactivate();
       await pinCache.clear();
       throw new AppError('parent_mode_required');
@@ -123,9 +113,7 @@ export function createParentModeService({ store, api, platformAdapters, clock, p
     try {
       return await sendRequest();
     } catch (error) {
-      if (error.code !== 'parent_mode_required') {
-        throw error;
-      }
+      if (error.code !== 'parent_mode_required') throw error;
     }
     // The server has not seen the PIN when it was entered offline.
     assertParentMode();

@@ -71,17 +71,13 @@ export function createPinCache({ store, platformAdapters }) {
      *   the PIN.
      */
     applyPinSalt(pinSalt) {
-      if (pinSalt === cachedPin?.pinSalt) {
-        return false;
-      }
+      if (pinSalt === cachedPin?.pinSalt) return false;
       if (pinSalt === pendingPin?.pinSalt) {
         cachePin(pendingPin);
         return false;
       }
       const wasCached = cachedPin !== null;
-      if (wasCached) {
-        clear();
-      }
+      if (wasCached) clear();
       return wasCached;
     },
   };

@@ -32,16 +32,12 @@ export function createSessionLifecycle(dependencies) {
    * reinstall, and until parent mode next starts, the device can start over without the PIN.
    */
   async function detectReinstall() {
-    if (await jsonFiles.isEmpty()) {
-      await preferences.update({ canStartOver: true });
-    }
+    if (await jsonFiles.isEmpty()) await preferences.update({ canStartOver: true });
   }
 
   async function openFamily(credentials, hashedPin) {
     await Promise.all([parentMode.start(), preferences.load()]);
-    if (hashedPin) {
-      await parentMode.activate(hashedPin);
-    }
+    if (hashedPin) await parentMode.activate(hashedPin);
     api.setCredentials(credentials);
     await sync.start(credentials.deviceId);
   }
@@ -85,9 +81,7 @@ export function createSessionLifecycle(dependencies) {
   }
 
   async function wipe(exitReason) {
-    if (store.getState().status === 'no_family') {
-      return;
-    }
+    if (store.getState().status === 'no_family') return;
     await savedCredentials.remove();
     await sync.stop();
     api.setCredentials(null);

@@ -26,12 +26,8 @@ export function createSessionService(dependencies) {
 
   // A successful pull proves that the device is a member.
   sync.addChangesListener(() => {
-    if (leaveStatus === 'unacknowledged') {
-      leaveStatus = null;
-    }
-    if (store.getState().hasInvalidCredentials) {
-      store.setState({ hasInvalidCredentials: false });
-    }
+    if (leaveStatus === 'unacknowledged') leaveStatus = null;
+    if (store.getState().hasInvalidCredentials) store.setState({ hasInvalidCredentials: false });
   });
 
   async function endMembership(sendRequest) {

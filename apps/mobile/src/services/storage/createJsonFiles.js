@@ -34,9 +34,7 @@ export function createJsonFiles(files) {
     if (!content) {
       // `move` deletes its destination first, so an interrupted one leaves only the temporary file.
       content = parseFile(await files.readText(getTemporaryName(fileName)));
-      if (content) {
-        await files.move(getTemporaryName(fileName), fileName);
-      }
+      if (content) await files.move(getTemporaryName(fileName), fileName);
     }
     recoveredNames.add(fileName);
     return content;
@@ -44,9 +42,7 @@ export function createJsonFiles(files) {
 
   async function readFile(fileName) {
     const content = await readAndRecover(fileName);
-    if (!content) {
-      return null;
-    }
+    if (!content) return null;
     const { formatVersion, ...value } = content;
     if (formatVersion !== FORMAT_VERSION) {
       throw new Error(`${fileName} has formatVersion ${formatVersion}; expected ${FORMAT_VERSION}`);
@@ -55,9 +51,7 @@ export function createJsonFiles(files) {
   }
 
   async function writeFile(fileName, value) {
-    if (!recoveredNames.has(fileName)) {
-      await readAndRecover(fileName);
-    }
+    if (!recoveredNames.has(fileName)) await readAndRecover(fileName);
     const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...value });
     await files.writeText(getTemporaryName(fileName), text);
     recoveredNames.delete(fileName);
@@ -76,9 +70,7 @@ export function createJsonFiles(files) {
     read: fileName => runTask(() => readFile(fileName)),
     /** `value` is an object that the caller does not modify afterwards. */
     async write(fileName, value) {
-      if (!isWritable) {
-        throw new AppError('aborted');
-      }
+      if (!isWritable) throw new AppError('aborted');
       await runTask(() => writeFile(fileName, value));
     },
     /** While false, `write` rejects with `aborted`. */

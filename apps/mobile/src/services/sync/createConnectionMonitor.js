@@ -57,9 +57,7 @@ export function createConnectionMonitor({ store, onReconnect }) {
       }
       const wasOffline = isOfflineCode(errorCodes[direction]);
       setErrorCode(direction, null);
-      if (wasOffline) {
-        onReconnect(direction);
-      }
+      if (wasOffline) onReconnect(direction);
     },
 
     hasFailed: direction => errorCodes[direction] !== null,

@@ -80,9 +80,7 @@ export function createLocalState({ store, jsonFiles, queue, history }) {
     const { cursor, lastProcessedOpId } = changes;
     const isUnchanged =
       cursor === snapshot.cursor && lastProcessedOpId === snapshot.lastProcessedOpId;
-    if (isUnchanged && !isFullDownload) {
-      return;
-    }
+    if (isUnchanged && !isFullDownload) return;
     const previousData = isFullDownload ? createEmptyData() : snapshot.data;
     const saveMonths = isFullDownload ? history.replaceMonths : history.updateMonths;
     await saveMonths(groupChangesByMonth(changes, previousData));

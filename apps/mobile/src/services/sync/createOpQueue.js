@@ -61,9 +61,7 @@ export function createOpQueue({ jsonFiles }) {
 
   async function removeFinishedOps(lastCoveredOpId) {
     const finishedCount = Math.min(countAcknowledgedOps(), findOpIndex(lastCoveredOpId) + 1);
-    if (finishedCount === 0) {
-      return;
-    }
+    if (finishedCount === 0) return;
     const finishedOps = file.ops.slice(0, finishedCount);
     const updatedFile = {
       ...file,

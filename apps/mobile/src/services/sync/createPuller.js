@@ -21,16 +21,12 @@ export function createPuller({ api, store, queue, localState, history }) {
       page = await api.getChanges({ cursor: download.cursor, timeoutSeconds }, { signal });
       download.pages.push(page);
       download.cursor = page.cursor;
-      if (download.isFullDownload) {
-        store.setState({ downloadProgress: page.progress });
-      }
+      if (download.isFullDownload) store.setState({ downloadProgress: page.progress });
     } while (page.hasMore);
   }
 
   async function pullChanges(options) {
-    if (history.isCorrupted() && !download?.isFullDownload) {
-      download = createDownload(null);
-    }
+    if (history.isCorrupted() && !download?.isFullDownload) download = createDownload(null);
     download ??= createDownload(localState.getCursor());
 
     // A pull also covers every op that was answered before it began. The server's own marker is
@@ -53,9 +49,7 @@ export function createPuller({ api, store, queue, localState, history }) {
     try {
       await pullChanges(options);
     } catch (error) {
-      if (error.code !== 'cursor_invalid') {
-        throw error;
-      }
+      if (error.code !== 'cursor_invalid') throw error;
       // The server was restored from a backup, which may lack ops that it had answered.
       queue.clearResults();
       download = createDownload(null);

@@ -41,9 +41,7 @@ export function createRetryingTask(task) {
   function requestRun() {
     clearTimeout(retryTimer);
     isRunRequested = isStarted;
-    if (isRunRequested && !isRunning) {
-      runTask();
-    }
+    if (isRunRequested && !isRunning) runTask();
   }
 
   /** Like `requestRun`, and resets the backoff. */

@@ -29,24 +29,18 @@ export function createSyncLoops({ store, platformAdapters, pusher, puller }) {
   async function pullChanges(options) {
     await monitor.trackRequest('pull', puller.pull(options));
     // After `cursor_invalid` the whole queue has to be sent again. A failed task retries by itself.
-    if (!pushTask.hasFailed()) {
-      pushTask.requestRun();
-    }
+    if (!pushTask.hasFailed()) pushTask.requestRun();
   }
 
   async function pollChanges() {
-    if (!lifecycle.isForeground()) {
-      return;
-    }
+    if (!lifecycle.isForeground()) return;
     pollController = new AbortController();
     // After a failure, an immediate answer ends the offline state without a poll's wait.
     const timeoutSeconds = monitor.hasFailed('pull') ? 0 : POLL_TIMEOUT_SECONDS;
     try {
       await pullChanges({ timeoutSeconds, signal: pollController.signal });
     } catch (error) {
-      if (error.code !== 'aborted') {
-        throw error;
-      }
+      if (error.code !== 'aborted') throw error;
     }
     pollTask.requestRun();
   }

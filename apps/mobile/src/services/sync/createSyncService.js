@@ -47,9 +47,7 @@ export function createSyncService(dependencies) {
      *   `parent_mode_required`, and the op then has no effect.
      */
     async enqueueOp(type, payload) {
-      if (!isStarted) {
-        throw new AppError('aborted');
-      }
+      if (!isStarted) throw new AppError('aborted');
       const state = store.getState();
       const op = {
         opId: platformAdapters.crypto.createUuid(),
@@ -59,9 +57,7 @@ export function createSyncService(dependencies) {
         needsParentMode: needsParentMode({ type, payload }, selectCurrentDevice(state)),
       };
       // The cached PIN hash authorizes any queued op, so this check cannot be left to the server.
-      if (op.needsParentMode && !state.isParentMode) {
-        throw new AppError('parent_mode_required');
-      }
+      if (op.needsParentMode && !state.isParentMode) throw new AppError('parent_mode_required');
       await localState.addOp(op);
       loops.requestPush();
     },

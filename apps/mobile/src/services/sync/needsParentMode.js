@@ -12,8 +12,6 @@ const UNRESTRICTED_OP_TYPES = [
  * @returns {boolean} Whether the server applies `op` only with the parent PIN.
  */
 export function needsParentMode({ type, payload }, device) {
-  if (type === 'entry.log') {
-    return payload.kind === 'fee' && Boolean(device?.feesNeedPin);
-  }
+  if (type === 'entry.log') return payload.kind === 'fee' && Boolean(device?.feesNeedPin);
   return !UNRESTRICTED_OP_TYPES.includes(type);
 }

@@ -51,9 +51,7 @@ export function groupChangesByMonth(changes, previousData) {
       changedStatuses.get(media.entryId) ??
       previousData.entries[media.entryId]?.status ??
       'settled';
-    if (entryStatus === 'settled') {
-      addRow(getMonthOfDay(media.day), 'media', media);
-    }
+    if (entryStatus === 'settled') addRow(getMonthOfDay(media.day), 'media', media);
   }
   return changesByMonth;
 }

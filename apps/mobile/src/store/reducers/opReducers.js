@@ -25,8 +25,6 @@ export function getOpChanges(data, { type, payload, createdAt }, deviceId) {
   const reducer = OP_REDUCERS[type];
   // The child's own op may have been rejected, or lost in a restore of the server.
   const hasUnknownChild = payload.childId && !data.children[payload.childId];
-  if (!reducer || hasUnknownChild) {
-    return NO_CHANGES;
-  }
+  if (!reducer || hasUnknownChild) return NO_CHANGES;
   return reducer(data, payload, { deviceId, createdAt });
 }

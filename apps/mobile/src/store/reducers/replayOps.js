@@ -12,9 +12,7 @@ export function replayOps(data, ops, deviceId) {
   const result = { ...data };
 
   function setRow(tableName, row) {
-    if (result[tableName] === data[tableName]) {
-      result[tableName] = { ...data[tableName] };
-    }
+    if (result[tableName] === data[tableName]) result[tableName] = { ...data[tableName] };
     result[tableName][row.id] = row;
   }
 

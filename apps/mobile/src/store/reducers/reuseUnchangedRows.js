@@ -2,12 +2,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 /** A row's fields are primitives or arrays of primitives. */
 function isRowEqual(previousRow, nextRow) {
-  if (previousRow === nextRow) {
-    return true;
-  }
-  if (!previousRow || !nextRow) {
-    return false;
-  }
+  if (previousRow === nextRow) return true;
+  if (!previousRow || !nextRow) return false;
   return Object.keys(nextRow).every(field => shallow(previousRow[field], nextRow[field]));
 }
 
@@ -16,9 +12,7 @@ function reuseRow(previousRow, nextRow) {
 }
 
 function reuseTable(previousTable, nextTable) {
-  if (previousTable === nextTable || !previousTable) {
-    return nextTable;
-  }
+  if (previousTable === nextTable || !previousTable) return nextTable;
   const keys = Object.keys(nextTable);
   const table = {};
   for (const key of keys) {

@@ -35,9 +35,7 @@ export function selectEntry(state, entryId, month) {
  * @returns {import('../tables').Schemas['Media'] | null} Null until the server knows of the media.
  */
 export function selectEntryMedia(state, entry) {
-  if (!entry?.mediaId) {
-    return null;
-  }
+  if (!entry?.mediaId) return null;
   const sources = [state.data, ...Object.values(state.loadedMonths)];
   return sources.map(source => source.media[entry.mediaId]).find(Boolean) ?? null;
 }

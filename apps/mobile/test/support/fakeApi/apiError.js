@@ -8,7 +8,5 @@ export class ApiError extends Error {
 
 /** Refuses the request or op with `status` and `code` unless `condition` holds. */
 export function assertAllowed(condition, status, code, details) {
-  if (!condition) {
-    throw new ApiError(status, code, details);
-  }
+  if (!condition) throw new ApiError(status, code, details);
 }

@@ -68,9 +68,7 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
       const { status, data } = handleRequest(database, clock.now(), config);
       return { status, data: ArrayBuffer.isView(data) ? data : JSON.parse(JSON.stringify(data)) };
     } catch (error) {
-      if (!(error instanceof ApiError)) {
-        throw error;
-      }
+      if (!(error instanceof ApiError)) throw error;
       return { status: error.status, data: { message: error.message, ...error.body } };
     }
   }
@@ -83,9 +81,7 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
         resolve();
       }
       function endWaitIfChanged() {
-        if (getResponse(config).data.cursor !== config.params.cursor) {
-          endWait();
-        }
+        if (getResponse(config).data.cursor !== config.params.cursor) endWait();
       }
       const timer = setTimeout(endWait, config.params.timeoutSeconds * 1000);
       config.signal?.addEventListener('abort', endWait);
@@ -97,9 +93,7 @@ export function createFakeApi({ clock = { now: () => Date.now() } } = {}) {
   const notifyPolls = () => waitingPolls.forEach(endWaitIfChanged => endWaitIfChanged());
 
   async function serveRequest(config) {
-    if (config.params?.timeoutSeconds > 0) {
-      await waitForChanges(config);
-    }
+    if (config.params?.timeoutSeconds > 0) await waitForChanges(config);
     const response = getResponse(config);
     notifyPolls();
     return response;

@@ -12,9 +12,7 @@ function saveMedia(record, entry, fields) {
     durationSec: null,
     ...record.data.media[entry.mediaId],
   };
-  if (media.uploadState !== 'uploaded') {
-    commitChanges(record, { media: [{ ...media, ...fields }] });
-  }
+  if (media.uploadState !== 'uploaded') commitChanges(record, { media: [{ ...media, ...fields }] });
   return record.data.media[media.id];
 }
 

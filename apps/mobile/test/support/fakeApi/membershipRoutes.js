@@ -27,9 +27,7 @@ function addMember({ database, body, now, timestamp }, record, { isParent }) {
   };
   database.members.set(device.id, member);
   commitChanges(record, { devices: [device] });
-  if (isParent) {
-    startParentMode({ member, now });
-  }
+  if (isParent) startParentMode({ member, now });
   return { familyId: record.data.family.id, ...credentials };
 }
 

@@ -40,12 +40,8 @@ export function verifyPin(request, pinHash) {
 /** The code that rejects the parent ops of a batch, or null when they are authorized. */
 export function getParentOpRejection(request) {
   const { body, record } = request;
-  if (isParentMode(request)) {
-    return null;
-  }
-  if (!body.pinHash) {
-    return 'parent_mode_required';
-  }
+  if (isParentMode(request)) return null;
+  if (!body.pinHash) return 'parent_mode_required';
   assertNotLocked(request);
   return body.pinHash === record.pinHash ? null : 'pin_changed';
 }

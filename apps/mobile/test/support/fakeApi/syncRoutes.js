@@ -84,9 +84,7 @@ function processOp(request, op, parentOpRejection) {
     applyOp(request, op);
     return { opId: op.opId, status: 'applied' };
   } catch (error) {
-    if (!(error instanceof ApiError)) {
-      throw error;
-    }
+    if (!(error instanceof ApiError)) throw error;
     return { opId: op.opId, status: 'rejected', ...error.body };
   }
 }
@@ -95,9 +93,7 @@ function pushOps(request) {
   const { opResults } = request.record;
   const parentOpRejection = getParentOpRejection(request);
   for (const op of request.body.ops) {
-    if (!opResults.has(op.opId)) {
-      opResults.set(op.opId, processOp(request, op, parentOpRejection));
-    }
+    if (!opResults.has(op.opId)) opResults.set(op.opId, processOp(request, op, parentOpRejection));
   }
   return { results: request.body.ops.map(op => opResults.get(op.opId)) };
 }

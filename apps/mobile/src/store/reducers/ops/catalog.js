@@ -8,9 +8,7 @@ function deleteCard(data, { id }) {
 }
 
 function deleteReward(data, { id }, { createdAt }) {
-  if (data.rewards[id]?.isUsed) {
-    return NO_CHANGES;
-  }
+  if (data.rewards[id]?.isUsed) return NO_CHANGES;
   return {
     ...updateRow(data, 'rewards', id, { deleted: true }),
     children: Object.values(data.children)

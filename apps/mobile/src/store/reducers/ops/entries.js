@@ -2,18 +2,14 @@ import { NO_CHANGES, updateRow } from './rows';
 
 function markCardUsed(data, cardId) {
   const card = data.cards[cardId];
-  if (!card || card.isUsed) {
-    return NO_CHANGES;
-  }
+  if (!card || card.isUsed) return NO_CHANGES;
   // An entry needs its card, so a deleted card becomes an archived one.
   const archived = card.archived || card.deleted;
   return updateRow(data, 'cards', cardId, { isUsed: true, deleted: false, archived });
 }
 
 function addEntry(data, payload, { deviceId }) {
-  if (data.entries[payload.id]) {
-    return NO_CHANGES;
-  }
+  if (data.entries[payload.id]) return NO_CHANGES;
   const entry = {
     deviceId,
     status: 'today',
@@ -28,9 +24,7 @@ function addEntry(data, payload, { deviceId }) {
 }
 
 function updateUnsettledEntry(data, { id, ...fields }) {
-  if (data.entries[id]?.status !== 'today') {
-    return NO_CHANGES;
-  }
+  if (data.entries[id]?.status !== 'today') return NO_CHANGES;
   return updateRow(data, 'entries', id, fields);
 }
 
@@ -39,9 +33,7 @@ function deleteEntry(data, { id }) {
 }
 
 function failMedia(data, { id }) {
-  if (data.media[id]?.uploadState === 'uploaded') {
-    return NO_CHANGES;
-  }
+  if (data.media[id]?.uploadState === 'uploaded') return NO_CHANGES;
   return updateRow(data, 'media', id, { uploadState: 'failed' });
 }
 

@@ -6,9 +6,7 @@ function saveChild(data, child) {
   const hasActiveSibling = Object.values(data.children).some(
     ({ id, archived }) => id !== child.id && !archived
   );
-  if (child.archived && !hasActiveSibling) {
-    return NO_CHANGES;
-  }
+  if (child.archived && !hasActiveSibling) return NO_CHANGES;
   return saveRow(data, 'children', child, NEW_CHILD);
 }
 

@@ -6,17 +6,13 @@ function createRequest(data, payload, { deviceId, createdAt }) {
       id === payload.id ||
       (status === 'pending' && childId === payload.childId && rewardId === payload.rewardId)
   );
-  if (isDuplicate) {
-    return NO_CHANGES;
-  }
+  if (isDuplicate) return NO_CHANGES;
   const defaults = { status: 'pending', requestedAt: createdAt, resolvedAt: null, deviceId };
   return { rewardRequests: [{ ...defaults, ...payload }] };
 }
 
 function resolveRequest(data, id, status, resolvedAt) {
-  if (data.rewardRequests[id]?.status !== 'pending') {
-    return NO_CHANGES;
-  }
+  if (data.rewardRequests[id]?.status !== 'pending') return NO_CHANGES;
   return updateRow(data, 'rewardRequests', id, { status, resolvedAt });
 }
 

@@ -19,9 +19,7 @@ export function saveRow(data, tableName, fields, defaults) {
     const sortOrder = getNextSortOrder(data[tableName]);
     return { [tableName]: [{ ...defaults, sortOrder, ...fields }] };
   }
-  if (row.deleted || fields.updatedAt < row.updatedAt) {
-    return NO_CHANGES;
-  }
+  if (row.deleted || fields.updatedAt < row.updatedAt) return NO_CHANGES;
   return updateRow(data, tableName, fields.id, fields);
 }
 
