@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { FormTextField } from '../../components/common/FormTextField';
 import { ScreenIntro } from '../../components/common/ScreenIntro';
+import { DeviceIcon } from '../../components/DeviceIcon';
 import { EditorScreen } from '../../components/EditorScreen';
 import { MAX_DEVICE_LABEL_LENGTH } from '../../config/limits';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -13,7 +14,6 @@ import { selectHasSiblings } from '../../store/selectors/children';
 import { normalizeText } from '../../utils/text';
 import { createTextRules } from '../../utils/validation';
 import { AssignedChildField } from './AssignedChildField';
-import { DeviceIcon } from './DeviceIcon';
 import { FeesNeedPinField } from './FeesNeedPinField';
 import { RemoveDeviceRow } from './RemoveDeviceRow';
 import { RemoveDeviceSheet } from './RemoveDeviceSheet';

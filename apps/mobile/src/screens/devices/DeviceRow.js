@@ -1,9 +1,9 @@
 import { ListRow } from '../../components/common/ListRow';
+import { DeviceIcon } from '../../components/DeviceIcon';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { selectActiveChildren } from '../../store/selectors/children';
 import { getChildName } from '../../utils/children';
-import { DeviceIcon } from './DeviceIcon';
 import { useDeviceStatus } from './useDeviceStatus';
 
 /** `actionLabel` replaces the device's name for screen readers; its status and settings follow. */

@@ -4,6 +4,7 @@ import { AppText } from '../../components/common/AppText';
 import { IconBadge } from '../../components/common/IconBadge';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
+import { DeviceIcon } from '../../components/DeviceIcon';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
 import { useLayout } from '../../hooks/useLayout';
@@ -38,7 +39,7 @@ export function EntryFacts({ entry, month }) {
         />
       )}
       <ListRow
-        leading={!hasLargeText && <IconBadge name="phone-portrait" />}
+        leading={!hasLargeText && <DeviceIcon device={device} size={36} />}
         title={`Logged on ${device.label}`}
         subtitle={isOwnEntry && 'This device'}
       />

@@ -1,4 +1,4 @@
-import { IconBadge } from '../../components/common/IconBadge';
+import { IconBadge } from './common/IconBadge';
 
 // A device has no stored type. Default labels name it, and most custom ones do.
 const TABLET_LABEL_PATTERN = /tablet|ipad/i;
