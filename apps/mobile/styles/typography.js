@@ -34,5 +34,5 @@ export const maxFontScales = {
   // Labels that share one line or a fixed grid, such as the tab bar and the calendar.
   compact: 1.3,
   // The title of a tab, which is already large and shares its line with the header actions.
-  tabTitle: 1.1,
+  tabTitle: 1.3,
 };

@@ -1,11 +1,12 @@
 import { useMemo, useRef, useState } from 'react';
 
-import { sizes } from '../../../styles';
+import { maxFontScales, sizes } from '../../../styles';
 import { VirtualList } from '../../components/common/VirtualList';
 import { ParentModeChip } from '../../components/parentMode/ParentModeChip';
 import { TabScreen } from '../../components/TabScreen';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
+import { useLayout } from '../../hooks/useLayout';
 import { selectChildCards } from '../../store/selectors/catalog';
 import { selectUnsettledEntries } from '../../store/selectors/entries';
 import { BalanceSection } from './balance/BalanceSection';
@@ -14,7 +15,7 @@ import { useCardItems } from './cards/useCardItems';
 import { LIST_ITEM_PROPS } from './listItems';
 import { useLogItems } from './log/useLogItems';
 
-// The distance from the panel's bottom edge to the middle of its balance.
+// The distance from the panel's bottom edge to the middle of its balance, at a font scale of 1.
 const BALANCE_BOTTOM_OFFSET = 88;
 
 const selectHasLog = state =>
@@ -23,6 +24,7 @@ const selectHasLog = state =>
 /** The balance, the cards and Today's Log as one list. */
 export function PhoneHome({ title, child, listRef, onSettle, onShowBalance }) {
   const columnStyle = useColumnStyle();
+  const fontScale = Math.min(useLayout().fontScale, maxFontScales.control);
   const cardItems = useCardItems(child.id);
   const logItems = useLogItems(onSettle);
   const hasLog = useAppStore(selectHasLog);
@@ -35,7 +37,7 @@ export function PhoneHome({ title, child, listRef, onSettle, onShowBalance }) {
   );
 
   function handleBalanceLayout({ nativeEvent }) {
-    balanceOffsetY.current = nativeEvent.layout.height - BALANCE_BOTTOM_OFFSET;
+    balanceOffsetY.current = nativeEvent.layout.height - BALANCE_BOTTOM_OFFSET * fontScale;
   }
 
   function handleScroll({ nativeEvent }) {
