@@ -48,7 +48,8 @@ export const MonthStatement = memo(function MonthStatement({ month, onChangeMont
         markedDates={createMarkedDates({ month, today, selectedDay, settledDays, unsettledDays })}
         onChangeMonth={onChangeMonth}
         onSelectDay={setChosenDay}
-        style={isNarrow ? styles.fullWidthCalendar : overviewGutterStyle}
+        // Seven 44 dp touch targets need the whole width of a 320 dp window.
+        style={!isNarrow && overviewGutterStyle}
       />
     </View>
   );
@@ -104,6 +105,4 @@ const styles = StyleSheet.create({
   listPane: { flex: 9 },
   content: { paddingTop: spacing.xs, paddingBottom: spacing.xl },
   overview: { gap: spacing.md, paddingBottom: spacing.base },
-  // Seven 44 dp touch targets need the whole width of a 320 dp window.
-  fullWidthCalendar: { borderRadius: 0 },
 });

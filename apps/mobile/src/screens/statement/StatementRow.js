@@ -9,6 +9,8 @@ import { getCorrectionWording } from '../../utils/correctionWording';
 import { formatEntryTime, getEntryMonth } from '../../utils/dates';
 
 const KIND_NOTES = { redemption: 'Redeemed', correction: 'Correction' };
+// The no-break space keeps the dot from starting a line.
+const SEPARATOR = '\u00a0· ';
 
 export const StatementRow = memo(function StatementRow({ entry, isFirst, isLast }) {
   const navigation = useNavigation();
@@ -28,7 +30,7 @@ export const StatementRow = memo(function StatementRow({ entry, isFirst, isLast 
     <ListCell isFirst={isFirst} isLast={isLast}>
       <EntryRow
         entry={entry}
-        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        subtitle={subtitleParts.filter(Boolean).join(SEPARATOR)}
         isCorrected={isCorrected}
         onPress={openDetail}
       />
