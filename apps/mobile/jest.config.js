@@ -44,9 +44,11 @@ const createNativeProject = platform => ({
 module.exports = {
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 120_000,
-  // The screen tests are CPU-bound, and a worker's memory grows with each file that it has run.
+  // The screen tests are CPU-bound.
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
-  workerIdleMemoryLimit: '1500MB',
+  // A worker's heap grows with each file. Freeing a larger one can exceed the 500 ms that Jest
+  // allows a worker to exit in.
+  workerIdleMemoryLimit: '600MB',
   coverageDirectory: '../../output/coverage',
   projects: [
     {
