@@ -106,6 +106,7 @@ test('requests', async ({ seedFamily, openDevice }) => {
   }
   await family.requestReward({ child: 'Leo', reward: 'Movie night' });
   await expect(page.getByText('Asked for Ice cream')).toBeHidden();
+  await page.getByRole('radio', { name: 'Maya' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'requests');
 
   await family.redeemReward({ child: 'Maya', reward: 'Ice cream' });
